@@ -1,0 +1,4 @@
+export interface AppConfig {
+  /** The server's origin, without a trailing slash. */
+  serverUrl: string;
+}
