@@ -1,0 +1,18 @@
+import {eq} from 'drizzle-orm';
+import type {Dependencies} from '../../src/context.ts';
+import {organisations} from '../../src/db/schema/accounts.ts';
+import {runTransaction} from '../../src/db/transaction.ts';
+import {seedDocuments} from './documents.ts';
+import {BUSY_DOMAIN, seedBusyOrganisation, seedEmptyOrganisation} from './organisations.ts';
+
+/** Adds the demo organisations unless they exist. One transaction, so an interrupted run leaves nothing behind. */
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  if ((await dependencies.db.$count(organisations, eq(organisations.domain, BUSY_DOMAIN))) > 0) {
+    return;
+  }
+  await runTransaction(dependencies, async transaction => {
+    await seedEmptyOrganisation(transaction);
+    const demo = await seedBusyOrganisation(transaction);
+    await seedDocuments(demo);
+  });
+}

@@ -1,0 +1,31 @@
+import {DrizzleQueryError, sql, type Column, type SQL, type SQLWrapper} from 'drizzle-orm';
+import pg from 'pg';
+import type {Database} from './database.ts';
+
+/** Returns the row of a query that always has one, such as `insert … returning`. */
+export function getFirstRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) {
+    throw new Error('query returned 0 rows, expected 1');
+  }
+  return row;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError && error.cause.code === '23505';
+}
+
+/** Matches `column` against `ids` with one parameter, whatever their number. */
+export function isAnyId(column: Column, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** Matches rows whose `column` contains `text` literally, ignoring case and accents. */
+export function containsText(column: SQLWrapper, text: string): SQL {
+  return sql`fold_text(${column}) like to_contains_pattern(${text})`;
+}
+
+/** Takes an advisory lock on `key` until the transaction `db` ends. */
+export async function lockKey(db: Database, key: string): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+}

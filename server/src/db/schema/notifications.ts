@@ -1,0 +1,36 @@
+import {sql} from 'drizzle-orm';
+import {boolean, index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import type {NotificationReason} from '../../modules/notifications/reasons.ts';
+import {defineInstant} from '../columns.ts';
+import {users} from './accounts.ts';
+
+export const notificationKindEnum = pgEnum('notification_kind', ['mention', 'task', 'approval', 'share', 'event']);
+
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    actorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: notificationKindEnum().notNull(),
+    reason: text().notNull().$type<NotificationReason>(),
+    refId: uuid().notNull(),
+    /** The target's name when the notification was created: a channel, document, task, event or order number. */
+    title: text().notNull(),
+    /** With `sequence`, locates a message. */
+    channelId: uuid(),
+    sequence: integer(),
+    read: boolean().notNull().default(false),
+    createdAt: defineInstant().notNull(),
+  },
+  table => [
+    index('notifications_feed_index').on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId)
+      .where(sql`not read`),
+  ],
+);

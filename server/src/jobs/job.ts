@@ -1,0 +1,46 @@
+import {sql} from 'drizzle-orm';
+import type {z} from 'zod';
+import type {Dependencies} from '../context.ts';
+
+const DEFAULT_MAX_ATTEMPT_COUNT = 12;
+
+export interface Job<Payload = unknown> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+  /** A crontab pattern in UTC, for a job that also runs on a schedule with an empty payload. */
+  schedule?: string;
+  maxAttemptCount?: number;
+  /** Lower values run first. Defaults to 0. */
+  priority?: number;
+  /** Runs at least once per enqueue, so it must be idempotent. A rejection is retried with backoff. */
+  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+}
+
+interface EnqueueOptions {
+  runAt?: Date;
+  /** While a job with this key is waiting, it keeps its `runAt` and no second one is added. */
+  jobKey?: string;
+}
+
+export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
+  return job;
+}
+
+/** Adds `job` through `db`, so that inside a transaction it exists only if that transaction commits. */
+export async function enqueueJob<Payload>(
+  {db}: Pick<Dependencies, 'db'>,
+  job: Job<Payload>,
+  payload: Payload,
+  {runAt, jobKey}: EnqueueOptions = {},
+): Promise<void> {
+  await db.execute(sql`
+    select graphile_worker.add_job(
+      ${job.name},
+      ${JSON.stringify(payload)}::json,
+      run_at => ${runAt ?? null},
+      max_attempts => ${job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT},
+      priority => ${job.priority ?? 0},
+      job_key => ${jobKey ?? null},
+      job_key_mode => 'preserve_run_at'
+    )`);
+}

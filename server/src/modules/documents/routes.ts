@@ -1,0 +1,77 @@
+import {receiveMultipart} from '../../http/multipart.ts';
+import {createPageSchema, pageQuerySchema} from '../../http/pagination.ts';
+import {defineRoute, unwrapCreateResult} from '../../http/route.ts';
+import {idParamsSchema} from '../../http/schemas.ts';
+import {sendFile} from '../../http/sendFile.ts';
+import {MAX_FILE_SIZE_BYTES} from '../../limits.ts';
+import {getDocument, listDocuments} from './queries.ts';
+import {documentQuerySchema, documentSchema, documentVersionSchema, uploadFieldsSchema} from './schemas.ts';
+import {uploadDocument} from './uploadDocument.ts';
+import {listVersions, openVersionFile, openVersionPreview} from './versions.ts';
+
+export const documentRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/documents',
+    operationId: 'uploadDocument',
+    summary: 'Upload a document, a new version of one, or an attachment',
+    multipartFields: uploadFieldsSchema,
+    status: 201,
+    response: documentSchema,
+    async handle(context, {request, response}) {
+      const options = {fieldsSchema: uploadFieldsSchema, maxSizeBytes: MAX_FILE_SIZE_BYTES};
+      return unwrapCreateResult(
+        response,
+        await receiveMultipart(request, options, upload => uploadDocument(context, upload)),
+      );
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents',
+    operationId: 'listDocuments',
+    summary: 'List the documents that the caller can read',
+    query: documentQuerySchema,
+    response: createPageSchema('DocumentPage', documentSchema),
+    handle: (context, {query}) => listDocuments(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/:id',
+    operationId: 'getDocument',
+    summary: 'Get a document',
+    params: idParamsSchema,
+    response: documentSchema,
+    handle: (context, {params}) => getDocument(context, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/:id/versions',
+    operationId: 'listDocumentVersions',
+    summary: "List a document's versions, newest first",
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema('DocumentVersionPage', documentVersionSchema),
+    handle: (context, {params, query}) => listVersions(context, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/versions/:id/file',
+    operationId: 'getVersionFile',
+    summary: "Download a version's file; Range is honoured",
+    params: idParamsSchema,
+    responseContentType: 'application/octet-stream',
+    handle: async (context, {params, response}) =>
+      sendFile(context.fileStorage, await openVersionFile(context, params.id), response),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/versions/:id/preview',
+    operationId: 'getVersionPreview',
+    summary: "Download a version's preview; Range is honoured",
+    params: idParamsSchema,
+    responseContentType: 'application/octet-stream',
+    handle: async (context, {params, response}) =>
+      sendFile(context.fileStorage, await openVersionPreview(context, params.id), response),
+  }),
+];

@@ -1,0 +1,87 @@
+import {and, eq, gte, inArray, or} from 'drizzle-orm';
+import type {Dependencies, RequestContext} from '../../context.ts';
+import {containsText, getFirstRow, isAnyId} from '../../db/queries.ts';
+import {organisations, users} from '../../db/schema/accounts.ts';
+import {workspaceMembers} from '../../db/schema/workspaces.ts';
+import {createFieldError} from '../../http/ApiError.ts';
+import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import {assertWorkspaceMember} from '../workspaces/membership.ts';
+import {hasMinimumRole} from './policy.ts';
+import type {CurrentUser, User, UserQuery} from './schemas.ts';
+
+export const userColumns = {
+  id: users.id,
+  orgId: users.orgId,
+  name: users.name,
+  email: users.email,
+  role: users.role,
+  active: users.active,
+  createdAt: users.createdAt,
+};
+
+export async function getCurrentUser({db}: Pick<Dependencies, 'db'>, userId: string): Promise<CurrentUser> {
+  const user = getFirstRow(
+    await db
+      .select({...userColumns, organisation: organisations})
+      .from(users)
+      .innerJoin(organisations, eq(organisations.id, users.orgId))
+      .where(eq(users.id, userId)),
+  );
+  const isManager = hasMinimumRole(user, 'manager');
+  return {
+    ...user,
+    capabilities: {
+      canCreateWorkspace: isManager,
+      canCreateChannel: isManager,
+      canAssignTasks: isManager,
+      canUploadPrivately: isManager,
+      canDecideOrders: isManager,
+      canAdminister: hasMinimumRole(user, 'admin'),
+    },
+  };
+}
+
+export async function listActiveUsers(
+  context: RequestContext,
+  {query, workspaceId, minimumRole, cursor, limit}: UserQuery,
+): Promise<Page<User>> {
+  const {db, user} = context;
+  if (workspaceId && user.role !== 'admin') {
+    await assertWorkspaceMember(context, workspaceId);
+  }
+  const memberIds = workspaceId
+    ? db
+        .select({id: workspaceMembers.userId})
+        .from(workspaceMembers)
+        .where(eq(workspaceMembers.workspaceId, workspaceId))
+    : undefined;
+  const rows = await db
+    .select(userColumns)
+    .from(users)
+    .where(
+      and(
+        eq(users.orgId, user.orgId),
+        eq(users.active, true),
+        query ? or(containsText(users.name, query), containsText(users.email, query)) : undefined,
+        memberIds && inArray(users.id, memberIds),
+        minimumRole && gte(users.role, minimumRole),
+        isAfterSortKey([users.name, users.id], 'asc', decodeCursor(nameCursorSchema, cursor)),
+      ),
+    )
+    .orderBy(users.name, users.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, row => [row.name, row.id]);
+}
+
+/** Throws a `validation_failed` on `field` unless every id is an active user of the caller's organisation. */
+export async function assertActiveUsers({db, user}: RequestContext, userIds: string[], field: string): Promise<void> {
+  const rows = await db
+    .select({id: users.id})
+    .from(users)
+    .where(and(isAnyId(users.id, userIds), eq(users.orgId, user.orgId), eq(users.active, true)));
+  const activeIds = new Set(rows.map(row => row.id));
+  const unknownId = userIds.find(userId => !activeIds.has(userId));
+  if (unknownId) {
+    throw createFieldError(field, `${unknownId} is not an active user of the organisation`);
+  }
+}

@@ -1,0 +1,5 @@
+import type {ServerModule} from '../serverModule.ts';
+import {sendInvitationJob} from './invitation.ts';
+import {userRoutes} from './routes.ts';
+
+export const usersModule: ServerModule = {routes: userRoutes, jobs: [sendInvitationJob]};

@@ -1,0 +1,36 @@
+import {createPageSchema} from '../../http/pagination.ts';
+import {defineRoute} from '../../http/route.ts';
+import {createUser} from './createUser.ts';
+import {getCurrentUser, listActiveUsers} from './directory.ts';
+import {currentUserSchema, newUserSchema, userQuerySchema, userSchema} from './schemas.ts';
+
+export const userRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/me',
+    operationId: 'getCurrentUser',
+    summary: 'Get the signed-in user',
+    response: currentUserSchema,
+    handle: context => getCurrentUser(context, context.user.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/users',
+    operationId: 'listUsers',
+    summary: 'List active users by name',
+    query: userQuerySchema,
+    response: createPageSchema('UserPage', userSchema),
+    handle: (context, {query}) => listActiveUsers(context, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/admin/users',
+    operationId: 'createUser',
+    summary: 'Add a user and e-mail an invitation',
+    minimumRole: 'admin',
+    body: newUserSchema,
+    status: 201,
+    response: userSchema,
+    handle: (context, {body}) => createUser(context, body),
+  }),
+];

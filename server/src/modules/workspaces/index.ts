@@ -1,0 +1,4 @@
+import type {ServerModule} from '../serverModule.ts';
+import {workspaceRoutes} from './routes.ts';
+
+export const workspacesModule: ServerModule = {routes: workspaceRoutes};

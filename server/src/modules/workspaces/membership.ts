@@ -1,0 +1,28 @@
+import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {Dependencies, RequestContext} from '../../context.ts';
+import {workspaceMembers} from '../../db/schema/workspaces.ts';
+import {createNotFoundError} from '../../http/ApiError.ts';
+
+/** Matches rows whose `workspaceId` is a workspace of `userId`. */
+export function isInWorkspacesOf(workspaceId: SQLWrapper, userId: string | SQLWrapper): SQL {
+  return sql`${workspaceId} in (select workspace_id from ${workspaceMembers} where user_id = ${userId})`;
+}
+
+/** Throws `not_found` unless the caller is a member. An administrator is no exception. */
+export async function assertWorkspaceMember({db, user}: RequestContext, workspaceId: string): Promise<void> {
+  const membershipCount = await db.$count(
+    workspaceMembers,
+    and(eq(workspaceMembers.workspaceId, workspaceId), eq(workspaceMembers.userId, user.id)),
+  );
+  if (membershipCount === 0) {
+    throw createNotFoundError('workspace', workspaceId);
+  }
+}
+
+export async function listWorkspaceMemberIds({db}: Pick<Dependencies, 'db'>, workspaceId: string): Promise<string[]> {
+  const rows = await db
+    .select({userId: workspaceMembers.userId})
+    .from(workspaceMembers)
+    .where(eq(workspaceMembers.workspaceId, workspaceId));
+  return rows.map(row => row.userId);
+}
