@@ -1,5 +1,15 @@
-import type {ReactElement} from 'react';
-import {Text, View} from 'react-native';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {colorScheme} from 'nativewind';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import RootErrorBoundary from './src/components/states/RootErrorBoundary';
+import {AppServicesContext} from './src/hooks/useAppServices';
+import RootNavigator from './src/navigation/RootNavigator';
+import {createAppServices} from './src/services/createAppServices';
+import {useAppearanceStore} from './src/stores/useAppearanceStore';
 import type {AppConfig} from './src/types/appConfig';
 import type {NativeServices} from './src/types/nativeServices';
 
@@ -8,10 +18,41 @@ interface AppProps {
   config: AppConfig;
 }
 
-export default function App(_props: AppProps): ReactElement {
+function ServicesRoot({nativeServices, config}: AppProps): ReactElement {
+  const [appServices] = useState(() => createAppServices(nativeServices, config));
+  const [startError, setStartError] = useState<unknown>();
+
+  useEffect(() => {
+    appServices.startApp().catch(setStartError);
+    return appServices.stopApp;
+  }, [appServices]);
+
+  if (startError) {
+    throw startError;
+  }
   return (
-    <View className="flex-1 items-center justify-center bg-brand">
-      <Text className="font-bold text-4xl text-on-brand">Portico</Text>
-    </View>
+    <AppServicesContext value={appServices}>
+      <QueryClientProvider client={appServices.queryClient}>
+        <RootNavigator />
+      </QueryClientProvider>
+    </AppServicesContext>
+  );
+}
+
+export default function App(appProps: AppProps): ReactElement {
+  const themePreference = useAppearanceStore(state => state.themePreference);
+  useEffect(() => colorScheme.set(themePreference), [themePreference]);
+
+  return (
+    <GestureHandlerRootView style={{flex: 1}}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar barStyle="light-content" />
+          <RootErrorBoundary>
+            <ServicesRoot {...appProps} />
+          </RootErrorBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

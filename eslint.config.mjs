@@ -41,6 +41,7 @@ export default defineConfig(
       curly: 'error',
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      '@typescript-eslint/no-empty-object-type': ['error', {allowInterfaces: 'with-single-extends'}],
       '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
     },
   },

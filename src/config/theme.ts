@@ -65,7 +65,7 @@ export const CHART_SERIES_COLORS: Record<ColorScheme, string[]> = {
 
 /** One family per weight: Android does not select a custom font's file by `fontWeight`. */
 export const FONT_FAMILIES = {
-  regular: 'Manrope-Regular',
+  normal: 'Manrope-Regular',
   medium: 'Manrope-Medium',
   semibold: 'Manrope-SemiBold',
   bold: 'Manrope-Bold',

@@ -39,8 +39,7 @@ export interface PickedFile extends LocalFile {
 export type FileSource = 'file' | 'photo' | 'camera';
 
 export type PickResult =
-  | {status: 'picked'; file: PickedFile}
-  | {status: 'cancelled' | 'permission_denied' | 'camera_unavailable'};
+  {status: 'picked'; file: PickedFile} | {status: 'cancelled' | 'permission_denied' | 'camera_unavailable'};
 
 export interface FilePicker {
   pickFile(source: FileSource): Promise<PickResult>;
@@ -72,7 +71,7 @@ export interface DownloadRequest extends TransferRequest {
 
 /** Both calls resolve for every HTTP status, and reject on a transport error or when `signal` aborts. */
 export interface FileTransfer {
-  uploadFile(request: UploadRequest): Promise<{status: number; body: string}>;
+  uploadFromPath(request: UploadRequest): Promise<{status: number; body: string}>;
   /** Writes the response body to `destinationPath` whatever the status. */
-  downloadFile(request: DownloadRequest): Promise<{status: number}>;
+  downloadToPath(request: DownloadRequest): Promise<{status: number}>;
 }

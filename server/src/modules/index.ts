@@ -7,6 +7,7 @@ import {notificationsModule} from './notifications/index.ts';
 import {organisationsModule} from './organisations/index.ts';
 import type {ServerModule} from './serverModule.ts';
 import {usersModule} from './users/index.ts';
+import {userReferenceSchema} from './users/schemas.ts';
 import {workspacesModule} from './workspaces/index.ts';
 
 export const serverModules: ServerModule[] = [
@@ -25,6 +26,6 @@ export const jobs = serverModules.flatMap(serverModule => serverModule.jobs ?? [
 export const commands = serverModules.flatMap(serverModule => serverModule.commands ?? []);
 export const socketHandlers = serverModules.flatMap(serverModule => serverModule.socketHandlers ?? []);
 export const socketPayloadSchemas = Object.assign(
-  {EntityChange: entityChangeSchema},
+  {EntityChange: entityChangeSchema, UserReference: userReferenceSchema},
   ...serverModules.map(serverModule => serverModule.socketPayloadSchemas),
 );

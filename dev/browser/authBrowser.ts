@@ -1,0 +1,3 @@
+import type {AuthBrowser} from '../../src/types/nativeServices';
+
+export const browserAuthBrowser: AuthBrowser = {openAuthSession: async () => null};

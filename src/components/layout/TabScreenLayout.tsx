@@ -1,0 +1,24 @@
+import {DrawerActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import IconButton from '../primitives/IconButton';
+import ScreenLayout, {type ScreenLayoutProps} from './ScreenLayout';
+
+/** The layout of a tab's root screen, whose header opens the drawer. */
+export default function TabScreenLayout(
+  layoutProps: Omit<ScreenLayoutProps, 'leadingButton' | 'actions'>,
+): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      leadingButton={
+        <IconButton
+          icon="menu"
+          label="Open menu"
+          color="on-brand"
+          onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+        />
+      }
+    />
+  );
+}

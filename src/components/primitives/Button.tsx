@@ -1,0 +1,76 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, Pressable, View} from 'react-native';
+import type {ColorToken} from '../../config/theme';
+import {NEEDS_CONNECTION_LABEL, useIsConnectionMissing} from '../../hooks/useIsOnline';
+import {useTheme} from '../../hooks/useTheme';
+import {mergeClasses} from '../../utils/mergeClasses';
+import Icon, {type IconName} from './Icon';
+import Text from './Text';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSubtle' | 'link';
+
+const VARIANT_STYLES: Record<ButtonVariant, {backgroundClass: string; textClass: string; color: ColorToken}> = {
+  primary: {backgroundClass: 'bg-action', textClass: 'text-on-brand', color: 'on-brand'},
+  secondary: {backgroundClass: 'bg-surface-muted', textClass: 'text-foreground', color: 'foreground'},
+  danger: {backgroundClass: 'bg-danger-fill', textClass: 'text-on-brand', color: 'on-brand'},
+  dangerSubtle: {backgroundClass: 'bg-danger-subtle', textClass: 'text-danger', color: 'danger'},
+  link: {backgroundClass: 'bg-transparent', textClass: 'text-accent', color: 'accent'},
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Disables the button while offline, with the note "Needs connection". */
+  needsConnection?: boolean;
+  className?: string;
+}
+
+export default function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  needsConnection,
+  className,
+}: ButtonProps): ReactElement {
+  const {colors} = useTheme();
+  const isConnectionMissing = useIsConnectionMissing(needsConnection);
+  const {backgroundClass, textClass, color} = VARIANT_STYLES[variant];
+  return (
+    <View className={className}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-busy={isLoading}
+        disabled={isDisabled || isLoading || isConnectionMissing}
+        onPress={() => onPress()}
+        className={mergeClasses(
+          'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-70',
+          backgroundClass,
+          (isDisabled || isConnectionMissing) && 'opacity-40',
+        )}>
+        {isLoading ? (
+          <ActivityIndicator color={colors[color]} />
+        ) : (
+          <>
+            {icon && <Icon name={icon} size={18} color={color} />}
+            <Text variant="rowTitle" className={mergeClasses('shrink text-center', textClass)}>
+              {label}
+            </Text>
+          </>
+        )}
+      </Pressable>
+      {isConnectionMissing && (
+        <Text variant="caption" className="mt-1 text-center">
+          {NEEDS_CONNECTION_LABEL}
+        </Text>
+      )}
+    </View>
+  );
+}

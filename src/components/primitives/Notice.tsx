@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {mergeClasses} from '../../utils/mergeClasses';
+import Icon, {type IconName} from './Icon';
+import Text from './Text';
+import {TONE_STYLES, type Tone} from './tones';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export default function Notice({message, tone = 'accent', icon = 'information-outline'}: NoticeProps): ReactElement {
+  const {backgroundClass, textClass, color} = TONE_STYLES[tone];
+  return (
+    <View
+      accessible
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      className={mergeClasses('flex-row gap-2 rounded-xl p-3', backgroundClass)}>
+      <Icon name={icon} size={20} color={color} />
+      <Text className={mergeClasses('flex-1 font-medium', textClass)}>{message}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import type {ReactElement} from 'react';
+import Text from './Text';
+
+interface SectionTitleProps {
+  children: string;
+}
+
+export default function SectionTitle({children}: SectionTitleProps): ReactElement {
+  return (
+    <Text role="heading" variant="sectionTitle">
+      {children}
+    </Text>
+  );
+}

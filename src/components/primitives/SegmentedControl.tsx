@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import Card from './Card';
+import Text from './Text';
+
+const SLIDE_DURATION_MS = 160;
+
+interface SegmentedControlProps<Value extends string> {
+  segments: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export default function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const widthPercent = 100 / segments.length;
+  const leftPercent = widthPercent * segments.findIndex(segment => segment.value === value);
+  const pillStyle = useAnimatedStyle(
+    () => ({left: withTiming(`${leftPercent}%` as const, {duration: SLIDE_DURATION_MS})}),
+    [leftPercent],
+  );
+  return (
+    <Card className="px-1.5 py-0">
+      <View role="tablist" className="flex-row">
+        <Animated.View style={[{position: 'absolute', top: 6, bottom: 6, width: `${widthPercent}%`}, pillStyle]}>
+          <View className="flex-1 rounded-xl bg-selection" />
+        </Animated.View>
+        {segments.map(segment => (
+          <Pressable
+            key={segment.value}
+            role="tab"
+            aria-selected={segment.value === value}
+            onPress={() => onChange(segment.value)}
+            className="min-h-12 flex-1 items-center justify-center px-1 py-2 active:opacity-70">
+            <Text
+              variant="rowTitle"
+              className={segment.value === value ? 'text-center text-on-brand' : 'text-center text-foreground-muted'}>
+              {segment.label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import {useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode} from 'react';
+import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {FORM_MAX_WIDTH} from '../../config/theme';
+import {SheetContext} from '../../hooks/useCloseSheet';
+import {useTheme} from '../../hooks/useTheme';
+import Text from '../primitives/Text';
+
+const LIST_HEIGHT_RATIO = 0.7;
+
+interface BottomSheetProps {
+  title?: string;
+  /** Set when `children` scroll by themselves. The sheet then has a fixed height and is not dragged. */
+  hasList?: boolean;
+  /** Buttons with `className="flex-1"`. They stay visible above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a component that is passed to `openSheet`. */
+export default function BottomSheet({title, hasList = false, footer, children}: BottomSheetProps): ReactElement {
+  const controls = useContext(SheetContext);
+  const {colors} = useTheme();
+  const {height} = useWindowDimensions();
+
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    controls?.sheetRef.current?.show();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      controls?.sheetRef.current?.hide();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [controls]);
+
+  return (
+    <ActionSheet
+      ref={controls?.sheetRef}
+      onClose={controls?.onClosed}
+      isModal={false}
+      // The library's own back handler outlives a sheet that is rotated or unmounted, and would swallow later presses.
+      closeOnPressBack={false}
+      gestureEnabled={!hasList}
+      headerAlwaysVisible
+      defaultOverlayOpacity={0.6}
+      backdropProps={{role: 'button', 'aria-label': 'Close sheet'}}
+      indicatorStyle={{width: 48, height: 4, marginTop: 8, backgroundColor: colors['control-outline']}}
+      containerStyle={{
+        width: '100%',
+        maxWidth: FORM_MAX_WIDTH,
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
+        backgroundColor: colors.surface,
+      }}>
+      {title && (
+        <Text role="heading" variant="sectionTitle" numberOfLines={2} className="px-4 pt-2">
+          {title}
+        </Text>
+      )}
+      {hasList ? (
+        <View className="shrink pt-2" style={{height: height * LIST_HEIGHT_RATIO}}>
+          {children}
+        </View>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
+        </ScrollView>
+      )}
+      {footer && <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View>}
+    </ActionSheet>
+  );
+}

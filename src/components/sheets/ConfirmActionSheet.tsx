@@ -1,0 +1,68 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import type {ErrorMessages} from '../../api/errorMessages';
+import {useCloseSheet} from '../../hooks/useCloseSheet';
+import ErrorNotice from '../forms/ErrorNotice';
+import Button from '../primitives/Button';
+import type {IconName} from '../primitives/Icon';
+import IconDisc from '../primitives/IconDisc';
+import Text from '../primitives/Text';
+import BottomSheet from './BottomSheet';
+import {useSheetAction} from './useSheetAction';
+
+interface ConfirmActionSheetProps {
+  icon: IconName;
+  title: string;
+  /** The consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The sheet waits for a returned promise. It stays open on a rejection, which it shows, and on false. */
+  onConfirm: () => unknown;
+  isDestructive?: boolean;
+  needsConnection?: boolean;
+  errorMessages?: ErrorMessages;
+  children?: ReactNode;
+}
+
+export default function ConfirmActionSheet({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  isDestructive,
+  needsConnection,
+  errorMessages,
+  children,
+}: ConfirmActionSheetProps): ReactElement {
+  const closeSheet = useCloseSheet();
+  const confirmation = useSheetAction(onConfirm);
+  return (
+    <BottomSheet
+      footer={
+        <>
+          <Button className="flex-1" variant="secondary" label={cancelLabel} onPress={closeSheet} />
+          <Button
+            className="flex-1"
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            needsConnection={needsConnection}
+            isLoading={confirmation.isPending}
+            onPress={confirmation.mutate}
+          />
+        </>
+      }>
+      <View className="items-center gap-1">
+        <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={70} />
+        <Text role="heading" variant="sectionTitle" className="mt-2 text-center">
+          {title}
+        </Text>
+        <Text className="text-center text-foreground-muted">{message}</Text>
+      </View>
+      {children}
+      <ErrorNotice error={confirmation.error} messages={errorMessages} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import type {ErrorMessages} from '../../api/errorMessages';
+import {useCloseSheet} from '../../hooks/useCloseSheet';
+import {createRequiredRule, type TextRule} from '../../utils/fieldRules';
+import ErrorNotice from '../forms/ErrorNotice';
+import FormTextField from '../forms/FormTextField';
+import type {TextFieldProps} from '../forms/TextField';
+import Button from '../primitives/Button';
+import BottomSheet from './BottomSheet';
+import {useSheetAction} from './useSheetAction';
+
+interface TextPromptSheetProps extends TextFieldProps {
+  title: string;
+  initialValue?: string;
+  submitLabel: string;
+  rule?: TextRule;
+  /** An online write. Receives the trimmed text. */
+  onSubmit: (text: string) => Promise<unknown>;
+  errorMessages?: ErrorMessages;
+}
+
+export default function TextPromptSheet({
+  title,
+  initialValue = '',
+  submitLabel,
+  rule = createRequiredRule('Enter a name.'),
+  onSubmit,
+  errorMessages,
+  ...fieldProps
+}: TextPromptSheetProps): ReactElement {
+  const closeSheet = useCloseSheet();
+  const {control, handleSubmit} = useForm({defaultValues: {text: initialValue}});
+  const submission = useSheetAction(onSubmit);
+  const submitForm = handleSubmit(({text}) => submission.mutate(text.trim()));
+  return (
+    <BottomSheet
+      title={title}
+      footer={
+        <>
+          <Button className="flex-1" variant="secondary" label="Cancel" onPress={closeSheet} />
+          <Button
+            className="flex-1"
+            label={submitLabel}
+            needsConnection
+            isLoading={submission.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <FormTextField
+        control={control}
+        name="text"
+        rule={rule}
+        isRequired
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+        {...fieldProps}
+      />
+      <ErrorNotice error={submission.error} messages={errorMessages} />
+    </BottomSheet>
+  );
+}

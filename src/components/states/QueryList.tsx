@@ -1,0 +1,81 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator, View} from 'react-native';
+import {useBottomInset} from '../../hooks/useBottomInset';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useTheme} from '../../hooks/useTheme';
+import RowCell from '../primitives/RowCell';
+import RowsSkeleton from '../skeleton/RowsSkeleton';
+import {getVisibleData, type QueryState} from './queryData';
+import QueryFallback from './QueryFallback';
+
+// Keeps the last item clear of a floating button.
+const BOTTOM_PADDING = 88;
+
+export interface ListQueryState<Item> extends QueryState<Item[]> {
+  hasNextPage?: boolean;
+  fetchNextPage?(options: {cancelRefetch: boolean}): Promise<unknown>;
+}
+
+interface QueryListProps<Item> {
+  query: ListQueryState<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** `rows` share one card. `cards` draw their own. */
+  variant?: 'rows' | 'cards';
+  /** Scrolls with the list, and stays while it is loading or empty. */
+  header?: ReactElement;
+  emptyState: ReactElement | null;
+  skeleton?: ReactElement;
+}
+
+/** A virtualised, paged list with pull to refresh and the loading, empty, error and offline states. */
+export default function QueryList<Item extends {id: string}>({
+  query,
+  renderItem,
+  variant = 'rows',
+  header,
+  emptyState,
+  skeleton = <RowsSkeleton />,
+}: QueryListProps<Item>): ReactElement {
+  const {colors} = useTheme();
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = getVisibleData(query);
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderCell({item, index}: {item: Item; index: number}): ReactElement {
+    if (variant === 'cards') {
+      return <View className="pb-3">{renderItem(item, index)}</View>;
+    }
+    return (
+      <RowCell isFirst={index === 0} isLast={item === items?.at(-1)}>
+        {renderItem(item, index)}
+      </RowCell>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items ?? []}
+      keyExtractor={item => item.id}
+      renderItem={renderCell}
+      ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
+      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={
+        query.hasNextPage && isOnline ? <ActivityIndicator className="py-4" color={colors.accent} /> : null
+      }
+      onEndReached={() => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
+      refreshing={isRefreshing && isOnline}
+      onRefresh={refreshList}
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{flexGrow: 1, padding: 12, paddingBottom: useBottomInset() + BOTTOM_PADDING}}
+    />
+  );
+}

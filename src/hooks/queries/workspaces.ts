@@ -1,0 +1,70 @@
+import {queryOptions, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  addWorkspaceMember,
+  createWorkspace,
+  listUsers,
+  listWorkspaces,
+  removeWorkspaceMember,
+  updateWorkspace,
+  type NewWorkspace,
+  type User,
+  type Workspace,
+  type WorkspaceChanges,
+} from '../../api/generated';
+import {useWorkspaceStore} from '../../stores/useWorkspaceStore';
+import {createPagedQueryOptions, fetchAllPages, type PagedQuery} from './paging';
+import {useServerMutation, type ServerMutation} from './useServerMutation';
+
+export const workspacesQueryOptions = queryOptions({
+  queryKey: ['workspace', 'list'],
+  queryFn: () => fetchAllPages(listWorkspaces),
+});
+
+/** For an administrator this includes workspaces of which they are not a member. */
+export function useWorkspaces(): UseQueryResult<Workspace[]> {
+  return useQuery(workspacesQueryOptions);
+}
+
+export function useJoinedWorkspaces(): Workspace[] {
+  return useWorkspaces().data?.filter(workspace => workspace.isMember) ?? [];
+}
+
+/** The workspace chosen in the switcher, or else the user's first. */
+export function useCurrentWorkspace(): Workspace | undefined {
+  const workspaces = useJoinedWorkspaces();
+  const selectedWorkspaceId = useWorkspaceStore(state => state.selectedWorkspaceId);
+  return workspaces.find(workspace => workspace.id === selectedWorkspaceId) ?? workspaces[0];
+}
+
+export function useWorkspaceMembers(workspaceId: string): PagedQuery<User> {
+  return useInfiniteQuery(
+    createPagedQueryOptions(['workspace', workspaceId, 'members'], cursor => listUsers({workspaceId, cursor})),
+  );
+}
+
+export function useCreateWorkspace(): ServerMutation<Workspace, NewWorkspace> {
+  return useServerMutation('workspace', createWorkspace, {successMessage: 'Workspace created', isErrorHandled: true});
+}
+
+export function useRenameWorkspace(workspaceId: string): ServerMutation<Workspace, string> {
+  return useServerMutation('workspace', name => updateWorkspace(workspaceId, {name}), {isErrorHandled: true});
+}
+
+export function useSetDefaultLevel(workspaceId: string): ServerMutation<Workspace, WorkspaceChanges['defaultLevel']> {
+  return useServerMutation('workspace', defaultLevel => updateWorkspace(workspaceId, {defaultLevel}));
+}
+
+export function useAddWorkspaceMembers(workspaceId: string): ServerMutation<unknown, string[]> {
+  return useServerMutation(
+    'workspace',
+    userIds => Promise.all(userIds.map(userId => addWorkspaceMember(workspaceId, userId))),
+    {successMessage: 'Members added'},
+  );
+}
+
+export function useRemoveWorkspaceMember(workspaceId: string): ServerMutation<void, string> {
+  return useServerMutation('workspace', userId => removeWorkspaceMember(workspaceId, userId), {
+    successMessage: 'Member removed',
+    isErrorHandled: true,
+  });
+}

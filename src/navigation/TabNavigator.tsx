@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import DocumentsScreen from '../screens/app/Documents/DocumentsScreen';
+import HomeScreen from '../screens/app/Home/HomeScreen';
+import type {TabParams} from '../types/navigation';
+import TabBar from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export default function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={tabBarProps => <TabBar {...tabBarProps} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Documents" component={DocumentsScreen} />
+    </Tab.Navigator>
+  );
+}

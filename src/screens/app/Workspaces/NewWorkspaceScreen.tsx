@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {Controller, useForm} from 'react-hook-form';
+import type {UserReference, Workspace} from '../../../api/generated';
+import ErrorNotice from '../../../components/forms/ErrorNotice';
+import FormTextField from '../../../components/forms/FormTextField';
+import UsersField from '../../../components/forms/UsersField';
+import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import Button from '../../../components/primitives/Button';
+import {useCreateWorkspace} from '../../../hooks/queries/workspaces';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {selectWorkspace} from '../../../stores/useWorkspaceStore';
+import type {RootScreenProps} from '../../../types/navigation';
+import {createRequiredRule} from '../../../utils/fieldRules';
+
+interface WorkspaceForm {
+  name: string;
+  members: UserReference[];
+}
+
+export default function NewWorkspaceScreen({navigation}: RootScreenProps<'NewWorkspace'>): ReactElement {
+  const user = useCurrentUser();
+  const createWorkspace = useCreateWorkspace();
+  const {control, handleSubmit, formState} = useForm<WorkspaceForm>({defaultValues: {name: '', members: []}});
+  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+
+  function enterWorkspace(workspace: Workspace): void {
+    selectWorkspace(workspace.id);
+    markSaved();
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit(({name, members}) =>
+    createWorkspace.mutate({name, memberIds: members.map(member => member.id)}, {onSuccess: enterWorkspace}),
+  );
+
+  return (
+    <ScreenLayout title="New workspace">
+      <ScrollContent isForm>
+        <FormTextField
+          control={control}
+          name="name"
+          rule={createRequiredRule('Enter a name.')}
+          label="Name"
+          isRequired
+          icon="account-group-outline"
+          placeholder="Such as Operations"
+        />
+        <Controller
+          control={control}
+          name="members"
+          render={({field}) => (
+            <UsersField
+              label="Members"
+              hint="You join automatically, and can add people later."
+              excludedIds={[user.id]}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <ErrorNotice error={createWorkspace.error} />
+        <Button label="Create workspace" needsConnection isLoading={createWorkspace.isPending} onPress={submitForm} />
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,90 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createTestTeam, createTestUser} from '../../../../test/backend';
+import {fillField, pressButton, pressControl, pressHardwareBack, pressTab, renderApp} from '../../../../test/renderApp';
+
+async function openWorkspaces(user) {
+  const device = await renderApp(user);
+  await pressTab('More');
+  await pressButton('Workspaces');
+  await screen.findByRole('button', {name: /^Operations/});
+  return device;
+}
+
+test('a created workspace becomes the current one', async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+
+  await pressButton('New workspace');
+  await fillField('Name', 'Sales');
+  await pressButton('Create workspace');
+
+  expect(await screen.findByRole('button', {name: /^Sales/})).toHaveTextContent(/Current/);
+});
+
+test('leaving the form with a typed name asks first', async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('New workspace');
+  await fillField('Name', 'Sales');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a member is not offered a new workspace', async () => {
+  await openWorkspaces((await createTestTeam()).member);
+
+  expect(screen.queryByRole('button', {name: 'New workspace'})).toBeNull();
+});
+
+test('a manager renames a workspace', async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('Operations');
+
+  await pressButton('Rename workspace');
+  await fillField('Name', 'Logistics');
+  await pressButton('Rename');
+
+  expect(await screen.findByText('Logistics')).toBeVisible();
+});
+
+test('a manager adds a member', async () => {
+  const {organisation, manager} = await createTestTeam();
+  await createTestUser(organisation, 'member', 'Mei Tanaka');
+  await openWorkspaces(manager);
+  await pressButton('Operations');
+
+  await pressButton('Add members');
+  await pressControl('checkbox', 'Mei Tanaka');
+  await pressButton('Add (1)');
+
+  expect(await screen.findByText('4 members')).toBeVisible();
+});
+
+test('a rename on another device appears live', async () => {
+  const {manager, member, workspace} = await createTestTeam();
+  await openWorkspaces(member);
+
+  await manager.patch(`/workspaces/${workspace.id}`, {name: 'Logistics'});
+
+  expect(await screen.findByText('Logistics')).toBeVisible();
+});
+
+test('creating a workspace needs a connection', async () => {
+  const device = await openWorkspaces((await createTestTeam()).manager);
+
+  await device.setAirplaneMode(true);
+
+  expect(screen.getByRole('button', {name: 'New workspace'})).toBeDisabled();
+  expect(screen.getByText('Needs connection')).toBeVisible();
+});
+
+test("Android's back button closes a sheet without leaving the screen", async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('Operations');
+  await pressButton('Rename workspace');
+
+  await pressHardwareBack();
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  expect(await screen.findByText('3 members')).toBeVisible();
+});

@@ -1,0 +1,24 @@
+import type {TextFieldProps} from '../../components/forms/TextField';
+
+export const ADDRESS_INPUT_PROPS = {
+  variant: 'underlined',
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies Partial<TextFieldProps>;
+
+export const EMAIL_INPUT_PROPS = {
+  ...ADDRESS_INPUT_PROPS,
+  label: 'E-mail address',
+  icon: 'email-outline',
+  autoComplete: 'username',
+} satisfies TextFieldProps;
+
+export const PASSWORD_INPUT_PROPS = {
+  variant: 'underlined',
+  icon: 'lock-outline',
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'go',
+} satisfies Partial<TextFieldProps>;

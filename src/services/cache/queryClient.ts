@@ -1,0 +1,45 @@
+import {MutationCache, QueryClient} from '@tanstack/react-query';
+import {hasErrorCode, isTransportError} from '../../api/ApiError';
+import {getErrorMessage} from '../../api/errorMessages';
+import type {Toast} from '../../types/nativeServices';
+
+const STALE_TIME_MS = 30_000;
+const MAX_RETRY_COUNT = 1;
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** Shown as a toast. */
+      successMessage?: string;
+      /** Set when the screen shows the error itself. Otherwise it is shown as a toast. */
+      isErrorHandled?: boolean;
+    };
+  }
+}
+
+function shouldRetryQuery(retryCount: number, error: unknown): boolean {
+  return retryCount < MAX_RETRY_COUNT && (isTransportError(error) || hasErrorCode(error, 'service_unavailable'));
+}
+
+export function createQueryClient(toast: Toast): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Cached data is what the app shows offline, so time alone never evicts it.
+      queries: {staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery},
+      // A mutation fails at once when offline. Writes that can wait go through the outbox.
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+    mutationCache: new MutationCache({
+      onSuccess(_data, _variables, _context, {meta}) {
+        if (meta?.successMessage) {
+          toast.showMessage(meta.successMessage);
+        }
+      },
+      onError(error, _variables, _context, {meta}) {
+        if (!meta?.isErrorHandled && !hasErrorCode(error, 'cancelled')) {
+          toast.showMessage(getErrorMessage(error));
+        }
+      },
+    }),
+  });
+}

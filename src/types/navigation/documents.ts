@@ -1,0 +1,3 @@
+export type DocumentStackParams = {
+  Document: {documentId: string};
+};

@@ -1,0 +1,4 @@
+export type PreviewStackParams = {
+  /** Without `versionId`, the current version. */
+  Preview: {documentId: string; versionId?: string};
+};

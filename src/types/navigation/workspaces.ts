@@ -1,0 +1,5 @@
+export type WorkspaceStackParams = {
+  Workspaces: undefined;
+  Workspace: {workspaceId: string};
+  NewWorkspace: undefined;
+};

@@ -1,0 +1,3 @@
+const BACKEND_PORT = Number(process.env.E2E_PORT ?? 3400);
+
+module.exports = {BACKEND_PORT, CONTROL_PORT: BACKEND_PORT + 1, PREVIEW_PORT: BACKEND_PORT + 2};
