@@ -9,6 +9,7 @@ import {createDatabaseIfMissing, loadDatabaseUrl} from './databases.ts';
 import {seedDemoData} from './demo/index.ts';
 import {TEST_LOGINS} from './demo/organisations.ts';
 import {findMailedCode, startMailbox} from './mailbox.ts';
+import {startMetricFeed} from './metricFeed.ts';
 import {DEVELOPMENT_SETTINGS, TEST_PASSWORD} from './settings.ts';
 
 function printMail(mail: Mail): void {
@@ -31,6 +32,7 @@ async function main(): Promise<void> {
   const server = await startServer(baseDependencies);
   stopOnSignal(server.stop);
   await seedDemoData(server.dependencies);
+  startMetricFeed(server.dependencies);
 
   console.log(`Server:  ${config.PUBLIC_URL}`);
   console.log(`Preview: http://localhost:${process.env.PREVIEW_PORT ?? 5173}`);

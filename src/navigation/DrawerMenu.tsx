@@ -25,7 +25,7 @@ export default function DrawerMenu({onClose}: DrawerMenuProps): ReactElement {
   const user = useCurrentUser();
   const {isDark} = useTheme();
 
-  function openScreen(screenName: 'Workspaces'): void {
+  function openScreen(screenName: 'Workspaces' | 'Settings' | 'Admin'): void {
     onClose();
     navigation.navigate(screenName);
   }
@@ -64,6 +64,20 @@ export default function DrawerMenu({onClose}: DrawerMenuProps): ReactElement {
           hasChevron
           onPress={() => openScreen('Workspaces')}
         />
+        <ListRow
+          title="Settings"
+          leading={<IconDisc icon="cog-outline" tone="success" />}
+          hasChevron
+          onPress={() => openScreen('Settings')}
+        />
+        {user.capabilities.canAdminister && (
+          <ListRow
+            title="Admin"
+            leading={<IconDisc icon="shield-account-outline" />}
+            hasChevron
+            onPress={() => openScreen('Admin')}
+          />
+        )}
         <View className="grow" />
         <Divider />
         <ListRow title="Sign out" leading={<IconDisc icon="logout" tone="danger" />} onPress={confirmSignOut} />

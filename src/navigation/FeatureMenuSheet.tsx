@@ -4,12 +4,16 @@ import {View} from 'react-native';
 import Tile from '../components/primitives/Tile';
 import BottomSheet from '../components/sheets/BottomSheet';
 import {useCloseSheet} from '../hooks/useCloseSheet';
+import {useCurrentUser} from '../hooks/useCurrentUser';
 
 export default function FeatureMenuSheet(): ReactElement {
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
+  const {canAdminister} = useCurrentUser().capabilities;
 
-  function openScreen(screenName: 'Workspaces'): void {
+  function openScreen(
+    screenName: 'Tasks' | 'Calendar' | 'Approvals' | 'Notifications' | 'Workspaces' | 'Admin' | 'Settings',
+  ): void {
     closeSheet();
     navigation.navigate(screenName);
   }
@@ -17,7 +21,13 @@ export default function FeatureMenuSheet(): ReactElement {
   return (
     <BottomSheet>
       <View className="flex-row flex-wrap">
+        <Tile icon="checkbox-marked-circle-outline" label="Tasks" onPress={() => openScreen('Tasks')} />
+        <Tile icon="calendar-month-outline" label="Calendar" onPress={() => openScreen('Calendar')} />
+        <Tile icon="stamper" label="Approvals" onPress={() => openScreen('Approvals')} />
+        <Tile icon="bell-outline" label="Notifications" onPress={() => openScreen('Notifications')} />
         <Tile icon="account-group-outline" label="Workspaces" onPress={() => openScreen('Workspaces')} />
+        {canAdminister && <Tile icon="shield-account-outline" label="Admin" onPress={() => openScreen('Admin')} />}
+        <Tile icon="cog-outline" label="Settings" onPress={() => openScreen('Settings')} />
       </View>
     </BottomSheet>
   );

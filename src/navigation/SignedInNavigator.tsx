@@ -5,6 +5,14 @@ import DrawerNavigator from './DrawerNavigator';
 import {RootStack} from './RootStack';
 import {documentScreens} from './stacks/documentScreens';
 import {previewScreens} from './stacks/previewScreens';
+import {adminScreens} from './stacks/adminScreens';
+import {approvalScreens} from './stacks/approvalScreens';
+import {calendarScreens} from './stacks/calendarScreens';
+import {chatScreens} from './stacks/chatScreens';
+import {dashboardScreens} from './stacks/dashboardScreens';
+import {notificationScreens} from './stacks/notificationScreens';
+import {settingsScreens} from './stacks/settingsScreens';
+import {taskScreens} from './stacks/taskScreens';
 import {workspaceScreens} from './stacks/workspaceScreens';
 import ThemedNavigationContainer from './ThemedNavigationContainer';
 
@@ -17,6 +25,14 @@ export default function SignedInNavigator(): ReactElement {
           <RootStack.Screen name="Main" component={DrawerNavigator} />
           {documentScreens}
           {previewScreens}
+          {adminScreens}
+          {approvalScreens}
+          {calendarScreens}
+          {chatScreens}
+          {dashboardScreens}
+          {notificationScreens}
+          {settingsScreens}
+          {taskScreens}
           {workspaceScreens}
         </RootStack.Navigator>
       </SheetHost>

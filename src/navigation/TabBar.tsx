@@ -9,7 +9,9 @@ import TabButton from './TabButton';
 
 const TABS: {name: keyof TabParams; icon: IconName; activeIcon: IconName}[] = [
   {name: 'Home', icon: 'home-outline', activeIcon: 'home'},
+  {name: 'Dashboards', icon: 'chart-box-outline', activeIcon: 'chart-box'},
   {name: 'Documents', icon: 'folder-outline', activeIcon: 'folder'},
+  {name: 'Chat', icon: 'message-text-outline', activeIcon: 'message-text'},
 ];
 
 export default function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {

@@ -1,13 +1,34 @@
 import type {CoreServices} from './coreServices';
 import {createUploads, type Uploads} from './documents/uploads';
+import {createChatService, type ChatService} from './chat/chatService';
+import {createCommentsService, type CommentsService} from './documents/commentsService';
+import {createDashboardsService, type DashboardsService} from './dashboards/dashboardsService';
+import {createEventsService, type EventsService} from './calendar/eventsService';
+import {createNotificationsService, type NotificationsService} from './notifications/notificationsService';
+import {createOfflineFilesService, type OfflineFilesService} from './offline/offlineFilesService';
+import {createTasksService, type TasksService} from './tasks/tasksService';
 
 /** Each of these is a `SessionService`. */
 export interface FeatureServices {
+  chat: ChatService;
+  comments: CommentsService;
+  dashboards: DashboardsService;
+  events: EventsService;
+  notifications: NotificationsService;
+  offlineFiles: OfflineFilesService;
+  tasks: TasksService;
   uploads: Uploads;
 }
 
 export function createFeatureServices(coreServices: CoreServices): FeatureServices {
   return {
+    chat: createChatService(coreServices),
+    comments: createCommentsService(coreServices),
+    dashboards: createDashboardsService(coreServices),
+    events: createEventsService(coreServices),
+    notifications: createNotificationsService(coreServices),
+    offlineFiles: createOfflineFilesService(coreServices),
+    tasks: createTasksService(coreServices),
     uploads: createUploads(coreServices),
   };
 }

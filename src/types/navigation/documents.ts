@@ -1,3 +1,5 @@
 export type DocumentStackParams = {
   Document: {documentId: string};
+  DeletedDocuments: undefined;
+  UnmanagedDocuments: undefined;
 };

@@ -5,6 +5,8 @@ import {runTransaction} from '../../db/transaction.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {removeWorkspaceGrants} from '../documents/workspaceDeparture.ts';
+import {removeChannelMemberships} from '../chat/workspaceDeparture.ts';
+import {removeEventAttendance} from '../events/workspaceDeparture.ts';
 import {assertActiveUsers} from '../users/directory.ts';
 import {getManagedWorkspace} from './queries.ts';
 
@@ -38,6 +40,8 @@ export function removeWorkspaceMember(context: RequestContext, workspaceId: stri
     if (rowCount === 0) {
       return;
     }
+    await removeChannelMemberships(transaction, workspaceId, userId);
+    await removeEventAttendance(transaction, workspaceId, userId);
     await removeWorkspaceGrants(transaction, workspaceId, userId);
     await recordAuditEntry(transaction, {
       action: 'member_removal',

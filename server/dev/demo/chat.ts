@@ -1,0 +1,3 @@
+import type {DemoOrganisation} from './organisations.ts';
+
+export async function seedChat(_demo: DemoOrganisation): Promise<void> {}

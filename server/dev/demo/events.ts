@@ -1,0 +1,3 @@
+import type {DemoOrganisation} from './organisations.ts';
+
+export async function seedEvents(_demo: DemoOrganisation): Promise<void> {}

@@ -1,0 +1,4 @@
+export type AdminStackParams = {
+  Admin: undefined;
+  AdminUsers: undefined;
+};

@@ -1,0 +1,4 @@
+export type ApprovalStackParams = {
+  Approvals: undefined;
+  PurchaseOrder: {orderId: string};
+};

@@ -1,0 +1,4 @@
+export type CalendarStackParams = {
+  Calendar: undefined;
+  Event: {eventId: string; occurrenceStart?: string};
+};

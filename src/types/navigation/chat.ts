@@ -1,0 +1,3 @@
+export type ChatStackParams = {
+  Thread: {channelId: string; aroundSequence?: number};
+};

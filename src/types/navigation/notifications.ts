@@ -1,0 +1,3 @@
+export type NotificationStackParams = {
+  Notifications: undefined;
+};

@@ -1,0 +1,4 @@
+export type SettingsStackParams = {
+  Settings: undefined;
+  SsoSettings: undefined;
+};

@@ -1,0 +1,4 @@
+export type TaskStackParams = {
+  Tasks: undefined;
+  Task: {taskId: string};
+};
