@@ -16,10 +16,9 @@ function connectSocket(url, token, extraHeaders) {
 
 /** Each HTTP method returns a Supertest request, so `.set(header, value)` can follow it. */
 export function createClient(accessToken, url = testServer.url) {
-  const createRequest = (method, path) =>
-    supertest(url)
-      [method](path)
-      .set(accessToken ? {Authorization: `Bearer ${accessToken}`} : {});
+  const agent = supertest(url);
+  const headers = accessToken ? {Authorization: `Bearer ${accessToken}`} : {};
+  const createRequest = (method, path) => agent[method](path).set(headers);
   return {
     get: (path, query = {}) => createRequest('get', path).query(query),
     post: (path, body) => createRequest('post', path).send(body),
