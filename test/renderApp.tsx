@@ -8,6 +8,8 @@ import {sendControlRequest} from './backend';
 import {startNetwork} from './network';
 import {BACKEND_PORT} from './ports';
 
+const SHEET_CLOSE_DURATION_MS = 200;
+
 const networks = [];
 const appStateListeners = new Set();
 const backPressListeners = new Set();
@@ -29,6 +31,9 @@ afterEach(async () => {
   await cleanupAsync();
   networks.splice(0).forEach(network => network.stop());
 });
+
+// The sheet library does not cancel its close timer on unmount, and the timer must fire before Jest's teardown.
+afterAll(() => new Promise(resolve => setTimeout(resolve, SHEET_CLOSE_DURATION_MS)));
 
 /** Creates a device without launching the app. With `user`, the device holds that user's session. */
 export async function createDevice(user, {sessionAgeMs = 0} = {}) {
