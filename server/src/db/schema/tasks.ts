@@ -1,0 +1,57 @@
+import {sql} from 'drizzle-orm';
+import {boolean, check, date, index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {defineInstant} from '../columns.ts';
+import {organisations, users} from './accounts.ts';
+import {documents} from './documents.ts';
+import {workspaces} from './workspaces.ts';
+
+export const taskStatusEnum = pgEnum('task_status', ['todo', 'in_progress', 'done']);
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organisations.id),
+    workspaceId: uuid()
+      .notNull()
+      .references(() => workspaces.id),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    assigneeId: uuid()
+      .notNull()
+      .references(() => users.id),
+    creatorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    dueDate: date(),
+    status: taskStatusEnum().notNull().default('todo'),
+    documentId: uuid().references(() => documents.id, {onDelete: 'set null'}),
+    createdAt: defineInstant().notNull().defaultNow(),
+    /** Set while `status` is `done`. */
+    completedAt: defineInstant(),
+    /** With `sortDate`, the list order: open tasks first, by due date, and undated ones last. */
+    isDone: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`status = 'done'`),
+    sortDate: date()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(due_date, date '9999-12-31')`),
+  },
+  table => {
+    const sortColumns = [table.isDone, table.sortDate, table.id] as const;
+    return [
+      index('tasks_organisation_index').on(table.orgId, ...sortColumns),
+      index('tasks_workspace_index').on(table.workspaceId, ...sortColumns),
+      index('tasks_assignee_index').on(table.assigneeId, ...sortColumns),
+      index('tasks_creator_index').on(table.creatorId, ...sortColumns),
+      index('tasks_document_index')
+        .on(table.documentId)
+        .where(sql`document_id is not null`),
+      check('tasks_completion_check', sql`completed_at is null or status = 'done'`),
+    ];
+  },
+);
+
+export type TaskRow = typeof tasks.$inferSelect;
