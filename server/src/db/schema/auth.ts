@@ -42,3 +42,16 @@ export const passwordResets = pgTable('password_resets', {
   codeHash: text().notNull(),
   expiresAt: defineInstant().notNull(),
 });
+
+export const authenticators = pgTable('authenticators', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id),
+  encryptedSecret: text().notNull(),
+  /** Null until the user confirms the enrolment with a code. */
+  confirmedAt: defineInstant(),
+  /** The TOTP time step of the newest accepted code. Only a later step is accepted. */
+  lastUsedStep: integer().notNull().default(0),
+  /** The unused recovery codes. */
+  recoveryCodeHashes: text().array().notNull().default([]),
+});
