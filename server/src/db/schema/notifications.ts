@@ -25,6 +25,8 @@ export const notifications = pgTable(
     channelId: uuid(),
     sequence: integer(),
     read: boolean().notNull().default(false),
+    /** Whether the notification goes into an e-mail if it stays unread. */
+    isEmailPending: boolean().notNull().default(false),
     createdAt: defineInstant().notNull(),
   },
   table => [
@@ -32,5 +34,8 @@ export const notifications = pgTable(
     index('notifications_unread_index')
       .on(table.userId)
       .where(sql`not read`),
+    index('notifications_email_index')
+      .on(table.createdAt)
+      .where(sql`is_email_pending and not read`),
   ],
 );
