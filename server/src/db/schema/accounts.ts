@@ -1,11 +1,12 @@
 import {sql} from 'drizzle-orm';
-import {boolean, index, pgEnum, pgTable, text, unique, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {boolean, check, index, pgEnum, pgTable, text, unique, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {defineInstant} from '../columns.ts';
 
 export const ssoTypeEnum = pgEnum('sso_type', ['saml', 'oauth', 'password']);
 /** In ascending order of privilege. */
 export const roleEnum = pgEnum('role', ['member', 'manager', 'admin']);
 export const deviceStatusEnum = pgEnum('device_status', ['active', 'revoked']);
+export const deletionStatusEnum = pgEnum('deletion_status', ['none', 'pending', 'rejected', 'erased']);
 
 export const organisations = pgTable('organisations', {
   id: uuid().primaryKey().defaultRandom(),
@@ -31,11 +32,15 @@ export const users = pgTable(
     active: boolean().notNull().default(true),
     passwordHash: text(),
     emailNotificationsEnabled: boolean().notNull().default(true),
+    /** The state of the user's latest data deletion request. */
+    deletionStatus: deletionStatusEnum().notNull().default('none'),
+    deletionRequestedAt: defineInstant(),
     createdAt: defineInstant().notNull().defaultNow(),
   },
   table => [
     unique('users_email_unique').on(table.orgId, table.email),
     index('users_name_index').on(table.orgId, table.name, table.id),
+    check('users_erased_inactive', sql`not (active and deletion_status = 'erased')`),
   ],
 );
 

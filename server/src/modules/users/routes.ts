@@ -1,8 +1,9 @@
 import {createPageSchema} from '../../http/pagination.ts';
 import {defineRoute} from '../../http/route.ts';
 import {createUser} from './createUser.ts';
+import {getDeletionRequest, requestDataDeletion} from './deletionRequests.ts';
 import {getCurrentUser, listActiveUsers} from './directory.ts';
-import {currentUserSchema, newUserSchema, userQuerySchema, userSchema} from './schemas.ts';
+import {currentUserSchema, deletionRequestSchema, newUserSchema, userQuerySchema, userSchema} from './schemas.ts';
 
 export const userRoutes = [
   defineRoute({
@@ -12,6 +13,22 @@ export const userRoutes = [
     summary: 'Get the signed-in user',
     response: currentUserSchema,
     handle: context => getCurrentUser(context, context.user.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/deletion-request',
+    operationId: 'getMyDeletionRequest',
+    summary: "Get the state of the caller's data deletion request",
+    response: deletionRequestSchema,
+    handle: getDeletionRequest,
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/me/deletion-request',
+    operationId: 'requestDataDeletion',
+    summary: "Ask the administrators to erase the caller's personal data",
+    response: deletionRequestSchema,
+    handle: requestDataDeletion,
   }),
   defineRoute({
     method: 'get',

@@ -1,7 +1,14 @@
 import {z} from 'zod';
-import {roleEnum, ssoTypeEnum} from '../../db/schema/accounts.ts';
+import {deletionStatusEnum, roleEnum, ssoTypeEnum} from '../../db/schema/accounts.ts';
 import {pageQuerySchema} from '../../http/pagination.ts';
-import {emailSchema, idSchema, instantSchema, nameSchema, searchTextSchema} from '../../http/schemas.ts';
+import {
+  booleanTextSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  searchTextSchema,
+} from '../../http/schemas.ts';
 
 export const roleSchema = z.enum(roleEnum.enumValues).meta({id: 'Role'});
 export const ssoTypeSchema = z.enum(ssoTypeEnum.enumValues).meta({id: 'SsoType'});
@@ -44,8 +51,50 @@ export const userQuerySchema = pageQuerySchema.extend({
 
 export const newUserSchema = z.object({name: nameSchema, email: emailSchema, role: roleSchema}).meta({id: 'NewUser'});
 
+export const userChangesSchema = z
+  .object({...newUserSchema.shape, active: z.boolean()})
+  .partial()
+  .meta({id: 'UserChanges'});
+
+const deletionStatusSchema = z.enum(deletionStatusEnum.enumValues).meta({id: 'DeletionStatus'});
+
+export const deletionRequestSchema = z
+  .object({status: deletionStatusSchema, requestedAt: instantSchema.nullable()})
+  .meta({id: 'DeletionRequest'});
+
+/** A user as administrators see them. */
+export const managedUserSchema = z
+  .object({...userSchema.shape, deletionStatus: deletionStatusSchema, deletionRequestedAt: instantSchema.nullable()})
+  .meta({id: 'ManagedUser'});
+
+export const managedUserQuerySchema = pageQuerySchema.extend({
+  query: searchTextSchema.optional(),
+  role: roleSchema.optional(),
+  active: booleanTextSchema.optional(),
+  deletionStatus: deletionStatusSchema.optional(),
+});
+
+export const userImportFieldsSchema = z.object({dryRun: booleanTextSchema.optional()});
+
+export const userImportResultSchema = z
+  .object({
+    importedCount: z.int(),
+    skippedCount: z.int(),
+    importedCountByRole: z.object({member: z.int(), manager: z.int(), admin: z.int()}),
+    sampleUsers: z
+      .array(z.object({name: z.string(), email: z.string(), role: roleSchema}))
+      .describe('The first new users, highest role first'),
+  })
+  .meta({id: 'UserImportResult'});
+
 export type UserReference = z.input<typeof userReferenceSchema>;
 export type User = z.input<typeof userSchema>;
 export type CurrentUser = z.input<typeof currentUserSchema>;
 export type UserQuery = z.output<typeof userQuerySchema>;
 export type NewUser = z.output<typeof newUserSchema>;
+export type UserChanges = z.output<typeof userChangesSchema>;
+export type DeletionRequest = z.input<typeof deletionRequestSchema>;
+export type ManagedUser = z.input<typeof managedUserSchema>;
+export type ManagedUserQuery = z.output<typeof managedUserQuerySchema>;
+export type UserImportFields = z.output<typeof userImportFieldsSchema>;
+export type UserImportResult = z.input<typeof userImportResultSchema>;

@@ -1,0 +1,22 @@
+import {ApiError} from '../http/ApiError.ts';
+
+const MAX_REPORTED_ROW_COUNT = 100;
+
+export interface CsvRowError {
+  rowNumber: number;
+  /** A sentence that the app shows as it is. */
+  message: string;
+}
+
+/** Refuses a file. `fieldErrors` has the key `row N` for each row, and `file` for the count of rows left out. */
+export function createCsvRowsError(rowErrors: CsvRowError[]): ApiError {
+  const entries = rowErrors
+    .slice(0, MAX_REPORTED_ROW_COUNT)
+    .map(({rowNumber, message}) => [`row ${rowNumber}`, message]);
+  if (rowErrors.length > MAX_REPORTED_ROW_COUNT) {
+    const rowCount = rowErrors.length.toLocaleString('en');
+    entries.unshift(['file', `${rowCount} rows need correcting. These are the first ${MAX_REPORTED_ROW_COUNT}.`]);
+  }
+  const message = entries.map(entry => entry.join(': ')).join(' ');
+  return new ApiError('validation_failed', message, {fieldErrors: Object.fromEntries(entries)});
+}

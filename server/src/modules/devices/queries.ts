@@ -1,0 +1,46 @@
+import {and, eq, getTableColumns, gte, or, type SQL} from 'drizzle-orm';
+import type {RequestContext} from '../../context.ts';
+import {containsText} from '../../db/queries.ts';
+import {devices, users} from '../../db/schema/accounts.ts';
+import {createNotFoundError} from '../../http/ApiError.ts';
+import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import type {Device, DeviceQuery} from './schemas.ts';
+
+async function selectDevices(
+  {db, user, deviceId}: RequestContext,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<Device[]> {
+  const rows = await db
+    .select({...getTableColumns(devices), userName: users.name})
+    .from(devices)
+    .innerJoin(users, eq(users.id, devices.userId))
+    .where(and(eq(users.orgId, user.orgId), condition))
+    .orderBy(users.name, devices.id)
+    .limit(limit);
+  return rows.map(row => ({...row, isCurrent: row.id === deviceId}));
+}
+
+export async function listDevices(
+  context: RequestContext,
+  {query, userId, status, cursor, limit}: DeviceQuery,
+): Promise<Page<Device>> {
+  const sortKey = decodeCursor(nameCursorSchema, cursor);
+  const condition = and(
+    query ? or(...[users.name, users.email, devices.model].map(column => containsText(column, query))) : undefined,
+    userId ? eq(devices.userId, userId) : undefined,
+    status && eq(devices.status, status),
+    // The sort key spans two tables, so only this bound lets the scan of users_name_index start at the cursor.
+    sortKey && gte(users.name, sortKey[0]),
+    isAfterSortKey([users.name, devices.id], 'asc', sortKey),
+  );
+  return toPage(await selectDevices(context, condition, limit + 1), limit, device => [device.userName, device.id]);
+}
+
+export async function getDevice(context: RequestContext, deviceId: string): Promise<Device> {
+  const [device] = await selectDevices(context, eq(devices.id, deviceId), 1);
+  if (!device) {
+    throw createNotFoundError('device', deviceId);
+  }
+  return device;
+}

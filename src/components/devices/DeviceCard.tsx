@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import type {Device} from '../../api/generated';
+import {openSheet} from '../../stores/useSheetStore';
+import {formatDay, formatDayAndTime} from '../../utils/dates';
+import {joinCaption} from '../../utils/text';
+import Button from '../primitives/Button';
+import type {StatusChipProps} from '../primitives/StatusChip';
+import RecordCard from '../RecordCard';
+import ConfirmActionSheet from '../sheets/ConfirmActionSheet';
+
+const PLATFORM_LABELS = new Map([
+  ['ios', 'iOS'],
+  ['android', 'Android'],
+]);
+
+interface DeviceCardProps {
+  device: Device;
+  /** Called after the user confirms. The confirmation sheet shows a rejection. */
+  onRevoke: (deviceId: string) => Promise<unknown>;
+}
+
+function getStatusChip({status, isCurrent}: Device): StatusChipProps {
+  if (status === 'revoked') {
+    return {label: 'Revoked', tone: 'danger', icon: 'cancel'};
+  }
+  return isCurrent
+    ? {label: 'This device', tone: 'accent', icon: 'cellphone'}
+    : {label: 'Active', tone: 'success', icon: 'check'};
+}
+
+export default function DeviceCard({device, onRevoke}: DeviceCardProps): ReactElement {
+  function confirmRevocation(): void {
+    openSheet(
+      <ConfirmActionSheet
+        icon="cellphone-remove"
+        isDestructive
+        needsConnection
+        title={device.isCurrent ? 'Revoke this device?' : `Revoke ${device.model}?`}
+        message={
+          device.isCurrent
+            ? 'You will be signed out now. Offline files and unsent changes will be erased.'
+            : `${device.userName} loses access on this device at once. Its offline files are erased as soon as it connects.`
+        }
+        confirmLabel="Revoke device"
+        onConfirm={() => onRevoke(device.id)}
+      />,
+    );
+  }
+
+  return (
+    <RecordCard
+      title={device.model}
+      caption={joinCaption(device.userName, PLATFORM_LABELS.get(device.platform))}
+      status={getStatusChip(device)}
+      fields={[
+        {icon: 'clock-outline', label: 'Last seen', value: formatDayAndTime(device.lastSeenAt)},
+        {icon: 'calendar-check-outline', label: 'Enrolled', value: formatDay(device.enrolledAt)},
+      ]}
+      actions={
+        device.status === 'active' && (
+          <Button
+            className="flex-1"
+            variant="dangerSubtle"
+            icon="cellphone-remove"
+            label="Revoke"
+            needsConnection
+            onPress={confirmRevocation}
+          />
+        )
+      }
+    />
+  );
+}
