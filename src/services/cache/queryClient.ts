@@ -8,6 +8,10 @@ const MAX_RETRY_COUNT = 1;
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** Keeps the result off the device's storage: for searches, previews of a form, and secrets. */
+      isTransient?: boolean;
+    };
     mutationMeta: {
       /** Shown as a toast. */
       successMessage?: string;

@@ -9,6 +9,8 @@ export interface EncryptedStore {
   readValue<Value>(key: string): Value | undefined;
   writeValue(key: string, value: unknown): void;
   removeValue(key: string): void;
+  /** The length of the value's JSON, or 0 when `key` is absent. */
+  getValueLength(key: string): number;
   listKeys(): string[];
   /** Deletes the values and their encryption key. */
   destroy(): Promise<void>;
@@ -43,6 +45,7 @@ export function createEncryptedStore(
     },
     writeValue: (key, value) => store?.setItem(key, JSON.stringify(value)),
     removeValue: key => store?.removeItem(key),
+    getValueLength: key => store?.getItem(key)?.length ?? 0,
     listKeys: () => store?.getAllKeys() ?? [],
     async destroy() {
       store = undefined;
