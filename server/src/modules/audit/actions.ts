@@ -24,6 +24,7 @@ export const AUDIT_ACTIONS = [
   'member_removal',
   'approval',
   'reassignment',
+  'invitation',
   'role_change',
   'deactivation',
   'reactivation',
