@@ -1,9 +1,10 @@
 import {ApiError} from '../../api/ApiError';
 import type {Document} from '../../api/generated';
 import {MAX_FILE_SIZE_BYTES} from '../../config/limits';
-import {useOutboxStore} from '../../stores/useOutboxStore';
+import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
 import {useUploadProgressStore} from '../../stores/useUploadProgressStore';
 import type {PickedFile} from '../../types/nativeFiles';
+import {toNameKey} from '../../utils/documentNames';
 import type {CoreServices} from '../coreServices';
 import {defineOutboxKind} from '../outbox/types';
 import type {SessionService} from '../sessionService';
@@ -22,13 +23,46 @@ export interface UploadPayload {
 
 export const UPLOAD_KIND = defineOutboxKind<UploadPayload>('upload');
 
+interface ImmediateUploadOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
 export interface Uploads extends SessionService {
   /** Replaces `pickedFile` with an encrypted copy and queues it. Resolves with the entry's `clientId`. */
   enqueueUpload(pickedFile: PickedFile, fields: UploadFields): Promise<string>;
+  /** Queues the file of a refused entry again, with other `fields`. */
+  requeueUpload(entry: OutboxEntry<UploadPayload>, fields: UploadFields): void;
+  /** Uploads an attachment at once. `pickedFile` is removed on success, and kept for another attempt on failure. */
+  uploadAttachment(pickedFile: PickedFile, options?: ImmediateUploadOptions): Promise<Document>;
+}
+
+function assertFileSize({sizeBytes}: PickedFile): void {
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new ApiError('file_too_large', `sizeBytes (${sizeBytes}) exceeds ${MAX_FILE_SIZE_BYTES}`);
+  }
+}
+
+function getQueuedPaths(): string[] {
+  const {entries} = useOutboxStore.getState();
+  return entries.filter(UPLOAD_KIND.matchesEntry).map(entry => entry.payload.file.relativePath);
 }
 
 export function createUploads({nativeServices, outbox, localFiles, transfers, queryClient}: CoreServices): Uploads {
   const {fileStore, cryptography} = nativeServices;
+
+  function enqueuePayload(payload: UploadPayload): string {
+    const {folderId, name} = payload.fields;
+    const clientId = cryptography.generateUuid();
+    const queueKey = folderId ? `upload:${folderId}:${toNameKey(name)}` : `upload:${clientId}`;
+    return outbox.enqueueEntry(UPLOAD_KIND, {clientId, queueKey, title: `Upload ${name}`, payload});
+  }
+
+  async function removeUnlessQueued(relativePath: string, queuedPaths = getQueuedPaths()): Promise<void> {
+    if (!queuedPaths.includes(relativePath)) {
+      await localFiles.removePersistentPath(relativePath);
+    }
+  }
 
   outbox.registerHandler(UPLOAD_KIND, {
     async sendEntry({clientId, payload}, signal) {
@@ -47,39 +81,40 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
         await fileStore.removePath(filePath);
       }
     },
-    releaseEntry: ({payload}) => localFiles.removePersistentPath(payload.file.relativePath),
+    releaseEntry: ({payload}) => removeUnlessQueued(payload.file.relativePath),
   });
 
   return {
-    async enqueueUpload({path, sizeBytes}, fields) {
-      if (sizeBytes > MAX_FILE_SIZE_BYTES) {
-        throw new ApiError('file_too_large', `sizeBytes (${sizeBytes}) exceeds ${MAX_FILE_SIZE_BYTES}`);
-      }
-      const file = await localFiles.encryptFile(path, DIRECTORY_NAME);
-      const clientId = cryptography.generateUuid();
-      const queueKey = fields.folderId
-        ? `upload:${fields.folderId}:${fields.name.toLowerCase()}`
-        : `upload:${clientId}`;
-      outbox.enqueueEntry(UPLOAD_KIND, {
-        clientId,
-        queueKey,
-        title: `Upload ${fields.name}`,
-        payload: {fields, file, sizeBytes},
-      });
-      await fileStore.removePath(path);
+    async enqueueUpload(pickedFile, fields) {
+      assertFileSize(pickedFile);
+      const file = await localFiles.encryptFile(pickedFile.path, DIRECTORY_NAME);
+      const clientId = enqueuePayload({fields, file, sizeBytes: pickedFile.sizeBytes});
+      await fileStore.removePath(pickedFile.path);
       return clientId;
+    },
+
+    requeueUpload({clientId, payload}, fields) {
+      enqueuePayload({...payload, fields});
+      outbox.discardEntry(clientId);
+    },
+
+    async uploadAttachment(pickedFile, options) {
+      assertFileSize(pickedFile);
+      const document = await transfers.uploadFromPath<Document>({
+        ...options,
+        urlPath: '/documents',
+        fields: {name: pickedFile.name},
+        filePath: pickedFile.path,
+      });
+      await fileStore.removePath(pickedFile.path);
+      return document;
     },
 
     // Removes copies that no entry refers to: those of a previous user, or of an enqueue that a crash interrupted.
     async start() {
-      const queuedPaths = useOutboxStore
-        .getState()
-        .entries.filter(UPLOAD_KIND.matchesEntry)
-        .map(entry => entry.payload.file.relativePath);
+      const queuedPaths = getQueuedPaths();
       for (const fileName of await fileStore.listDirectory(`${fileStore.persistentDirectory}/${DIRECTORY_NAME}`)) {
-        if (!queuedPaths.includes(`${DIRECTORY_NAME}/${fileName}`)) {
-          await localFiles.removePersistentPath(`${DIRECTORY_NAME}/${fileName}`);
-        }
+        await removeUnlessQueued(`${DIRECTORY_NAME}/${fileName}`, queuedPaths);
       }
     },
 

@@ -1,5 +1,17 @@
 import {sql} from 'drizzle-orm';
-import {index, integer, pgEnum, pgTable, text, unique, uniqueIndex, uuid, type AnyPgColumn} from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 import {defineInstant} from '../columns.ts';
 import {organisations, users} from './accounts.ts';
 import {levelEnum, workspaces} from './workspaces.ts';
@@ -23,6 +35,8 @@ export const folders = pgTable(
     uniqueIndex('folders_root_unique')
       .on(table.workspaceId)
       .where(sql`parent_id is null`),
+    uniqueIndex('folders_name_unique').on(table.parentId, sql`lower(normalize(name, NFC) collate "und-x-icu")`),
+    index('folders_workspace_index').on(table.workspaceId, table.name, table.id),
   ],
 );
 
@@ -39,6 +53,10 @@ export const documents = pgTable(
     name: text().notNull(),
     /** `name` after NFC normalisation and lower-casing. */
     nameKey: text().notNull(),
+    /** Stored, so that a search does not fold every name that it examines. */
+    searchName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`fold_text(name)`),
     mimeType: text().notNull(),
     currentVersion: integer().notNull(),
     ownerId: uuid()
@@ -46,12 +64,19 @@ export const documents = pgTable(
       .references(() => users.id),
     updatedAt: defineInstant().notNull(),
     deletedAt: defineInstant(),
+    deletedBy: uuid().references(() => users.id),
   },
   table => [
     uniqueIndex('documents_name_unique')
       .on(table.folderId, table.nameKey)
       .where(sql`deleted_at is null`),
     index('documents_updated_index').on(table.folderId, table.updatedAt, table.id),
+    index('documents_workspace_index').on(table.workspaceId, table.updatedAt, table.id),
+    index('documents_search_index').using('gin', table.searchName.op('gin_trgm_ops')).with({fastupdate: false}),
+    index('documents_deleted_index')
+      .on(table.orgId, table.deletedAt, table.id)
+      .where(sql`deleted_at is not null`),
+    check('documents_location_check', sql`(workspace_id is null) = (folder_id is null)`),
   ],
 );
 
@@ -64,6 +89,7 @@ export const documentVersions = pgTable(
       .references(() => documents.id, {onDelete: 'cascade'}),
     number: integer().notNull(),
     clientId: uuid(),
+    /** Shared with the versions and attachments that were copied from this one. */
     storageKey: text().notNull(),
     sizeBytes: integer().notNull(),
     sha256: text().notNull(),
@@ -83,6 +109,8 @@ export const documentVersions = pgTable(
   table => [
     unique('document_versions_number_unique').on(table.documentId, table.number),
     unique('document_versions_client_unique').on(table.uploadedBy, table.clientId),
+    index('document_versions_storage_index').on(table.storageKey),
+    index('document_versions_preview_index').on(table.previewKey),
   ],
 );
 
@@ -93,6 +121,8 @@ export const permissions = pgTable(
     documentId: uuid()
       .notNull()
       .references(() => documents.id, {onDelete: 'cascade'}),
+    /** The document's workspace, which never changes. It lets an index find grants from other workspaces. */
+    workspaceId: uuid().notNull(),
     principalType: principalTypeEnum().notNull(),
     /** A user id, a role name or a workspace id. */
     principalId: text().notNull(),
@@ -100,9 +130,48 @@ export const permissions = pgTable(
   },
   table => [
     unique('permissions_principal_unique').on(table.documentId, table.principalType, table.principalId),
-    index('permissions_principal_index').on(table.principalId),
+    index('permissions_principal_index').on(table.principalId, table.workspaceId, table.documentId),
   ],
 );
 
+export const documentComments = pgTable(
+  'document_comments',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
+    authorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clientId: uuid().notNull(),
+    /** Empty once the comment is deleted or its author is erased. */
+    body: text().notNull(),
+    mentions: uuid().array().notNull().default([]),
+    createdAt: defineInstant().notNull(),
+  },
+  table => [
+    unique('document_comments_client_unique').on(table.authorId, table.clientId),
+    index('document_comments_document_index').on(table.documentId, table.createdAt, table.id),
+  ],
+);
+
+/** The `clientId` of each reported view of a local copy, so that a repeated report is audited once. */
+export const reportedViews = pgTable(
+  'reported_views',
+  {
+    documentId: uuid()
+      .notNull()
+      .references(() => documents.id, {onDelete: 'cascade'}),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    clientId: uuid().notNull(),
+  },
+  table => [primaryKey({columns: [table.documentId, table.userId, table.clientId]})],
+);
+
+export type PrincipalType = (typeof principalTypeEnum.enumValues)[number];
+export type FolderRow = typeof folders.$inferSelect;
 export type DocumentRow = typeof documents.$inferSelect;
 export type DocumentVersionRow = typeof documentVersions.$inferSelect;

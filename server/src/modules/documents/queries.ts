@@ -1,52 +1,60 @@
-import {and, desc, eq, type SQL} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {documents, documentVersions} from '../../db/schema/documents.ts';
+import type {PermissionLevel} from '../../db/schema/workspaces.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
-import {decodeCursor, instantCursorSchema, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
-import {getEffectiveLevel, isDocumentReadableBy} from './access.ts';
-import {getDocumentCapabilities} from './policy.ts';
-import type {Document, DocumentQuery} from './schemas.ts';
+import {getEffectiveLevel, READER_PLACEHOLDERS, toReaderValues} from './access.ts';
+import {assertCapability, getDocumentCapabilities, type FiledDocument} from './policy.ts';
+import type {Document, DocumentCapabilities} from './schemas.ts';
 
-async function selectReadableDocuments(
-  {db, user}: RequestContext,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<Document[]> {
-  const rows = await db
-    .select({document: documents, version: documentVersions, level: getEffectiveLevel(user)})
+export type DocumentMetadata = Omit<Document, 'level'> & {level: PermissionLevel | null};
+
+export const documentColumns = {
+  id: documents.id,
+  workspaceId: documents.workspaceId,
+  folderId: documents.folderId,
+  name: documents.name,
+  currentVersion: documents.currentVersion,
+  ownerId: documents.ownerId,
+  updatedAt: documents.updatedAt,
+  deletedAt: documents.deletedAt,
+  mimeType: documents.mimeType,
+  currentVersionId: documentVersions.id,
+  sizeBytes: documentVersions.sizeBytes,
+  sha256: documentVersions.sha256,
+  previewStatus: documentVersions.previewStatus,
+  previewKind: documentVersions.previewKind,
+  previewSha256: documentVersions.previewSha256,
+  previewMimeType: documentVersions.previewMimeType,
+};
+
+export const isCurrentVersion = and(
+  eq(documentVersions.documentId, documents.id),
+  eq(documentVersions.number, documents.currentVersion),
+);
+
+const getDocumentQuery = definePreparedQuery(db =>
+  db
+    .select({...documentColumns, level: getEffectiveLevel(READER_PLACEHOLDERS)})
     .from(documents)
-    .innerJoin(
-      documentVersions,
-      and(eq(documentVersions.documentId, documents.id), eq(documentVersions.number, documents.currentVersion)),
-    )
-    .where(and(condition, isDocumentReadableBy(user)))
-    .orderBy(desc(documents.updatedAt), desc(documents.id))
-    .limit(limit);
-  return rows.map(({document, version, level}) => ({
-    ...version,
-    ...document,
-    currentVersionId: version.id,
-    level,
-    capabilities: getDocumentCapabilities(user, level),
-  }));
-}
+    .innerJoin(documentVersions, isCurrentVersion)
+    .where(and(eq(documents.id, sql.placeholder('documentId')), eq(documents.orgId, READER_PLACEHOLDERS.orgId)))
+    .prepare('get_document'),
+);
 
-export async function listDocuments(
-  context: RequestContext,
-  {folderId, cursor, limit}: DocumentQuery,
-): Promise<Page<Document>> {
-  const isAfterCursor = isAfterSortKey(
-    [documents.updatedAt, documents.id],
-    'desc',
-    decodeCursor(instantCursorSchema, cursor),
-  );
-  const rows = await selectReadableDocuments(context, and(eq(documents.folderId, folderId), isAfterCursor), limit + 1);
-  return toPage(rows, limit, document => [document.updatedAt, document.id]);
+/** Finds any document of the caller's organisation, also a deleted or an unreadable one. */
+export async function findDocumentMetadata(
+  {db, user}: RequestContext,
+  documentId: string,
+): Promise<DocumentMetadata | undefined> {
+  const [row] = await getDocumentQuery(db).execute({...toReaderValues(user), documentId});
+  return row && {...row, capabilities: getDocumentCapabilities(user, row)};
 }
 
 export async function findDocument(context: RequestContext, documentId: string): Promise<Document | undefined> {
-  const [document] = await selectReadableDocuments(context, eq(documents.id, documentId), 1);
-  return document;
+  const metadata = await findDocumentMetadata(context, documentId);
+  return metadata?.level && metadata.deletedAt === null ? {...metadata, level: metadata.level} : undefined;
 }
 
 /** Throws `not_found` unless the caller can read the document. */
@@ -56,4 +64,29 @@ export async function getDocument(context: RequestContext, documentId: string): 
     throw createNotFoundError('document', documentId);
   }
   return document;
+}
+
+/** Also throws `forbidden` unless the caller has `capability`. */
+export async function getFiledDocument(
+  context: RequestContext,
+  documentId: string,
+  capability: keyof DocumentCapabilities,
+): Promise<FiledDocument> {
+  const document = await getDocument(context, documentId);
+  assertCapability(document, capability);
+  return document;
+}
+
+/** Locks in a statement of its own, so that the level is read after any change that the lock waited for. */
+export async function lockFiledDocument(
+  transaction: RequestContext,
+  documentId: string,
+  capability: keyof DocumentCapabilities,
+): Promise<FiledDocument> {
+  await transaction.db
+    .select({id: documents.id})
+    .from(documents)
+    .where(and(eq(documents.id, documentId), eq(documents.orgId, transaction.user.orgId)))
+    .for('no key update');
+  return getFiledDocument(transaction, documentId, capability);
 }

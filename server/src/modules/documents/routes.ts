@@ -4,10 +4,21 @@ import {defineRoute, unwrapCreateResult} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
 import {sendFile} from '../../http/sendFile.ts';
 import {MAX_FILE_SIZE_BYTES} from '../../limits.ts';
-import {getDocument, listDocuments} from './queries.ts';
-import {documentQuerySchema, documentSchema, documentVersionSchema, uploadFieldsSchema} from './schemas.ts';
+import {listDocuments, listSharedDocuments} from './lists.ts';
+import {getDocument} from './queries.ts';
+import {recordReportedView} from './reportedViews.ts';
+import {
+  documentQuerySchema,
+  documentSchema,
+  documentVersionSchema,
+  sortedPageQuerySchema,
+  uploadFieldsSchema,
+  viewReportSchema,
+} from './schemas.ts';
 import {uploadDocument} from './uploadDocument.ts';
 import {listVersions, openVersionFile, openVersionPreview} from './versions.ts';
+
+const documentPageSchema = createPageSchema('DocumentPage', documentSchema);
 
 export const documentRoutes = [
   defineRoute({
@@ -30,10 +41,19 @@ export const documentRoutes = [
     method: 'get',
     path: '/documents',
     operationId: 'listDocuments',
-    summary: 'List the documents that the caller can read',
+    summary: 'List the readable documents of a folder or a workspace',
     query: documentQuerySchema,
-    response: createPageSchema('DocumentPage', documentSchema),
+    response: documentPageSchema,
     handle: (context, {query}) => listDocuments(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/documents/shared',
+    operationId: 'listSharedDocuments',
+    summary: 'List the readable documents of workspaces that the caller is not a member of',
+    query: sortedPageQuerySchema,
+    response: documentPageSchema,
+    handle: (context, {query}) => listSharedDocuments(context, query),
   }),
   defineRoute({
     method: 'get',
@@ -43,6 +63,15 @@ export const documentRoutes = [
     params: idParamsSchema,
     response: documentSchema,
     handle: (context, {params}) => getDocument(context, params.id),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/documents/:id/views',
+    operationId: 'recordDocumentView',
+    summary: 'Audit a view of a copy on the device',
+    params: idParamsSchema,
+    body: viewReportSchema,
+    handle: (context, {params, body}) => recordReportedView(context, params.id, body),
   }),
   defineRoute({
     method: 'get',

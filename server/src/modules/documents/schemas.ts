@@ -1,7 +1,14 @@
 import {z} from 'zod';
 import {previewKindEnum, previewStatusEnum} from '../../db/schema/documents.ts';
 import {pageQuerySchema} from '../../http/pagination.ts';
-import {booleanTextSchema, idSchema, instantSchema, nameSchema} from '../../http/schemas.ts';
+import {
+  booleanTextSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  nameSchema,
+  searchTextSchema,
+} from '../../http/schemas.ts';
 import {permissionLevelSchema} from '../workspaces/schemas.ts';
 
 export const documentNameSchema = nameSchema.refine(
@@ -21,7 +28,13 @@ const fileShape = {
 };
 
 const documentCapabilitiesSchema = z
-  .object({canEdit: z.boolean(), canShare: z.boolean(), canSetPermissions: z.boolean(), canDelete: z.boolean()})
+  .object({
+    canComment: z.boolean(),
+    canEdit: z.boolean(),
+    canShare: z.boolean(),
+    canSetPermissions: z.boolean(),
+    canDelete: z.boolean(),
+  })
   .meta({id: 'DocumentCapabilities'});
 
 export const documentSchema = z
@@ -61,10 +74,31 @@ export const uploadFieldsSchema = z.object({
   isPrivate: booleanTextSchema.optional(),
 });
 
-export const documentQuerySchema = pageQuerySchema.extend({folderId: idSchema});
+export const documentChangesSchema = z
+  .object({name: documentNameSchema.optional(), folderId: idSchema.optional()})
+  .meta({id: 'DocumentChanges'});
+
+const documentSortSchema = z.enum(['newest', 'oldest', 'name']).meta({id: 'DocumentSort'});
+
+export const sortedPageQuerySchema = pageQuerySchema.extend({sort: documentSortSchema.default('newest')});
+
+export const documentQuerySchema = sortedPageQuerySchema.extend({
+  folderId: idSchema.optional(),
+  workspaceId: idSchema.optional(),
+  query: searchTextSchema.optional().meta({description: 'Text that the name contains, ignoring case and accents'}),
+  name: documentNameSchema.optional().meta({description: 'With folderId: the document that has the same name'}),
+});
+
+export const viewReportSchema = z
+  .object({clientId: idSchema, versionId: idSchema, viewedAt: instantInputSchema})
+  .meta({id: 'ViewReport'});
 
 export type Document = z.input<typeof documentSchema>;
 export type DocumentCapabilities = z.input<typeof documentCapabilitiesSchema>;
 export type DocumentVersion = z.input<typeof documentVersionSchema>;
 export type UploadFields = z.output<typeof uploadFieldsSchema>;
 export type DocumentQuery = z.output<typeof documentQuerySchema>;
+export type DocumentChanges = z.output<typeof documentChangesSchema>;
+export type DocumentSort = z.output<typeof documentSortSchema>;
+export type SortedPageQuery = z.output<typeof sortedPageQuerySchema>;
+export type ViewReport = z.output<typeof viewReportSchema>;

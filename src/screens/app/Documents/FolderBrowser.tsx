@@ -31,7 +31,7 @@ export default function FolderBrowser({workspace}: FolderBrowserProps): ReactEle
   const navigation = useNavigation();
   const {uploads} = useAppServices();
   const folderId = workspace.rootFolderId;
-  const documentsQuery = useDocuments(folderId);
+  const documentsQuery = useDocuments({folderId});
   const uploadEntries = useOutboxEntries(UPLOAD_KIND, ({fields}) => fields.folderId === folderId);
   const {selectedId, openDetail} = useDetailSelection(documentId => navigation.navigate('Document', {documentId}));
   const enqueueUpload = useMutation({
