@@ -14,6 +14,9 @@ import {createTaskList, createWorkerLogger} from '../src/jobs/worker.ts';
 import {jobs} from '../src/modules/index.ts';
 import {startServer} from '../src/server.ts';
 
+// Converter processes are forked from TypeScript sources, and inherit these options.
+process.execArgv = ['--import', 'tsx'];
+
 export async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
