@@ -1,39 +1,31 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
+import type {PreviewMode} from '../services/offline/previewLoader';
+import type {PreviewState} from '../services/offline/previewSubscriptions';
+import {useConnectionStore} from '../stores/useConnectionStore';
+import type {VersionFile} from '../utils/versionFiles';
 import {useAppServices} from './useAppServices';
 
-interface PreviewFile {
-  path?: string;
-  error?: unknown;
-  retryDownload(): void;
+interface PreviewFileResult extends PreviewState {
+  retryLoad(): void;
 }
 
-/** Downloads a version's preview to a temporary file, which exists for as long as the component is mounted. */
-export function usePreviewFile(versionId: string, expectedSha256: string): PreviewFile {
-  const {transfers, localFiles, nativeServices} = useAppServices();
-  const [result, setResult] = useState<Omit<PreviewFile, 'retryDownload'>>({});
+/** Loads a ready preview into a temporary file, which exists for as long as a component that shows it is mounted. */
+export function usePreviewFile(version: VersionFile, mode: PreviewMode): PreviewFileResult {
+  const {offlineFiles} = useAppServices();
+  const canReachServer = useConnectionStore(connection => connection.isOnline && !connection.isNetworkRefused);
+  const [state, setState] = useState<PreviewState>({});
   const [attemptCount, setAttemptCount] = useState(0);
+  const retryLoad = (): void => setAttemptCount(count => count + 1);
 
+  const subscribeToPreview = useEffectEvent(() => offlineFiles.subscribeToPreview(version, mode, setState));
+  useEffect(() => subscribeToPreview(), [version.id, mode, attemptCount]);
+
+  const retryFailedLoad = useEffectEvent(() => state.error && retryLoad());
   useEffect(() => {
-    const controller = new AbortController();
-    const path = localFiles.createTemporaryPath();
-    setResult({});
-    const download = transfers
-      .downloadToPath({
-        urlPath: `/versions/${versionId}/preview`,
-        destinationPath: path,
-        expectedSha256,
-        signal: controller.signal,
-      })
-      .then(
-        () => ({path}),
-        error => ({error}),
-      )
-      .then(downloadResult => !controller.signal.aborted && setResult(downloadResult));
-    return () => {
-      controller.abort();
-      void download.then(() => nativeServices.fileStore.removePath(path));
-    };
-  }, [versionId, expectedSha256, attemptCount, transfers, localFiles, nativeServices]);
+    if (canReachServer) {
+      retryFailedLoad();
+    }
+  }, [canReachServer]);
 
-  return {...result, retryDownload: () => setAttemptCount(attemptCount + 1)};
+  return {...state, retryLoad};
 }

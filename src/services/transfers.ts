@@ -45,6 +45,7 @@ async function runTransfer<Result>(
   const controller = new AbortController();
   const cancelTransfer = (): void => controller.abort();
   let stallTimer = setTimeout(cancelTransfer, signal?.aborted ? 0 : STALL_TIMEOUT_MS);
+  let hasEnded = false;
   signal?.addEventListener('abort', cancelTransfer);
   try {
     return await transfer({
@@ -52,6 +53,10 @@ async function runTransfer<Result>(
       headers: {Authorization: `Bearer ${accessToken}`, 'X-Time-Zone': getDeviceTimeZone()},
       signal: controller.signal,
       onProgress(transferredBytes, totalBytes) {
+        // A native progress event can arrive after the transfer's end, and must not restart the timer.
+        if (hasEnded || controller.signal.aborted) {
+          return;
+        }
         clearTimeout(stallTimer);
         stallTimer = setTimeout(cancelTransfer, STALL_TIMEOUT_MS);
         onProgress?.(totalBytes > 0 ? transferredBytes / totalBytes : 0);
@@ -66,6 +71,7 @@ async function runTransfer<Result>(
       `transfer of ${urlPath} failed: ${String(error)}`,
     );
   } finally {
+    hasEnded = true;
     clearTimeout(stallTimer);
     signal?.removeEventListener('abort', cancelTransfer);
   }

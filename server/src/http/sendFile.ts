@@ -24,6 +24,17 @@ function isClientDisconnect(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
 }
 
+/** A client that disconnects halfway is not an error. */
+export async function pipeToResponse(content: AsyncIterable<Buffer | string>, response: Response): Promise<void> {
+  try {
+    await pipeline(content, response);
+  } catch (error) {
+    if (!isClientDisconnect(error)) {
+      throw error;
+    }
+  }
+}
+
 export async function sendFile(fileStorage: FileStorage, file: DownloadableFile, response: Response): Promise<void> {
   const range = getRequestedRange(response.req, file.sizeBytes);
   const content = fileStorage.readFile(file, range);
@@ -37,11 +48,5 @@ export async function sendFile(fileStorage: FileStorage, file: DownloadableFile,
   if (range) {
     response.status(206).setHeader('Content-Range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
   }
-  try {
-    await pipeline(content, response);
-  } catch (error) {
-    if (!isClientDisconnect(error)) {
-      throw error;
-    }
-  }
+  await pipeToResponse(content, response);
 }

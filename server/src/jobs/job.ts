@@ -44,3 +44,21 @@ export async function enqueueJob<Payload>(
       job_key_mode => 'preserve_run_at'
     )`);
 }
+
+/** Adds one `job` per payload in a single statement. */
+export async function enqueueJobs<Payload>(
+  {db}: Pick<Dependencies, 'db'>,
+  job: Job<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  const specs = payloads.map(payload => ({
+    identifier: job.name,
+    payload,
+    max_attempts: job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT,
+    priority: job.priority ?? 0,
+  }));
+  await db.execute(sql`
+    select count(*) from graphile_worker.add_jobs(
+      array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json))
+    )`);
+}

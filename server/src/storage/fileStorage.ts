@@ -5,6 +5,8 @@ import {deriveKey} from '../keys.ts';
 import type {BlobEntry, BlobStorage, ByteRange} from './blobStorage.ts';
 import {CHUNK_SIZE_BYTES, decryptChunks, ENCRYPTED_CHUNK_SIZE_BYTES, encryptChunks} from './chunkCipher.ts';
 
+const STORAGE_KEY_PATTERN = /^v1\/[0-9a-f]{2}\/[0-9a-f-]{36}$/;
+
 export interface FileReference {
   storageKey: string;
   /** The plaintext's size. */
@@ -20,6 +22,7 @@ export interface FileStorage {
   saveFile(content: AsyncIterable<Buffer> | Iterable<Buffer>): Promise<StoredFile>;
   readFile(file: FileReference, range?: ByteRange): Readable;
   deleteFile(storageKey: string): Promise<void>;
+  /** Leaves out blobs that `saveFile` did not write, because the directory or bucket may hold other data. */
   listFiles(): AsyncIterable<BlobEntry>;
 }
 
@@ -82,6 +85,16 @@ export function createFileStorage(blobStorage: BlobStorage, masterKey: Buffer): 
 
     deleteFile: storageKey => blobStorage.deleteBlob(storageKey).catch(throwStorageError),
 
-    listFiles: () => blobStorage.listBlobs(),
+    async *listFiles() {
+      try {
+        for await (const entry of blobStorage.listBlobs()) {
+          if (STORAGE_KEY_PATTERN.test(entry.key)) {
+            yield entry;
+          }
+        }
+      } catch (error) {
+        throwStorageError(error);
+      }
+    },
   };
 }

@@ -1,52 +1,67 @@
-import {useEffect, useState, type ReactElement} from 'react';
-import {ActivityIndicator, Image, View} from 'react-native';
-import type {Document} from '../../api/generated';
-import {useNativeServices} from '../../hooks/useAppServices';
+import {useState, type ComponentType, type ReactElement} from 'react';
+import type {Document, PreviewKind} from '../../api/generated';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useOfflineItem} from '../../hooks/useOfflineStatus';
 import {usePreviewFile} from '../../hooks/usePreviewFile';
-import EmptyState from '../states/EmptyState';
-import ErrorState from '../states/ErrorState';
-import PreviewWatermark from './PreviewWatermark';
+import {toVersionFile, type VersionDetails} from '../../utils/versionFiles';
+import QueryFallback from '../states/QueryFallback';
+import PreviewNote from './PreviewNote';
+import PreviewProgress from './PreviewProgress';
+import PreviewUnavailable from './PreviewUnavailable';
+import ImageViewer from './viewers/ImageViewer';
+import PdfViewer from './viewers/PdfViewer';
+import TextViewer from './viewers/TextViewer';
+import type {ViewerProps} from './viewers/viewerProps';
 
-interface DocumentPreviewProps {
+const VIEWERS: Record<PreviewKind, ComponentType<ViewerProps>> = {
+  pdf: PdfViewer,
+  image: ImageViewer,
+  text: TextViewer,
+  table: TextViewer,
+};
+
+interface DocumentPreviewProps extends Pick<ViewerProps, 'onExpand'> {
   document: Document;
-  isThumbnail?: boolean;
+  /** Defaults to the current version, or to the offline copy while the current version cannot be loaded. */
+  version?: VersionDetails;
 }
 
-function ImageViewer({path, name}: {path: string; name: string}): ReactElement | null {
-  const {fileStore} = useNativeServices();
-  const [uri, setUri] = useState<string>();
-  useEffect(() => void fileStore.getImageUri(path).then(setUri), [fileStore, path]);
-  return uri ? <Image source={{uri}} alt={name} resizeMode="contain" style={{flex: 1}} /> : null;
-}
-
-function ReadyPreview({
-  document,
-  isThumbnail,
-  previewSha256,
-}: DocumentPreviewProps & {previewSha256: string}): ReactElement {
-  const {PdfView} = useNativeServices();
-  const {path, error, retryDownload} = usePreviewFile(document.currentVersionId, previewSha256);
-  if (error) {
-    return <ErrorState error={error} onRetry={retryDownload} />;
+function ReadyPreview({document, version, onExpand}: DocumentPreviewProps): ReactElement {
+  const requestedVersion = toVersionFile(document, version);
+  const {file, error, downloadedFraction, retryLoad} = usePreviewFile(requestedVersion, version ? 'exact' : 'latest');
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  if (!file) {
+    const progress = <PreviewProgress title="Loading preview" fraction={downloadedFraction} />;
+    const failedLoad = {data: undefined, error, refetch: async () => retryLoad()};
+    return error ? <QueryFallback query={failedLoad} skeleton={progress} /> : progress;
   }
-  if (!path) {
-    return <ActivityIndicator className="flex-1" />;
+  if (isUnreadable || !file.version.previewKind) {
+    return <PreviewUnavailable document={document} version={version} />;
   }
+  const Viewer = VIEWERS[file.version.previewKind];
   return (
-    <View className="flex-1">
-      {document.previewKind === 'pdf' ? (
-        <PdfView path={path} isThumbnail={isThumbnail} style={{flex: 1}} />
-      ) : (
-        <ImageViewer path={path} name={document.name} />
+    <>
+      {file.version.number < document.currentVersion && (
+        <PreviewNote
+          message={`This is version ${file.version.number}. The current version is ${document.currentVersion}.`}
+        />
       )}
-      <PreviewWatermark />
-    </View>
+      <Viewer {...file} onExpand={onExpand} onUnreadable={() => setIsUnreadable(true)} />
+    </>
   );
 }
 
-export default function DocumentPreview({document, isThumbnail}: DocumentPreviewProps): ReactElement {
-  if (!document.previewSha256) {
-    return <EmptyState icon="file-hidden" tone="neutral" title="Preview unavailable" />;
+export default function DocumentPreview({document, version, onExpand}: DocumentPreviewProps): ReactElement {
+  const isOnline = useIsOnline();
+  const offlineVersion = useOfflineItem(document.id)?.version;
+  const shownVersion = version ?? (!isOnline && document.previewStatus !== 'ready' ? offlineVersion : undefined);
+  const {id, previewStatus} = toVersionFile(document, shownVersion);
+  if (previewStatus === 'pending') {
+    const message = isOnline ? 'It will appear here in a moment.' : 'It will appear here when you reconnect.';
+    return <PreviewProgress title="Preparing preview" message={message} />;
   }
-  return <ReadyPreview document={document} isThumbnail={isThumbnail} previewSha256={document.previewSha256} />;
+  if (previewStatus !== 'ready') {
+    return <PreviewUnavailable document={document} version={shownVersion} />;
+  }
+  return <ReadyPreview key={id} document={document} version={shownVersion} onExpand={onExpand} />;
 }

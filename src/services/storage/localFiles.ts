@@ -1,3 +1,4 @@
+import type {EncryptedFile} from '../../types/encryptedFile';
 import type {NativeServices} from '../../types/nativeServices';
 import {decodeHex, encodeHex} from '../../utils/bytes';
 import type {SessionService} from '../sessionService';
@@ -5,13 +6,7 @@ import type {SessionService} from '../sessionService';
 const CHUNK_SIZE_BYTES = 1_048_576;
 const ENCRYPTED_CHUNK_SIZE_BYTES = CHUNK_SIZE_BYTES + 16;
 
-/** Holds the file's own key, so it belongs in an encrypted store. */
-export interface EncryptedFile {
-  /** Relative to the persistent directory, which moves when the app is updated. */
-  relativePath: string;
-  keyHex: string;
-  chunkCount: number;
-}
+export type {EncryptedFile};
 
 export interface LocalFiles extends SessionService {
   /** Returns an unused path for plaintext. The caller removes the file; leftovers are removed at the next start. */

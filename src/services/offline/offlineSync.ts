@@ -1,0 +1,76 @@
+import type {QueryCacheNotifyEvent} from '@tanstack/react-query';
+import {hasErrorCode} from '../../api/ApiError';
+import {getDocument, type EntityChange} from '../../api/generated';
+import {findOfflineItem, listOfflineItems, setOfflineItem} from '../../stores/useOfflineStore';
+import type {CoreServices} from '../coreServices';
+import type {OfflineCopies} from './offlineCopies';
+
+export interface OfflineSync {
+  /** Asks the server about every offline document. It notes newer versions and removes what is no longer readable. */
+  syncCopies(): Promise<void>;
+  /** Puts each offline document into the query cache unless it is there, so that its screens open without the server. */
+  seedQueryCache(): void;
+}
+
+function isAccessWithdrawn(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden');
+}
+
+export function createOfflineSync({realtime, queryClient}: CoreServices, offlineCopies: OfflineCopies): OfflineSync {
+  // Any other failure leaves the copy as it is until the next sync.
+  async function syncCopy(documentId: string): Promise<void> {
+    if (!findOfflineItem(documentId)) {
+      return;
+    }
+    try {
+      const document = await getDocument(documentId);
+      const item = findOfflineItem(documentId);
+      if (item && document.currentVersion >= item.document.currentVersion) {
+        setOfflineItem({...item, document});
+      }
+    } catch (error) {
+      if (isAccessWithdrawn(error)) {
+        await offlineCopies.removeCopy(documentId);
+      }
+    }
+  }
+
+  async function syncCopies(): Promise<void> {
+    for (const {document} of listOfflineItems()) {
+      await syncCopy(document.id);
+    }
+  }
+
+  function handleEntityChange({entityType, entityId}: EntityChange): void {
+    if (entityType === 'document') {
+      void syncCopy(entityId);
+    } else if (entityType === 'user' || entityType === 'workspace') {
+      void syncCopies();
+    }
+  }
+
+  function handleQueryEvent(event: QueryCacheNotifyEvent): void {
+    const [entityType, entityId] = event.query.queryKey;
+    const isRefusal =
+      event.type === 'updated' && event.action.type === 'error' && isAccessWithdrawn(event.action.error);
+    if (isRefusal && entityType === 'document') {
+      void syncCopy(entityId);
+    }
+  }
+
+  realtime.onConnect(syncCopies);
+  realtime.onEvent('entity:change', handleEntityChange);
+  queryClient.getQueryCache().subscribe(handleQueryEvent);
+
+  return {
+    syncCopies,
+    seedQueryCache() {
+      for (const {document} of listOfflineItems()) {
+        const queryKey = ['document', document.id];
+        if (!queryClient.getQueryData(queryKey)) {
+          queryClient.setQueryData(queryKey, document, {updatedAt: 0});
+        }
+      }
+    },
+  };
+}
