@@ -51,3 +51,8 @@ textarea {
   transform: translateX(-50%);
   pointer-events: none;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

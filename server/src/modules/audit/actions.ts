@@ -46,6 +46,7 @@ export const AUDIT_TARGET_TYPES = [
   'folder',
   'document',
   'channel',
+  'message',
   'task',
   'event',
   'purchase_order',
