@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import type {BaseDependencies} from './dependencies.ts';
-import {parseInput} from './http/parseInput.ts';
 
 export interface Command {
   name: string;
@@ -17,6 +16,16 @@ interface CommandDefinition<Shape extends z.ZodRawShape> {
   run(dependencies: BaseDependencies, options: z.output<z.ZodObject<Shape>>): Promise<string>;
 }
 
+function parseOptions<Shape extends z.ZodRawShape>(options: Shape, values: unknown): z.output<z.ZodObject<Shape>> {
+  const result = z.object(options).safeParse(values, {
+    error: issue => (issue.input ? undefined : 'is required'),
+  });
+  if (!result.success) {
+    throw new Error(result.error.issues.map(issue => `--${issue.path.join('.')}: ${issue.message}`).join('\n'));
+  }
+  return result.data;
+}
+
 export function defineCommand<Shape extends z.ZodRawShape>({
   name,
   summary,
@@ -27,6 +36,6 @@ export function defineCommand<Shape extends z.ZodRawShape>({
     name,
     summary,
     optionNames: Object.keys(options),
-    run: async (dependencies, values) => run(dependencies, parseInput(z.object(options), values)),
+    run: async (dependencies, values) => run(dependencies, parseOptions(options, values)),
   };
 }

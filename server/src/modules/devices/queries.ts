@@ -4,6 +4,7 @@ import {containsText} from '../../db/queries.ts';
 import {devices, users} from '../../db/schema/accounts.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import {matchesNameOrEmail} from '../users/directory.ts';
 import type {Device, DeviceQuery} from './schemas.ts';
 
 async function selectDevices(
@@ -27,7 +28,7 @@ export async function listDevices(
 ): Promise<Page<Device>> {
   const sortKey = decodeCursor(nameCursorSchema, cursor);
   const condition = and(
-    query ? or(...[users.name, users.email, devices.model].map(column => containsText(column, query))) : undefined,
+    query ? or(matchesNameOrEmail(query), containsText(devices.model, query)) : undefined,
     userId ? eq(devices.userId, userId) : undefined,
     status && eq(devices.status, status),
     // The sort key spans two tables, so only this bound lets the scan of users_name_index start at the cursor.

@@ -4,9 +4,14 @@ import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {enqueueJob} from '../../jobs/job.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
+import {publishUserChange} from './administrators.ts';
 import {userColumns} from './directory.ts';
 import {sendInvitationJob} from './invitation.ts';
 import type {NewUser, User} from './schemas.ts';
+
+export function createEmailTakenError(email: string): ApiError {
+  return new ApiError('conflict', `email "${email}" already belongs to a user`, {fieldErrors: {email: 'is taken'}});
+}
 
 export function createUser(context: RequestContext, newUser: NewUser): Promise<User> {
   return runTransaction(context, async transaction => {
@@ -16,9 +21,7 @@ export function createUser(context: RequestContext, newUser: NewUser): Promise<U
       .onConflictDoNothing()
       .returning(userColumns);
     if (!user) {
-      throw new ApiError('conflict', `email "${newUser.email}" already belongs to a user`, {
-        fieldErrors: {email: 'is taken'},
-      });
+      throw createEmailTakenError(newUser.email);
     }
     await recordAuditEntry(transaction, {
       action: 'creation',
@@ -27,6 +30,7 @@ export function createUser(context: RequestContext, newUser: NewUser): Promise<U
       details: {role: user.role},
     });
     await enqueueJob(transaction, sendInvitationJob, {userId: user.id});
+    await publishUserChange(transaction, user.id);
     return user;
   });
 }

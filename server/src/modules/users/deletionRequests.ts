@@ -4,11 +4,14 @@ import type {RequestContext} from '../../context.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {runTransaction} from '../../db/transaction.ts';
+import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
 import {defineJob, enqueueJob} from '../../jobs/job.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
-import {listAdministratorIds, publishUserChange} from './administrators.ts';
+import {assertNotLastAdministrator, listAdministratorIds, publishUserChange} from './administrators.ts';
 import {getCurrentUser} from './directory.ts';
-import type {DeletionRequest} from './schemas.ts';
+import {eraseUser} from './erasure.ts';
+import {lockManagedUser} from './managedUsers.ts';
+import type {DeletionDecision, DeletionRequest} from './schemas.ts';
 
 // The e-mail does not name the requester, because an erasure cannot reach it.
 export const sendDeletionNoticeJob = defineJob({
@@ -49,5 +52,30 @@ export function requestDataDeletion(context: RequestContext): Promise<DeletionRe
       }
     }
     return getDeletionRequest(transaction);
+  });
+}
+
+/** Repeating a decision changes nothing. */
+export function decideDeletionRequest(context: RequestContext, userId: string, {status}: DeletionDecision): Promise<void> {
+  return runTransaction(context, async transaction => {
+    const {deletionStatus} = await lockManagedUser(transaction, userId);
+    if (deletionStatus === status) {
+      return;
+    }
+    if (deletionStatus === 'none') {
+      throw createNotFoundError('deletion request of user', userId);
+    }
+    if (deletionStatus !== 'pending') {
+      throw new ApiError('already_decided', `deletion request of user ${userId} has status "${deletionStatus}"`);
+    }
+    if (status === 'erased') {
+      await assertNotLastAdministrator(transaction, userId);
+      await eraseUser(transaction, userId);
+    } else {
+      await transaction.db.update(users).set({deletionStatus: status}).where(eq(users.id, userId));
+    }
+    const action = status === 'erased' ? 'erasure' : 'erasure_rejection';
+    await recordAuditEntry(transaction, {action, targetType: 'user', targetId: userId});
+    await publishUserChange(transaction, userId);
   });
 }

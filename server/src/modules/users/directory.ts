@@ -1,4 +1,4 @@
-import {and, eq, gte, inArray, or} from 'drizzle-orm';
+import {and, eq, gte, inArray, or, type SQL} from 'drizzle-orm';
 import type {Dependencies, RequestContext} from '../../context.ts';
 import {containsText, getFirstRow, isAnyId} from '../../db/queries.ts';
 import {organisations, users} from '../../db/schema/accounts.ts';
@@ -18,6 +18,10 @@ export const userColumns = {
   active: users.active,
   createdAt: users.createdAt,
 };
+
+export function matchesNameOrEmail(query: string | undefined): SQL | undefined {
+  return query ? or(containsText(users.name, query), containsText(users.email, query)) : undefined;
+}
 
 export async function getCurrentUser({db}: Pick<Dependencies, 'db'>, userId: string): Promise<CurrentUser> {
   const user = getFirstRow(
@@ -62,7 +66,7 @@ export async function listActiveUsers(
       and(
         eq(users.orgId, user.orgId),
         eq(users.active, true),
-        query ? or(containsText(users.name, query), containsText(users.email, query)) : undefined,
+        matchesNameOrEmail(query),
         memberIds && inArray(users.id, memberIds),
         minimumRole && gte(users.role, minimumRole),
         isAfterSortKey([users.name, users.id], 'asc', decodeCursor(nameCursorSchema, cursor)),

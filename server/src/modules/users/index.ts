@@ -1,6 +1,10 @@
 import type {ServerModule} from '../serverModule.ts';
+import {adminUserRoutes} from './adminRoutes.ts';
 import {sendDeletionNoticeJob} from './deletionRequests.ts';
 import {sendInvitationJob} from './invitation.ts';
 import {userRoutes} from './routes.ts';
 
-export const usersModule: ServerModule = {routes: userRoutes, jobs: [sendInvitationJob, sendDeletionNoticeJob]};
+export const usersModule: ServerModule = {
+  routes: [...userRoutes, ...adminUserRoutes],
+  jobs: [sendInvitationJob, sendDeletionNoticeJob],
+};

@@ -1,6 +1,11 @@
 import {z} from 'zod';
-import {defineJob} from '../../jobs/job.ts';
+import type {RequestContext} from '../../context.ts';
+import {runTransaction} from '../../db/transaction.ts';
+import {ApiError} from '../../http/ApiError.ts';
+import {defineJob, enqueueJob} from '../../jobs/job.ts';
+import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {getCurrentUser} from './directory.ts';
+import {getManagedUser} from './managedUsers.ts';
 
 export const sendInvitationJob = defineJob({
   name: 'send_invitation',
@@ -21,3 +26,14 @@ export const sendInvitationJob = defineJob({
     });
   },
 });
+
+export function resendInvitation(context: RequestContext, userId: string): Promise<void> {
+  return runTransaction(context, async transaction => {
+    const {active} = await getManagedUser(transaction, userId);
+    if (!active) {
+      throw new ApiError('conflict', `user ${userId} is deactivated and cannot be invited`);
+    }
+    await enqueueJob(transaction, sendInvitationJob, {userId});
+    await recordAuditEntry(transaction, {action: 'invitation', targetType: 'user', targetId: userId});
+  });
+}

@@ -1,9 +1,8 @@
 import {createPageSchema} from '../../http/pagination.ts';
 import {defineRoute} from '../../http/route.ts';
-import {createUser} from './createUser.ts';
 import {getDeletionRequest, requestDataDeletion} from './deletionRequests.ts';
 import {getCurrentUser, listActiveUsers} from './directory.ts';
-import {currentUserSchema, deletionRequestSchema, newUserSchema, userQuerySchema, userSchema} from './schemas.ts';
+import {currentUserSchema, deletionRequestSchema, userQuerySchema, userSchema} from './schemas.ts';
 
 export const userRoutes = [
   defineRoute({
@@ -38,16 +37,5 @@ export const userRoutes = [
     query: userQuerySchema,
     response: createPageSchema('UserPage', userSchema),
     handle: (context, {query}) => listActiveUsers(context, query),
-  }),
-  defineRoute({
-    method: 'post',
-    path: '/admin/users',
-    operationId: 'createUser',
-    summary: 'Add a user and e-mail an invitation',
-    minimumRole: 'admin',
-    body: newUserSchema,
-    status: 201,
-    response: userSchema,
-    handle: (context, {body}) => createUser(context, body),
   }),
 ];

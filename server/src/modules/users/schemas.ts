@@ -62,19 +62,22 @@ export const deletionRequestSchema = z
   .object({status: deletionStatusSchema, requestedAt: instantSchema.nullable()})
   .meta({id: 'DeletionRequest'});
 
+export const deletionDecisionSchema = z.object({status: z.enum(['erased', 'rejected'])}).meta({id: 'DeletionDecision'});
+
 /** A user as administrators see them. */
 export const managedUserSchema = z
-  .object({...userSchema.shape, deletionStatus: deletionStatusSchema, deletionRequestedAt: instantSchema.nullable()})
+  .object({...userSchema.shape, deletionStatus: deletionStatusSchema, deletionRequestedAt: instantSchema.nullable(),
+lastSeenAt: instantSchema.nullable().describe('Null until the first sign-in'), hasAuthenticator: z.boolean()})
   .meta({id: 'ManagedUser'});
 
 export const managedUserQuerySchema = pageQuerySchema.extend({
   query: searchTextSchema.optional(),
   role: roleSchema.optional(),
-  active: booleanTextSchema.optional(),
+  status: z.enum(['active', 'invited', 'deactivated']).optional().describe('An invited user is active and has never signed in'),
   deletionStatus: deletionStatusSchema.optional(),
 });
 
-export const userImportFieldsSchema = z.object({dryRun: booleanTextSchema.optional()});
+export const userImportFieldsSchema = z.object({dryRun: booleanTextSchema.optional(), workspaceId: idSchema.optional().describe('Every active user in the file joins this workspace')});
 
 export const userImportResultSchema = z
   .object({
@@ -94,6 +97,7 @@ export type UserQuery = z.output<typeof userQuerySchema>;
 export type NewUser = z.output<typeof newUserSchema>;
 export type UserChanges = z.output<typeof userChangesSchema>;
 export type DeletionRequest = z.input<typeof deletionRequestSchema>;
+export type DeletionDecision = z.output<typeof deletionDecisionSchema>;
 export type ManagedUser = z.input<typeof managedUserSchema>;
 export type ManagedUserQuery = z.output<typeof managedUserQuerySchema>;
 export type UserImportFields = z.output<typeof userImportFieldsSchema>;

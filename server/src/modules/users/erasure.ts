@@ -1,0 +1,33 @@
+import {and, eq, or} from 'drizzle-orm';
+import type {RequestContext} from '../../context.ts';
+import {devices, users} from '../../db/schema/accounts.ts';
+import {notifications} from '../../db/schema/notifications.ts';
+import {resetMfa} from '../auth/resetMfa.ts';
+import {eraseUserMessages} from '../chat/erasure.ts';
+import {revokeUserDevices} from '../devices/revocation.ts';
+import {deleteMailedCodes} from './credentials.ts';
+
+/** The user and device rows remain, anonymised: records refer to them, and the devices must still learn to wipe. */
+export async function eraseUser(transaction: RequestContext, userId: string): Promise<void> {
+  const {db} = transaction;
+  await db
+    .update(users)
+    .set({
+      name: 'Deleted user',
+      email: `${userId}@erased.invalid`,
+      passwordHash: null,
+      active: false,
+      deletionStatus: 'erased',
+    })
+    .where(eq(users.id, userId));
+  await resetMfa(transaction, userId);
+  await deleteMailedCodes(transaction, userId);
+  await revokeUserDevices(transaction, userId);
+  await db
+    .update(devices)
+    .set({installationId: '', platform: '', model: 'Erased device', pushToken: null})
+    .where(eq(devices.userId, userId));
+  const isMentionByUser = and(eq(notifications.actorId, userId), eq(notifications.kind, 'mention'));
+  await db.delete(notifications).where(or(eq(notifications.userId, userId), isMentionByUser));
+  await eraseUserMessages(transaction, userId);
+}
