@@ -21,7 +21,8 @@ export const auditEntries = pgTable(
   },
   table => [
     index('audit_entries_time_index').on(table.orgId, table.at, table.sequence),
-    index('audit_entries_actor_index').on(table.actorId, table.at, table.sequence),
+    index('audit_entries_actor_index').on(table.orgId, table.actorId, table.at, table.sequence),
+    index('audit_entries_actor_action_index').on(table.orgId, table.actorId, table.action, table.at, table.sequence),
     index('audit_entries_action_index').on(table.orgId, table.action, table.at, table.sequence),
     index('audit_entries_target_index').on(table.targetId, table.at, table.sequence),
   ],

@@ -1,7 +1,8 @@
 import {createPageSchema} from '../../http/pagination.ts';
 import {defineRoute} from '../../http/route.ts';
-import {auditEntrySchema, auditQuerySchema} from './schemas.ts';
-import {listAuditEntries} from './service.ts';
+import {exportAuditEntries} from './exportAuditEntries.ts';
+import {listAuditEntries} from './queries.ts';
+import {auditEntrySchema, auditFilterSchema, auditQuerySchema} from './schemas.ts';
 
 export const auditRoutes = [
   defineRoute({
@@ -13,5 +14,15 @@ export const auditRoutes = [
     query: auditQuerySchema,
     response: createPageSchema('AuditEntryPage', auditEntrySchema),
     handle: (context, {query}) => listAuditEntries(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/audit-entries/export',
+    operationId: 'exportAuditEntries',
+    summary: 'Download the matching audit entries as CSV, newest first',
+    minimumRole: 'admin',
+    query: auditFilterSchema,
+    responseContentType: 'text/csv',
+    handle: (context, {query, response}) => exportAuditEntries(context, query, response),
   }),
 ];

@@ -1,7 +1,12 @@
 import {isBehindUntrustedProxy} from '../../http/clientIp.ts';
 import {defineRoute} from '../../http/route.ts';
 import {getOrganisation, getOrganisationCounts} from './queries.ts';
-import {organisationChangesSchema, organisationCountsSchema, organisationSchema, timeZonePageSchema} from './schemas.ts';
+import {
+  organisationChangesSchema,
+  organisationCountsSchema,
+  organisationSchema,
+  timeZonePageSchema,
+} from './schemas.ts';
 import {listTimeZones} from './timeZones.ts';
 import {updateOrganisation} from './updateOrganisation.ts';
 

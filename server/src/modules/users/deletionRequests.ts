@@ -56,7 +56,11 @@ export function requestDataDeletion(context: RequestContext): Promise<DeletionRe
 }
 
 /** Repeating a decision changes nothing. */
-export function decideDeletionRequest(context: RequestContext, userId: string, {status}: DeletionDecision): Promise<void> {
+export function decideDeletionRequest(
+  context: RequestContext,
+  userId: string,
+  {status}: DeletionDecision,
+): Promise<void> {
   return runTransaction(context, async transaction => {
     const {deletionStatus} = await lockManagedUser(transaction, userId);
     if (deletionStatus === status) {

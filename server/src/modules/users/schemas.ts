@@ -66,18 +66,29 @@ export const deletionDecisionSchema = z.object({status: z.enum(['erased', 'rejec
 
 /** A user as administrators see them. */
 export const managedUserSchema = z
-  .object({...userSchema.shape, deletionStatus: deletionStatusSchema, deletionRequestedAt: instantSchema.nullable(),
-lastSeenAt: instantSchema.nullable().describe('Null until the first sign-in'), hasAuthenticator: z.boolean()})
+  .object({
+    ...userSchema.shape,
+    deletionStatus: deletionStatusSchema,
+    deletionRequestedAt: instantSchema.nullable(),
+    lastSeenAt: instantSchema.nullable().describe('Null until the first sign-in'),
+    hasAuthenticator: z.boolean(),
+  })
   .meta({id: 'ManagedUser'});
 
 export const managedUserQuerySchema = pageQuerySchema.extend({
   query: searchTextSchema.optional(),
   role: roleSchema.optional(),
-  status: z.enum(['active', 'invited', 'deactivated']).optional().describe('An invited user is active and has never signed in'),
+  status: z
+    .enum(['active', 'invited', 'deactivated'])
+    .optional()
+    .describe('An invited user is active and has never signed in'),
   deletionStatus: deletionStatusSchema.optional(),
 });
 
-export const userImportFieldsSchema = z.object({dryRun: booleanTextSchema.optional(), workspaceId: idSchema.optional().describe('Every active user in the file joins this workspace')});
+export const userImportFieldsSchema = z.object({
+  dryRun: booleanTextSchema.optional(),
+  workspaceId: idSchema.optional().describe('Every active user in the file joins this workspace'),
+});
 
 export const userImportResultSchema = z
   .object({

@@ -58,7 +58,7 @@ export function updateUser(context: RequestContext, userId: string, changes: Use
     if (!updated.active) {
       await revokeUserDevices(transaction, userId);
     }
-    // A socket holds no role: each event and each audience is read from the database, so a new role needs no revalidation.
+    transaction.eventPublisher.revalidateSockets({userId});
     await publishUserChange(transaction, userId);
     return updated;
   });

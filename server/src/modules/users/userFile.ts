@@ -34,7 +34,10 @@ function parseRow({rowNumber, cells}: CsvRow, header: UserFileHeader): NewUser |
   }
   if (!email) {
     const cell = getCell('email');
-    return {rowNumber, message: cell ? `${quoteCell(cell)} is not an e-mail address.` : 'The e-mail address is missing.'};
+    return {
+      rowNumber,
+      message: cell ? `${quoteCell(cell)} is not an e-mail address.` : 'The e-mail address is missing.',
+    };
   }
   if (!name) {
     const message = fullName.trim() ? `The name has over ${MAX_NAME_LENGTH} characters.` : 'The name is missing.';

@@ -1,0 +1,43 @@
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {PgColumn} from 'drizzle-orm/pg-core';
+import {devices, organisations, users} from '../../db/schema/accounts.ts';
+import {auditEntries} from '../../db/schema/audit.ts';
+import {channels} from '../../db/schema/chat.ts';
+import {documents, folders} from '../../db/schema/documents.ts';
+import {events} from '../../db/schema/events.ts';
+import {purchaseOrders} from '../../db/schema/purchaseOrders.ts';
+import {tasks} from '../../db/schema/tasks.ts';
+import {workspaces} from '../../db/schema/workspaces.ts';
+import type {AuditTargetType} from './actions.ts';
+
+const NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
+  organisation: organisations.name,
+  user: users.name,
+  device: devices.model,
+  workspace: workspaces.name,
+  folder: folders.name,
+  document: documents.name,
+  channel: channels.name,
+  task: tasks.title,
+  event: events.title,
+  purchase_order: purchaseOrders.number,
+};
+
+function selectById(column: PgColumn, id: SQLWrapper): SQL<string | null> {
+  // Nested, because Drizzle drops the table name from columns at the top level of a selected expression.
+  const subquery = sql`select ${column} from ${column.table} where ${column.table}.id = ${id}`;
+  return sql`(${subquery})`;
+}
+
+const targetNameCases = Object.entries(NAME_COLUMNS).map(
+  ([targetType, column]) => sql`when ${targetType} then ${selectById(column, auditEntries.targetId)}`,
+);
+
+/** Entries hold only ids, so names are looked up on reading. A rename or an erasure therefore applies to old entries. */
+export const auditNameColumns = {
+  actorName: selectById(users.name, auditEntries.actorId),
+  actorEmail: selectById(users.email, auditEntries.actorId),
+  deviceModel: selectById(devices.model, auditEntries.deviceId),
+  targetName: sql<string | null>`case ${auditEntries.targetType} ${sql.join(targetNameCases, sql` `)} end`,
+  relatedUserName: selectById(users.name, sql`(${auditEntries.details} ->> 'userId')::uuid`),
+};

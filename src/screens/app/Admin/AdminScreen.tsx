@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import type {SsoType} from '../../../api/generated';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import RowGroup from '../../../components/primitives/RowGroup';
+import {useOrganisation, useOrganisationCounts} from '../../../hooks/queries/organisation';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {formatCount} from '../../../utils/text';
+import AdminLinkRow from './AdminLinkRow';
+import OrganisationSummaryCard from './OrganisationSummaryCard';
+
+const SSO_CAPTIONS: Record<SsoType, string> = {
+  password: 'Off: people use a password',
+  saml: 'On, with SAML',
+  oauth: 'On, with OpenID Connect',
+};
+
+function formatAllowListCaption(ipAllowList: string[] | undefined): string {
+  if (!ipAllowList) {
+    return 'The networks that can reach Portico';
+  }
+  return ipAllowList.length === 0
+    ? 'Every network is allowed'
+    : `Limited to ${formatCount(ipAllowList.length, 'network')}`;
+}
+
+export default function AdminScreen(): ReactElement {
+  const {ssoType} = useCurrentUser().organisation;
+  const allowListCaption = formatAllowListCaption(useOrganisation().data?.ipAllowList);
+  const counts = useOrganisationCounts().data;
+  return (
+    <ScreenLayout title="Admin" offlineNote="Reconnect to make changes">
+      <ScrollContent isForm>
+        <OrganisationSummaryCard counts={counts} />
+        <RowGroup caption="People">
+          <AdminLinkRow screenName="AdminUsers" />
+          <AdminLinkRow screenName="DeletionRequests" badgeCount={counts?.pendingDeletionCount} />
+        </RowGroup>
+        <RowGroup caption="Security">
+          <AdminLinkRow screenName="AdminDevices" />
+          <AdminLinkRow screenName="IpAllowList" caption={allowListCaption} />
+          <AdminLinkRow screenName="SsoSettings" caption={SSO_CAPTIONS[ssoType]} />
+          <AdminLinkRow screenName="AuditLog" />
+        </RowGroup>
+        <RowGroup caption="Dashboards">
+          <AdminLinkRow screenName="AdminDashboards" />
+          <AdminLinkRow screenName="AdminMetrics" />
+          <AdminLinkRow screenName="ApiKeys" />
+        </RowGroup>
+        <RowGroup caption="Documents">
+          <AdminLinkRow screenName="DeletedDocuments" />
+          <AdminLinkRow screenName="UnmanagedDocuments" />
+        </RowGroup>
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Text from '../../../components/primitives/Text';
+
+interface CountRowProps {
+  /** A count that has not loaded shows as a dash. */
+  counts: {label: string; count: number | undefined}[];
+}
+
+export default function CountRow({counts}: CountRowProps): ReactElement {
+  return (
+    <View className="flex-row gap-2">
+      {counts.map(({label, count}) => (
+        <View key={label} accessible className="flex-1 items-center rounded-xl bg-surface-muted px-1 py-2">
+          <Text variant="sectionTitle">{count?.toLocaleString('en') ?? '–'}</Text>
+          <Text variant="caption" className="text-center">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

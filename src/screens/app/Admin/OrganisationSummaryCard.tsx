@@ -1,0 +1,40 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {OrganisationCounts} from '../../../api/generated';
+import Card from '../../../components/primitives/Card';
+import IconDisc from '../../../components/primitives/IconDisc';
+import Text from '../../../components/primitives/Text';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import CountRow from './CountRow';
+
+interface OrganisationSummaryCardProps {
+  counts: OrganisationCounts | undefined;
+}
+
+export default function OrganisationSummaryCard({counts}: OrganisationSummaryCardProps): ReactElement {
+  const navigation = useNavigation();
+  const {name, domain} = useCurrentUser().organisation;
+  return (
+    <Card
+      className="gap-3"
+      link={{label: 'Organisation settings', onPress: () => navigation.navigate('OrganisationSettings')}}>
+      <View className="flex-row items-center gap-3">
+        <IconDisc icon="domain" size={48} isSquare />
+        <View className="flex-1">
+          <Text variant="sectionTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption">{domain}</Text>
+        </View>
+      </View>
+      <CountRow
+        counts={[
+          {label: 'People', count: counts?.activeUserCount},
+          {label: 'Have signed in', count: counts?.signedInUserCount},
+          {label: 'Devices', count: counts?.activeDeviceCount},
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import {useState, type ReactElement} from 'react';
+import type {AuditEntry} from '../../../../api/generated';
+import ScrollContent from '../../../../components/layout/ScrollContent';
+import SplitLayout from '../../../../components/layout/SplitLayout';
+import Card from '../../../../components/primitives/Card';
+import BottomSheet from '../../../../components/sheets/BottomSheet';
+import EmptyState from '../../../../components/states/EmptyState';
+import QueryList from '../../../../components/states/QueryList';
+import {useAuditEntries} from '../../../../hooks/queries/audit';
+import {useIsTablet} from '../../../../hooks/useIsTablet';
+import {openSheet} from '../../../../stores/useSheetStore';
+import AuditEntryDetail from './AuditEntryDetail';
+import AuditEntryRow from './AuditEntryRow';
+import {toAuditParams, type AuditFilter} from './auditFilter';
+
+interface AuditEntryListProps {
+  filter: AuditFilter;
+  onClearFilter: () => void;
+}
+
+function openEntrySheet(entry: AuditEntry): void {
+  openSheet(
+    <BottomSheet>
+      <AuditEntryDetail entry={entry} />
+    </BottomSheet>,
+  );
+}
+
+export default function AuditEntryList({filter, onClearFilter}: AuditEntryListProps): ReactElement {
+  const entriesQuery = useAuditEntries(toAuditParams(filter));
+  const isTablet = useIsTablet();
+  const [selectedEntry, setSelectedEntry] = useState<AuditEntry>();
+  const openEntry = isTablet ? setSelectedEntry : openEntrySheet;
+  return (
+    <SplitLayout
+      detail={
+        selectedEntry ? (
+          <ScrollContent isForm>
+            <Card>
+              <AuditEntryDetail entry={selectedEntry} />
+            </Card>
+          </ScrollContent>
+        ) : (
+          <EmptyState icon="history" title="Choose an entry" message="Its time, device and address appear here." />
+        )
+      }>
+      <QueryList
+        query={entriesQuery}
+        emptyState={
+          <EmptyState
+            icon="text-search"
+            title="No entries match"
+            message="Try another person, action or date."
+            action={{label: 'Clear filter', onPress: onClearFilter}}
+          />
+        }
+        renderItem={entry => (
+          <AuditEntryRow
+            entry={entry}
+            isSelected={isTablet && entry.id === selectedEntry?.id}
+            onPress={() => openEntry(entry)}
+          />
+        )}
+      />
+    </SplitLayout>
+  );
+}

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import QueryView from '../../../../components/states/QueryView';
+import {useOrganisation, useTimeZones} from '../../../../hooks/queries/organisation';
+import OrganisationForm from './OrganisationForm';
+
+export default function OrganisationSettingsScreen(): ReactElement {
+  const organisationQuery = useOrganisation();
+  const timeZonesQuery = useTimeZones();
+  return (
+    <ScreenLayout title="Organisation">
+      <QueryView query={organisationQuery}>
+        {organisation => (
+          <QueryView query={timeZonesQuery}>
+            {({items}) => <OrganisationForm organisation={organisation} timeZones={items} />}
+          </QueryView>
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,69 @@
+import {useState, type ReactElement} from 'react';
+import type {UserImportResult} from '../../../../api/generated';
+import Avatar from '../../../../components/primitives/Avatar';
+import Button from '../../../../components/primitives/Button';
+import Card from '../../../../components/primitives/Card';
+import ListRow from '../../../../components/primitives/ListRow';
+import RowGroup from '../../../../components/primitives/RowGroup';
+import StatusChip from '../../../../components/primitives/StatusChip';
+import Text from '../../../../components/primitives/Text';
+import {formatCount} from '../../../../utils/text';
+import CountRow from '../CountRow';
+import {getRoleChip} from '../users/userChips';
+import ImportWorkspaceField from './ImportWorkspaceField';
+
+interface UserImportPreviewProps {
+  preview: UserImportResult;
+  isImporting: boolean;
+  onImport: (workspaceId: string | undefined) => void;
+}
+
+export default function UserImportPreview({preview, isImporting, onImport}: UserImportPreviewProps): ReactElement {
+  const {importedCount, skippedCount, importedCountByRole, sampleUsers} = preview;
+  const [workspaceId, setWorkspaceId] = useState<string>();
+  const peopleLabel = formatCount(importedCount, 'person', 'people');
+  return (
+    <>
+      <Card className="gap-3">
+        <Text role="heading" variant="cardTitle">
+          {importedCount > 0 ? `${peopleLabel} will be added and invited` : 'Everyone in this file is already here'}
+        </Text>
+        {importedCount > 0 && (
+          <CountRow
+            counts={[
+              {label: 'Members', count: importedCountByRole.member},
+              {label: 'Managers', count: importedCountByRole.manager},
+              {label: 'Administrators', count: importedCountByRole.admin},
+            ]}
+          />
+        )}
+        {skippedCount > 0 && (
+          <Text className="text-foreground-muted">
+            {`${formatCount(skippedCount, 'row')} will be skipped: already here, or listed twice.`}
+          </Text>
+        )}
+      </Card>
+      <ImportWorkspaceField value={workspaceId} onChange={setWorkspaceId} />
+      <Button
+        label={importedCount > 0 ? `Add ${peopleLabel}` : 'Add them to the workspace'}
+        needsConnection
+        isDisabled={importedCount === 0 && !workspaceId}
+        isLoading={isImporting}
+        onPress={() => onImport(workspaceId)}
+      />
+      {importedCount > 0 && (
+        <RowGroup caption={sampleUsers.length < importedCount ? `The first ${sampleUsers.length}` : 'New people'}>
+          {sampleUsers.map(({name, email, role}) => (
+            <ListRow
+              key={email}
+              title={name}
+              caption={email}
+              leading={<Avatar name={name} />}
+              trailing={<StatusChip {...getRoleChip(role)} />}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import EmptyState from '../../../../components/states/EmptyState';
+import QueryList from '../../../../components/states/QueryList';
+import {useManagedUsers} from '../../../../hooks/queries/managedUsers';
+import DeletionRequestCard from './DeletionRequestCard';
+
+export default function DeletionRequestsScreen(): ReactElement {
+  const usersQuery = useManagedUsers({deletionStatus: 'pending'});
+  return (
+    <ScreenLayout title="Deletion requests">
+      <View className="w-full max-w-form flex-1 self-center">
+        <QueryList
+          query={usersQuery}
+          variant="cards"
+          emptyState={
+            <EmptyState
+              icon="account-check-outline"
+              tone="success"
+              title="Nothing to review"
+              message="When someone asks in Settings for their data to be deleted, you get an e-mail and decide here."
+            />
+          }
+          renderItem={user => <DeletionRequestCard user={user} />}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
