@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import {phoneRuntimeRules} from './scripts/phoneRuntimeRules.mjs';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**', 'server/test/**'];
 
@@ -69,6 +70,7 @@ export default defineConfig(
     ignores: ['src/native/**', ...TEST_FILES],
     rules: {'no-restricted-imports': ['error', {patterns: [developmentImports, deviceImports]}]},
   },
+  {files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'], ignores: TEST_FILES, rules: phoneRuntimeRules},
   {
     files: TEST_FILES,
     languageOptions: {globals: globals.jest},
