@@ -3,6 +3,10 @@ import {cidrSchema} from './http/clientIp.ts';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
+export function isLoopbackUrl(url: URL): boolean {
+  return LOOPBACK_HOSTNAMES.includes(url.hostname);
+}
+
 const secretSchema = z
   .base64()
   .transform(value => Buffer.from(value, 'base64'))
@@ -11,10 +15,7 @@ const secretSchema = z
 const publicUrlSchema = z
   .url({protocol: /^https?$/})
   .transform(value => new URL(value))
-  .refine(
-    url => url.protocol === 'https:' || LOOPBACK_HOSTNAMES.includes(url.hostname),
-    'must be HTTPS unless its host is loopback',
-  )
+  .refine(url => url.protocol === 'https:' || isLoopbackUrl(url), 'must be HTTPS unless its host is loopback')
   .transform(url => url.href.replace(/\/$/, ''));
 
 const cidrListSchema = z
