@@ -1,8 +1,8 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server, type DefaultEventsMap} from 'socket.io';
-import {createPool} from '../db/database.ts';
 import type {BaseDependencies} from '../dependencies.ts';
 import {MAX_JSON_SIZE_BYTES} from '../limits.ts';
+import {createAdapterPool} from './adapterPool.ts';
 import type {EventPublisher} from './eventPublisher.ts';
 import {getRoomName, revalidateRoom, type SocketData} from './rooms.ts';
 
@@ -21,9 +21,9 @@ interface SocketServer {
 }
 
 export function createSocketServer(dependencies: BaseDependencies): SocketServer {
-  const {config, logger} = dependencies;
-  // One connection listens and one publishes. A second publishing connection would reorder events.
-  const adapterPool = createPool(config.DATABASE_URL, logger, 2);
+  const {logger} = dependencies;
+  // Other instances' events and revocations were missed. Reconnecting authorises each client again and makes it catch up.
+  const adapterPool = createAdapterPool(dependencies, () => io.local.disconnectSockets(true));
   const io: SocketIoServer = new Server({
     transports: ['websocket'],
     serveClient: false,

@@ -25,7 +25,8 @@ export const channels = pgTable(
     directKey: text().unique('channels_direct_key_unique'),
     lastSequence: integer().notNull().default(0),
     lastChangeSequence: integer().notNull().default(0),
-    createdAt: defineInstant().notNull().defaultNow(),
+    /** When the newest message was sent, or else when the channel was created. */
+    lastActivityAt: defineInstant().notNull().defaultNow(),
   },
   () => [check('channels_workspace_check', sql`(kind = 'direct') = (workspace_id is null)`)],
 );
@@ -80,6 +81,9 @@ export const messages = pgTable(
     index('messages_deleted_index')
       .on(table.channelId, table.sequence)
       .where(sql`deleted_at is not null`),
+    index('messages_reply_index')
+      .on(table.replyToId)
+      .where(sql`reply_to_id is not null`),
     index('messages_attachment_index')
       .on(table.attachmentDocId)
       .where(sql`attachment_doc_id is not null`),

@@ -31,11 +31,15 @@ export const notifications = pgTable(
   },
   table => [
     index('notifications_feed_index').on(table.userId, table.createdAt, table.id),
+    index('notifications_kind_index').on(table.userId, table.kind, table.createdAt, table.id),
     index('notifications_unread_index')
-      .on(table.userId)
+      .on(table.userId, table.createdAt, table.id)
       .where(sql`not read`),
     index('notifications_email_index')
       .on(table.createdAt)
       .where(sql`is_email_pending and not read`),
   ],
 );
+
+export type NotificationRow = typeof notifications.$inferSelect;
+export type NotificationKind = NotificationRow['kind'];

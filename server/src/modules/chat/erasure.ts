@@ -19,14 +19,17 @@ export async function eraseUserMessages(transaction: Dependencies, userId: strin
     .for('no key update');
 
   for (const {id, lastSequence, lastChangeSequence} of lockedChannels) {
+    const changeSequence = sql`${lastChangeSequence} + ${messages.sequence}`;
+    const isErased = and(isByUser, eq(messages.channelId, id));
     await db
       .update(messages)
-      .set({
-        ...DELETED_CONTENT,
-        deletedAt: clock.now(),
-        changeSequence: sql`${lastChangeSequence} + ${messages.sequence}`,
-      })
-      .where(and(isByUser, eq(messages.channelId, id)));
+      .set({...DELETED_CONTENT, deletedAt: clock.now(), changeSequence})
+      .where(isErased);
+    // Replies quote the erased text.
+    await db
+      .update(messages)
+      .set({changeSequence})
+      .where(inArray(messages.replyToId, db.select({id: messages.id}).from(messages).where(isErased)));
     await db
       .update(channels)
       .set({lastChangeSequence: lastChangeSequence + lastSequence})
