@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import SheetHost from '../components/sheets/SheetHost';
 import {useCurrentUserSync} from '../hooks/queries/users';
+import {useCurrentUser} from '../hooks/useCurrentUser';
 import DrawerNavigator from './DrawerNavigator';
 import {RootStack} from './RootStack';
 import {documentScreens} from './stacks/documentScreens';
@@ -15,17 +16,24 @@ import {settingsScreens} from './stacks/settingsScreens';
 import {taskScreens} from './stacks/taskScreens';
 import {workspaceScreens} from './stacks/workspaceScreens';
 import ThemedNavigationContainer from './ThemedNavigationContainer';
+import {usePendingLink} from './usePendingLink';
+
+function MainScreen(): ReactElement {
+  usePendingLink();
+  return <DrawerNavigator />;
+}
 
 export default function SignedInNavigator(): ReactElement {
   useCurrentUserSync();
+  const {canAdminister} = useCurrentUser().capabilities;
   return (
     <ThemedNavigationContainer>
       <SheetHost>
         <RootStack.Navigator screenOptions={{headerShown: false}}>
-          <RootStack.Screen name="Main" component={DrawerNavigator} />
+          <RootStack.Screen name="Main" component={MainScreen} />
           {documentScreens}
           {previewScreens}
-          {adminScreens}
+          {canAdminister && adminScreens}
           {approvalScreens}
           {calendarScreens}
           {chatScreens}

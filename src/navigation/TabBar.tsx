@@ -2,6 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {IconName} from '../components/primitives/Icon';
+import {useUnreadMessageCount} from '../hooks/queries/chat';
 import {openSheet} from '../stores/useSheetStore';
 import type {TabParams} from '../types/navigation';
 import FeatureMenuSheet from './FeatureMenuSheet';
@@ -16,6 +17,7 @@ const TABS: {name: keyof TabParams; icon: IconName; activeIcon: IconName}[] = [
 
 export default function TabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
   const activeName = state.routes[state.index]?.name;
+  const unreadMessageCount = useUnreadMessageCount();
   return (
     <View
       role="tablist"
@@ -27,6 +29,7 @@ export default function TabBar({state, navigation, insets}: BottomTabBarProps): 
           label={name}
           icon={name === activeName ? activeIcon : icon}
           isActive={name === activeName}
+          unreadCount={name === 'Chat' ? unreadMessageCount : 0}
           onPress={() => navigation.navigate(name)}
         />
       ))}

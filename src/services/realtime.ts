@@ -1,5 +1,6 @@
 import {AppState} from 'react-native';
 import {io} from 'socket.io-client';
+import {shallow} from 'zustand/shallow';
 import {parseErrorResponse} from '../api/ApiError';
 import {REQUEST_TIMEOUT_MS, sendAuthorised} from '../api/client';
 import {useConnectionStore} from '../stores/useConnectionStore';
@@ -14,6 +15,8 @@ export interface Realtime extends SessionService {
   onDisconnect(listener: () => void): Unsubscribe;
   onEvent<Payload>(eventName: string, listener: (payload: Payload) => void): Unsubscribe;
   emitEvent(eventName: string, payload: object): void;
+  /** Replaces a connection that has stopped answering. */
+  reconnectSocket(): void;
 }
 
 export function createRealtime(serverUrl: string): Realtime {
@@ -93,6 +96,7 @@ export function createRealtime(serverUrl: string): Realtime {
     onConnect: listener => addListener('connect', listener),
     onDisconnect: listener => addListener('disconnect', listener),
     onEvent: addListener,
+    reconnectSocket: () => void socket.disconnect(),
     emitEvent(eventName, payload) {
       // Socket.IO would buffer the event and send it on the next connection, which may be another user's.
       if (socket.connected) {
@@ -102,7 +106,11 @@ export function createRealtime(serverUrl: string): Realtime {
     start() {
       isRunning = true;
       const appStateSubscription = AppState.addEventListener('change', updateConnection);
-      subscriptions = [useConnectionStore.subscribe(updateConnection), () => appStateSubscription.remove()];
+      // Each failed handshake starts a reachability check. A result that changes nothing must not skip the backoff.
+      const unsubscribeFromConnection = useConnectionStore.subscribe(
+        (state, previousState) => !shallow(state, previousState) && updateConnection(),
+      );
+      subscriptions = [unsubscribeFromConnection, () => appStateSubscription.remove()];
       reconnectTimer = setTimeout(updateConnection, 0);
     },
     stop() {

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
+import type {Notification} from '../api/generated';
 import type {FilePicker, FileStore, FileTransfer, ShareSheet} from './nativeFiles';
 
 export type Unsubscribe = () => void;
@@ -69,6 +70,12 @@ export interface LocalNotifications {
   getInitialUrl(): Promise<string | null>;
 }
 
+/** Delivers the server's notifications to this device. */
+export interface PushGateway {
+  register(token: string): Promise<void>;
+  onMessage(handler: (notification: Notification) => void): Unsubscribe;
+}
+
 export interface Cryptography {
   generateUuid(): string;
   generateRandomBytes(byteCount: number): Uint8Array;
@@ -127,6 +134,8 @@ export interface NativeServices {
   authBrowser: AuthBrowser;
   networkMonitor: NetworkMonitor;
   localNotifications: LocalNotifications;
+  /** Defaults to the gateway that the socket feeds. */
+  pushGateway?: PushGateway;
   cryptography: Cryptography;
   clipboard: Clipboard;
   toast: Toast;

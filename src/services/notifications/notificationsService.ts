@@ -1,8 +1,72 @@
+import {markNotificationsRead, type Notification, type NotificationSelection} from '../../api/generated';
+import {useLockStore} from '../../stores/useLockStore';
+import {useVisibleChannelStore} from '../../stores/useVisibleChannelStore';
+import type {Unsubscribe} from '../../types/nativeServices';
+import {formatLink, toTarget} from '../../utils/links';
+import {describeNotification} from '../../utils/notificationLabels';
+import {refreshQueries} from '../cache/refreshQueries';
 import type {CoreServices} from '../coreServices';
+import {defineOutboxKind} from '../outbox/types';
 import type {SessionService} from '../sessionService';
+import {markCachedNotificationsRead} from './notificationCache';
+import {createSocketPushGateway} from './socketPushGateway';
 
-export type NotificationsService = SessionService;
+const NOTIFICATION_READ_KIND = defineOutboxKind<NotificationSelection>('notification_read');
+const LOCKED_APP_TEXT = {title: 'New notification', body: 'Unlock Portico to read it.'};
 
-export function createNotificationsService(_coreServices: CoreServices): NotificationsService {
-  return {};
+export interface NotificationsService extends SessionService {
+  /** A queued write. */
+  markRead(selection: NotificationSelection): void;
+}
+
+export function createNotificationsService(coreServices: CoreServices): NotificationsService {
+  const {nativeServices, preferences, queryClient, realtime, outbox} = coreServices;
+  const {localNotifications, pushGateway = createSocketPushGateway(realtime)} = nativeServices;
+  let subscriptions: Unsubscribe[] = [];
+  let isRegistered = false;
+
+  const refreshNotifications = (): void => void refreshQueries(queryClient, ['notification']);
+
+  async function displayAlert(notification: Notification): Promise<void> {
+    const isOnScreen = notification.channelId && notification.channelId === useVisibleChannelStore.getState().channelId;
+    if (isOnScreen || (await localNotifications.getPermission()) !== 'granted') {
+      return;
+    }
+    const {id, refId} = notification;
+    await localNotifications.displayNotification({
+      id,
+      url: formatLink({target: toTarget({...notification, id: refId}), notificationId: id}),
+      ...(useLockStore.getState().isLocked ? LOCKED_APP_TEXT : describeNotification(notification)),
+    });
+  }
+
+  function receiveNotification(notification: Notification): void {
+    refreshNotifications();
+    void displayAlert(notification);
+  }
+
+  /** After a failure, the next connect tries again. */
+  async function registerDevice(): Promise<void> {
+    isRegistered ||= await pushGateway.register(preferences.getInstallationId()).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  outbox.registerHandler(NOTIFICATION_READ_KIND, {
+    sendEntry: ({payload}) => markNotificationsRead(payload).then(refreshNotifications),
+  });
+
+  return {
+    markRead(selection) {
+      outbox.enqueueEntry(NOTIFICATION_READ_KIND, {queueKey: 'notification_read', payload: selection});
+      markCachedNotificationsRead(queryClient, selection);
+    },
+    start() {
+      isRegistered = false;
+      subscriptions = [pushGateway.onMessage(receiveNotification), realtime.onConnect(registerDevice)];
+    },
+    stop: () => subscriptions.forEach(unsubscribe => unsubscribe()),
+    clearData: () => localNotifications.cancelAllNotifications(),
+  };
 }

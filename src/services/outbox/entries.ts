@@ -1,4 +1,9 @@
-import type {OutboxEntry} from '../../stores/useOutboxStore';
+import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
+import type {OutboxKind} from './types';
+
+export function listOutboxEntries<Payload>(kind: OutboxKind<Payload>): OutboxEntry<Payload>[] {
+  return useOutboxStore.getState().entries.filter(kind.matchesEntry);
+}
 
 /** Returns the first pending entry of each queue, unless that entry still waits for its dependency. */
 export function selectSendableEntries(entries: OutboxEntry[]): OutboxEntry[] {

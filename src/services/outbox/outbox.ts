@@ -94,18 +94,11 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
       if (!controller.signal.aborted) {
         recordFailure(entry, failureType, error instanceof ApiError ? error : undefined);
       }
-    }
-    if (!controller.signal.aborted) {
-      sendsByQueueKey.delete(entry.queueKey);
-      drainQueues();
-    }
-  }
-
-  function cancelSends(clientIds: Set<string>): void {
-    for (const [queueKey, {clientId, controller}] of sendsByQueueKey) {
-      if (clientIds.has(clientId)) {
-        controller.abort();
-        sendsByQueueKey.delete(queueKey);
+    } finally {
+      // A discarded entry holds its queue until its request ends, because the next one could overtake it.
+      if (sendsByQueueKey.get(entry.queueKey)?.controller === controller) {
+        sendsByQueueKey.delete(entry.queueKey);
+        drainQueues();
       }
     }
   }
@@ -147,7 +140,7 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
 
     discardEntry(clientId) {
       const clientIds = collectDependentIds(getEntries(), clientId);
-      cancelSends(clientIds);
+      sendsByQueueKey.forEach(send => clientIds.has(send.clientId) && send.controller.abort());
       removeEntries(clientIds);
     },
 
@@ -172,7 +165,8 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
       unsubscribe?.();
       unsubscribe = undefined;
       clearTimers();
-      cancelSends(new Set(getEntries().map(entry => entry.clientId)));
+      sendsByQueueKey.forEach(send => send.controller.abort());
+      sendsByQueueKey.clear();
       useOutboxStore.setState({entries: []});
     },
 
