@@ -19,7 +19,7 @@ export default function TabButton({label, icon, isActive, unreadCount = 0, onPre
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       aria-selected={isActive}
       onPress={onPress}
-      className="min-h-14 min-w-12 flex-auto items-center justify-center py-1.5 active:opacity-60">
+      className="min-h-14 min-w-12 shrink grow items-center justify-center py-1.5 active:opacity-60">
       <View className="w-14 items-center">
         <Icon name={icon} color={isActive ? 'accent' : 'foreground-muted'} />
         <CountBadge count={unreadCount} className="absolute -top-1.5 left-7" />

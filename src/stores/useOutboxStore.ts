@@ -16,6 +16,8 @@ export interface OutboxEntry<Payload = unknown> {
   status: 'pending' | 'failed';
   attemptCount: number;
   errorCode?: ApiErrorCode;
+  /** The first field that the server refused. */
+  errorField?: string;
 }
 
 interface OutboxState {

@@ -75,6 +75,7 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
       updateEntries(collectDependentIds(getEntries(), entry.clientId), {
         status: 'failed',
         errorCode: error?.code ?? 'internal_error',
+        errorField: Object.keys(error?.fieldErrors ?? {})[0],
       });
     } else {
       removeEntries(new Set([entry.clientId]));
@@ -124,6 +125,7 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
       const state = {
         status: dependency?.status ?? 'pending',
         errorCode: dependency?.errorCode,
+        errorField: dependency?.errorField,
         attemptCount: 0,
       } as const;
       saveEntries([
@@ -135,7 +137,7 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
 
     retryEntry(clientId) {
       const clientIds = collectDependentIds(getEntries(), findRootId(getEntries(), clientId));
-      updateEntries(clientIds, {status: 'pending', attemptCount: 0, errorCode: undefined});
+      updateEntries(clientIds, {status: 'pending', attemptCount: 0, errorCode: undefined, errorField: undefined});
     },
 
     discardEntry(clientId) {

@@ -65,7 +65,10 @@ async function saveChanges(
 
 /** A reply quotes the text of `messageId`, so it changes when that text does. */
 async function refreshReplies(transaction: RequestContext, channel: LockedChannel, messageId: string): Promise<void> {
-  const replies = await transaction.db.select({id: messages.id}).from(messages).where(eq(messages.replyToId, messageId));
+  const replies = await transaction.db
+    .select({id: messages.id})
+    .from(messages)
+    .where(eq(messages.replyToId, messageId));
   for (const reply of replies) {
     await saveChanges(transaction, channel, reply.id, {});
   }

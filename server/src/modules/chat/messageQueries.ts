@@ -63,7 +63,10 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const positions = [query.beforeSequence, query.aroundSequence, query.afterChangeSequence];
   if (positions.filter(position => position !== undefined).length > 1) {
-    throw new ApiError('validation_failed', 'set at most one of beforeSequence, aroundSequence and afterChangeSequence');
+    throw new ApiError(
+      'validation_failed',
+      'set at most one of beforeSequence, aroundSequence and afterChangeSequence',
+    );
   }
   const page = await selectPage(context, channelId, query);
   // The query returns nothing to a non-member, so only an empty page needs the check.

@@ -35,7 +35,9 @@ export const messageSchema = z
     authorId: idSchema,
     authorName: z.string(),
     clientId: idSchema,
-    status: z.enum(['pending', 'sent', 'failed']).meta({description: 'Only a device holds pending and failed messages'}),
+    status: z
+      .enum(['pending', 'sent', 'failed'])
+      .meta({description: 'Only a device holds pending and failed messages'}),
     sequence: z.int(),
     changeSequence: z.int(),
     body: z.string(),

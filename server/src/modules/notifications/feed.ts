@@ -38,7 +38,10 @@ export function toNotification(row: FeedRow): Notification {
   return {...row, targetType: NOTIFICATION_REASONS[row.reason].targetType};
 }
 
-function selectFeedRows({db, user}: RequestContext, {kind, read, cursor, limit}: NotificationQuery): Promise<FeedRow[]> {
+function selectFeedRows(
+  {db, user}: RequestContext,
+  {kind, read, cursor, limit}: NotificationQuery,
+): Promise<FeedRow[]> {
   const filter = and(
     kind && eq(notifications.kind, kind),
     read === undefined ? undefined : eq(notifications.read, read),
@@ -55,7 +58,10 @@ function selectFeedRows({db, user}: RequestContext, {kind, read, cursor, limit}:
     .limit(limit + 1);
 }
 
-export async function listNotifications(context: RequestContext, query: NotificationQuery): Promise<Page<Notification>> {
+export async function listNotifications(
+  context: RequestContext,
+  query: NotificationQuery,
+): Promise<Page<Notification>> {
   const rows = await selectFeedRows(context, query);
   return toPage(rows.map(toNotification), query.limit, notification => [notification.createdAt, notification.id]);
 }
@@ -64,7 +70,10 @@ export async function summariseUnreadNotifications({db, user}: RequestContext): 
   return getFirstRow(await getUnreadSummaryQuery(db).execute({userId: user.id}));
 }
 
-export async function markMatchingNotificationsRead(context: RequestContext, condition: SQL | undefined): Promise<void> {
+export async function markMatchingNotificationsRead(
+  context: RequestContext,
+  condition: SQL | undefined,
+): Promise<void> {
   const {db, user} = context;
   const [notification] = await db
     .update(notifications)
