@@ -1,5 +1,5 @@
 import {act, cleanupAsync, fireEvent, renderAsync, screen, within} from '@testing-library/react-native';
-import {AppState, BackHandler} from 'react-native';
+import {AppState, BackHandler, Linking} from 'react-native';
 import App from '../App';
 import {createMemoryDevice} from '../dev/memory/createMemoryDevice';
 import {createSession} from '../src/services/session/session';
@@ -13,6 +13,7 @@ const SHEET_CLOSE_DURATION_MS = 200;
 const networks = [];
 const appStateListeners = new Set();
 const backPressListeners = new Set();
+const urlListeners = new Set();
 
 function recordListeners(emitter, listeners) {
   jest.spyOn(emitter, 'addEventListener').mockImplementation((_eventName, listener) => {
@@ -25,6 +26,8 @@ beforeEach(() => {
   AppState.currentState = 'active';
   recordListeners(AppState, appStateListeners);
   recordListeners(BackHandler, backPressListeners);
+  recordListeners(Linking, urlListeners);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
 });
 
 afterEach(async () => {
@@ -103,4 +106,8 @@ export async function setAppState(appState) {
 
 export async function pressHardwareBack() {
   await act(async () => [...backPressListeners].reverse().some(listener => listener()));
+}
+
+export async function openLink(url) {
+  await act(async () => [...urlListeners].forEach(listener => listener({url})));
 }
