@@ -2,6 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {EntityChange} from '../../api/generated';
 import type {Realtime} from '../realtime';
 import type {SessionService} from '../sessionService';
+import {refreshQueries} from './refreshQueries';
 
 const COALESCING_DELAY_MS = 150;
 
@@ -14,7 +15,7 @@ export function createCacheInvalidation(queryClient: QueryClient, realtime: Real
     // A role or a membership decides what every other query may return.
     const hasAccessChanged = changedTypes.has('user') || changedTypes.has('workspace');
     const queryKeys = hasAccessChanged ? [[]] : [...changedTypes].map(entityType => [entityType]);
-    queryKeys.forEach(queryKey => queryClient.invalidateQueries({queryKey}));
+    queryKeys.forEach(queryKey => refreshQueries(queryClient, queryKey));
     resetChanges();
   }
 
@@ -24,7 +25,7 @@ export function createCacheInvalidation(queryClient: QueryClient, realtime: Real
     changedTypes.clear();
   }
 
-  realtime.onConnect(() => queryClient.invalidateQueries());
+  realtime.onConnect(() => refreshQueries(queryClient, []));
   realtime.onEvent<EntityChange>('entity:change', ({entityType}) => {
     changedTypes.add(entityType);
     flushTimer ??= setTimeout(flushChanges, COALESCING_DELAY_MS);
