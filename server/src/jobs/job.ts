@@ -12,8 +12,10 @@ export interface Job<Payload = unknown> {
   maxAttemptCount?: number;
   /** Lower values run first. Defaults to 0. */
   priority?: number;
+  /** Set for a job that can run for minutes, so that it occupies no worker that other jobs need. */
+  hasOwnWorkers?: boolean;
   /** Runs at least once per enqueue, so it must be idempotent. A rejection is retried with backoff. */
-  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+  run(dependencies: Dependencies, payload: Payload, shutdownSignal?: AbortSignal): Promise<void>;
 }
 
 interface EnqueueOptions {

@@ -10,6 +10,7 @@ import PreviewProgress from './PreviewProgress';
 import PreviewUnavailable from './PreviewUnavailable';
 import ImageViewer from './viewers/ImageViewer';
 import PdfViewer from './viewers/PdfViewer';
+import TableViewer from './viewers/TableViewer';
 import TextViewer from './viewers/TextViewer';
 import type {ViewerProps} from './viewers/viewerProps';
 
@@ -17,7 +18,7 @@ const VIEWERS: Record<PreviewKind, ComponentType<ViewerProps>> = {
   pdf: PdfViewer,
   image: ImageViewer,
   text: TextViewer,
-  table: TextViewer,
+  table: TableViewer,
 };
 
 interface DocumentPreviewProps extends Pick<ViewerProps, 'onExpand'> {

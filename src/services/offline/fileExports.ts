@@ -5,11 +5,23 @@ import {toSafeFileName} from '../../utils/fileNames';
 import type {VersionFile} from '../../utils/versionFiles';
 import type {CoreServices} from '../coreServices';
 
-/** Hands a version's original file to the system. */
+interface FileDownload {
+  urlPath: string;
+  name: string;
+  mimeType: string;
+  sha256?: string;
+}
+
+/** Downloads a file and hands it to the system's save dialog or share sheet. */
 export interface FileExports {
   /** Resolves with false when the user cancels the save dialog. */
   saveFile(version: VersionFile): Promise<boolean>;
   sendCopy(version: VersionFile): Promise<void>;
+  shareDownload(download: FileDownload): Promise<void>;
+}
+
+function toOriginalDownload({id, name, mimeType, sha256}: VersionFile): FileDownload {
+  return {urlPath: `/versions/${id}/file`, name, mimeType, sha256};
 }
 
 function waitUntilAppIsActive(): Promise<void> {
@@ -30,8 +42,8 @@ function waitUntilAppIsActive(): Promise<void> {
 export function createFileExports({nativeServices, localFiles, transfers}: CoreServices): FileExports {
   const {fileStore, filePicker, shareSheet} = nativeServices;
 
-  async function exportOriginal<Result>(
-    {id, name, mimeType, sha256}: VersionFile,
+  async function exportDownload<Result>(
+    {urlPath, name, mimeType, sha256}: FileDownload,
     exportFile: (file: LocalFile) => Promise<Result>,
   ): Promise<Result> {
     // The receiving app takes the name from the path, so the file gets a directory of its own.
@@ -39,23 +51,27 @@ export function createFileExports({nativeServices, localFiles, transfers}: CoreS
     const path = `${directory}/${toSafeFileName(name)}`;
     try {
       await fileStore.createDirectory(directory);
-      await transfers.downloadToPath({urlPath: `/versions/${id}/file`, destinationPath: path, expectedSha256: sha256});
+      await transfers.downloadToPath({urlPath, destinationPath: path, expectedSha256: sha256});
       return await exportFile({path, name, mimeType});
     } finally {
       await fileStore.removePath(directory);
     }
   }
 
-  return {
-    saveFile: version => exportOriginal(version, file => filePicker.saveFile(file)),
+  function shareDownload(download: FileDownload): Promise<void> {
+    return exportDownload(download, async file => {
+      await shareSheet.shareFile(file);
+      // Android's sheet closes when an app is chosen, which is before that app has read the file.
+      await waitUntilAppIsActive();
+    });
+  }
 
+  return {
+    shareDownload,
+    saveFile: version => exportDownload(toOriginalDownload(version), file => filePicker.saveFile(file)),
     async sendCopy(version) {
       await shareDocument(version.documentId, {isCopy: true});
-      await exportOriginal(version, async file => {
-        await shareSheet.shareFile(file);
-        // Android's sheet closes when an app is chosen, which is before that app has read the file.
-        await waitUntilAppIsActive();
-      });
+      await shareDownload(toOriginalDownload(version));
     },
   };
 }

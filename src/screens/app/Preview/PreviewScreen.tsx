@@ -1,18 +1,30 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
-import DocumentPreview from '../../../components/previews/DocumentPreview';
-import QueryView from '../../../components/states/QueryView';
+import {getVisibleData} from '../../../components/states/queryData';
 import {useDocument} from '../../../hooks/queries/documents';
+import {useVersionDetails} from '../../../hooks/queries/previews';
 import type {RootScreenProps} from '../../../types/navigation';
+import {formatFileSize} from '../../../utils/bytes';
+import {joinCaption} from '../../../utils/text';
+import {toVersionFile} from '../../../utils/versionFiles';
+import PreviewMenuButton from './PreviewMenuButton';
+import PreviewPane from './PreviewPane';
 
 export default function PreviewScreen({route}: RootScreenProps<'Preview'>): ReactElement {
-  const documentQuery = useDocument(route.params.documentId);
+  const {documentId, versionId} = route.params;
+  const document = getVisibleData(useDocument(documentId));
+  const version = useVersionDetails(documentId, versionId).data;
+  const versionFile = document && (version || !versionId) ? toVersionFile(document, version) : undefined;
+  const isAttachment = document?.folderId === null;
   return (
-    <ScreenLayout title={documentQuery.data?.name ?? 'Preview'}>
-      <View className="flex-1 bg-backdrop">
-        <QueryView query={documentQuery}>{document => <DocumentPreview document={document} />}</QueryView>
-      </View>
+    <ScreenLayout
+      title={document?.name ?? 'Preview'}
+      subtitle={
+        versionFile &&
+        joinCaption(!isAttachment && `Version ${versionFile.number}`, formatFileSize(versionFile.sizeBytes))
+      }
+      actions={document && versionFile && <PreviewMenuButton document={document} version={version} />}>
+      <PreviewPane documentId={documentId} versionId={versionId} />
     </ScreenLayout>
   );
 }

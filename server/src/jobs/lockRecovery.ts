@@ -1,0 +1,38 @@
+// graphile-worker leaves the jobs of a killed process locked for four hours. To release them sooner, each worker pool
+// holds an advisory lock on its own id, which PostgreSQL drops with the connection. A job whose `locked_by` has no such
+// lock was abandoned.
+import {EventEmitter} from 'node:events';
+import type {WorkerEvents} from 'graphile-worker';
+import type {Pool, PoolClient} from 'pg';
+import type {Logger} from 'pino';
+
+/** Without the keepalives PostgreSQL takes over two hours to notice a host that has lost power. */
+async function takeLivenessLock(client: PoolClient, workerPoolId: string): Promise<void> {
+  await client.query(
+    `select pg_advisory_lock(hashtextextended($1, 0)),
+      set_config('tcp_keepalives_idle', '30', false),
+      set_config('tcp_keepalives_interval', '10', false)`,
+    [workerPoolId],
+  );
+}
+
+/** Returns the `events` option that makes a runner hold the lock on its LISTEN connection, also after a reconnection. */
+export function createLivenessEvents(logger: Logger): WorkerEvents {
+  const events: WorkerEvents = new EventEmitter();
+  return events.on('pool:listen:success', ({workerPool, client}) => {
+    // The runner is about to send its LISTEN, and a client runs one query at a time.
+    client.once('drain', () =>
+      takeLivenessLock(client, workerPool.id).catch(error => logger.warn({error}, 'liveness lock failed')),
+    );
+  });
+}
+
+/** The minimum age covers a pool that has fetched its first job before taking its lock. */
+export async function unlockAbandonedJobs(pool: Pool): Promise<void> {
+  await pool.query(`
+    with owners as materialized (
+      select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '5 seconds'
+    )
+    select graphile_worker.force_unlock_workers(array[locked_by]) from owners
+    where pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`);
+}

@@ -1,0 +1,69 @@
+import {useMemo, type ReactElement} from 'react';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../components/layout/SplitLayout';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryList from '../../../components/states/QueryList';
+import {useAppServices} from '../../../hooks/useAppServices';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
+import {selectOfflineSizeBytes, useOfflineStore, type OfflineItem} from '../../../stores/useOfflineStore';
+import type {RootScreenProps} from '../../../types/navigation';
+import {formatFileSize} from '../../../utils/bytes';
+import {formatCount, joinCaption} from '../../../utils/text';
+import OfflineDocumentRow from './OfflineDocumentRow';
+import PreviewPane from './PreviewPane';
+
+function toSortedRows(itemsByDocumentId: Record<string, OfflineItem>): {id: string; item: OfflineItem}[] {
+  const collator = new Intl.Collator();
+  return Object.entries(itemsByDocumentId)
+    .map(([id, item]) => ({id, item}))
+    .sort((first, second) => collator.compare(first.item.document.name, second.item.document.name));
+}
+
+export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'OfflineDocuments'>): ReactElement {
+  const {offlineFiles} = useAppServices();
+  const itemsByDocumentId = useOfflineStore(state => state.itemsByDocumentId);
+  const sizeBytes = useOfflineStore(selectOfflineSizeBytes);
+  const rows = useMemo(() => toSortedRows(itemsByDocumentId), [itemsByDocumentId]);
+  const {selectedId, openDetail} = useDetailSelection(documentId =>
+    navigation.navigate('Preview', {documentId, versionId: itemsByDocumentId[documentId]?.version.id}),
+  );
+  const selectedVersion = selectedId ? itemsByDocumentId[selectedId]?.version : undefined;
+  return (
+    <ScreenLayout
+      title="Offline documents"
+      subtitle={
+        rows.length > 0 ? joinCaption(formatCount(rows.length, 'document'), formatFileSize(sizeBytes)) : undefined
+      }>
+      <SplitLayout
+        detail={
+          selectedVersion ? (
+            <PreviewPane
+              key={selectedVersion.id}
+              documentId={selectedVersion.documentId}
+              versionId={selectedVersion.id}
+            />
+          ) : (
+            <EmptyState icon="file-eye-outline" title="Choose a document" message="Its offline copy opens here." />
+          )
+        }>
+        <QueryList
+          query={{data: rows, error: null, refetch: offlineFiles.syncCopies}}
+          emptyState={
+            <EmptyState
+              icon="cloud-download-outline"
+              title="Nothing kept offline"
+              message="Turn on Keep offline in a document to read it without a connection."
+              action={{
+                label: 'Browse documents',
+                onPress: () => navigation.popTo('Main', {screen: 'Tabs', params: {screen: 'Documents'}}),
+              }}
+            />
+          }
+          renderItem={({id, item}) => (
+            <OfflineDocumentRow item={item} isSelected={id === selectedId} onPress={() => openDetail(id)} />
+          )}
+        />
+      </SplitLayout>
+    </ScreenLayout>
+  );
+}
