@@ -1,3 +1,109 @@
-import type {DemoOrganisation} from './organisations.ts';
+import {DateTime} from 'luxon';
+import {saveLayout} from '../../src/modules/dashboards/saveLayout.ts';
+import type {NewDashboard, NewWidget} from '../../src/modules/dashboards/schemas.ts';
+import {createDashboard} from '../../src/modules/dashboards/service.ts';
+import {createWidget} from '../../src/modules/dashboards/widgets.ts';
+import {
+  COMPLETED_TASKS_KEY,
+  getSpendKey,
+  OPEN_TASKS_KEY,
+  OVERDUE_TASKS_KEY,
+} from '../../src/modules/metrics/builtInKeys.ts';
+import {writePoints, type Point} from '../../src/modules/metrics/writePoints.ts';
+import {createDailyPoints, listPastDays} from './metrics.ts';
+import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
-export async function seedDashboards(_demo: DemoOrganisation): Promise<void> {}
+const HISTORY_DAY_COUNT = 480;
+
+type DemoWidget = Pick<NewWidget, 'title' | 'type' | 'metricKey'> & Partial<NewWidget> & {pinnedBy?: DemoUsername[]};
+
+const REVENUE = {metricKey: 'finance.revenue', unit: '€'};
+const PALLETS = {metricKey: 'operations.pallets', unit: 'pallets'};
+const ON_TIME_DELIVERY = {metricKey: 'operations.on_time_delivery', unit: '%', aggregation: 'average'} as const;
+const LATEST_VALUE = {type: 'kpi', aggregation: 'last'} as const;
+
+const FINANCE_WIDGETS: DemoWidget[] = [
+  {title: 'Revenue', type: 'kpi', ...REVENUE, pinnedBy: ['priya', 'amara']},
+  {title: 'Gross margin', type: 'kpi', metricKey: 'finance.gross_margin', unit: '%', aggregation: 'average'},
+  {title: 'Revenue trend', type: 'line', ...REVENUE},
+  {title: 'Spend by category', type: 'pie', metricKey: 'finance.spend', unit: '€'},
+  {title: 'Net cash flow', type: 'bar', metricKey: 'finance.net_cash_flow', unit: '€'},
+  {title: 'Approved orders', type: 'bar', metricKey: getSpendKey('EUR'), unit: '€'},
+];
+
+const OPERATIONS_WIDGETS: DemoWidget[] = [
+  {title: 'Pallets shipped', type: 'kpi', ...PALLETS, pinnedBy: ['jonas']},
+  {title: 'On-time delivery', type: 'kpi', ...ON_TIME_DELIVERY, pinnedBy: ['priya', 'amara', 'jonas']},
+  {title: 'Shipments', type: 'bar', ...PALLETS},
+  {title: 'Shipments by depot', type: 'pie', ...PALLETS},
+  {title: 'Punctuality', type: 'line', ...ON_TIME_DELIVERY},
+  {
+    title: 'Wait at the dock',
+    type: 'line',
+    metricKey: 'operations.dock_wait',
+    unit: 'minutes',
+    aggregation: 'average',
+    isLowerBetter: true,
+  },
+];
+
+const PROJECT_WIDGETS: DemoWidget[] = [
+  {title: 'Open tasks', ...LATEST_VALUE, metricKey: OPEN_TASKS_KEY, isLowerBetter: true},
+  {title: 'Overdue tasks', ...LATEST_VALUE, metricKey: OVERDUE_TASKS_KEY, isLowerBetter: true},
+  {
+    title: 'Depot roll-out',
+    ...LATEST_VALUE,
+    metricKey: 'projects.depot_roll_out',
+    unit: 'milestones',
+    targetValue: 10,
+    pinnedBy: ['priya', 'jonas'],
+  },
+  {title: 'Electric fleet', ...LATEST_VALUE, metricKey: 'projects.electric_fleet', unit: 'vans', targetValue: 40},
+  {title: 'Safety training', ...LATEST_VALUE, metricKey: 'projects.safety_training', unit: 'people', targetValue: 86},
+  {title: 'Tasks completed', type: 'bar', metricKey: COMPLETED_TASKS_KEY},
+];
+
+/** A project's values, a week apart. The last is `ageDays` old. */
+const PROJECT_PROGRESS = [
+  {metricKey: 'projects.depot_roll_out', ageDays: 1, values: [1, 2, 2, 3, 4, 5, 5, 6, 7]},
+  {metricKey: 'projects.electric_fleet', ageDays: 3, values: [2, 4, 7, 9, 12, 14, 17]},
+  {metricKey: 'projects.safety_training', ageDays: 5, values: [12, 31, 48, 63, 79, 86]},
+];
+
+function createProjectPoints(now: DateTime): Point[] {
+  return PROJECT_PROGRESS.flatMap(({metricKey, ageDays, values}) =>
+    values.map((value, index) => {
+      const ts = now.minus({days: ageDays, weeks: values.length - 1 - index}).toJSDate();
+      return {metricKey, ts, value, label: ''};
+    }),
+  );
+}
+
+async function seedDashboard(
+  {createContext}: DemoOrganisation,
+  newDashboard: NewDashboard,
+  demoWidgets: DemoWidget[],
+): Promise<void> {
+  const context = createContext('priya');
+  const dashboard = await createDashboard(context, newDashboard);
+  const pinnedIdsByUser = new Map<DemoUsername, string[]>();
+  for (const {pinnedBy = [], ...fields} of demoWidgets) {
+    const widget = await createWidget(context, dashboard.id, {unit: '', aggregation: 'sum', ...fields});
+    pinnedBy.forEach(username => pinnedIdsByUser.set(username, [...(pinnedIdsByUser.get(username) ?? []), widget.id]));
+  }
+  for (const [username, pinnedWidgetIds] of pinnedIdsByUser) {
+    await saveLayout(createContext(username), dashboard.id, {widgetOrder: [], hidden: [], pinnedWidgetIds});
+  }
+}
+
+export async function seedDashboards(demo: DemoOrganisation): Promise<void> {
+  const context = demo.createContext('priya');
+  const now = DateTime.fromJSDate(context.clock.now(), {zone: context.organisation.timeZone});
+  const dailyPoints = listPastDays(now, HISTORY_DAY_COUNT).flatMap(day => createDailyPoints(day));
+  await writePoints(context, demo.orgId, [...dailyPoints, ...createProjectPoints(now)]);
+
+  const workspaceId = demo.workspaces.operations.id;
+  await seedDashboard(demo, {title: 'Financial summary', minimumRole: 'manager'}, FINANCE_WIDGETS);
+  await seedDashboard(demo, {title: 'Operations overview', minimumRole: 'member', workspaceId}, OPERATIONS_WIDGETS);
+  await seedDashboard(demo, {title: 'Project milestones', minimumRole: 'member'}, PROJECT_WIDGETS);
+}

@@ -1,0 +1,54 @@
+import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import type {AuthenticatedUser, Dependencies} from '../../context.ts';
+import {isAnyId} from '../../db/queries.ts';
+import {users} from '../../db/schema/accounts.ts';
+import {dashboards, widgets} from '../../db/schema/dashboards.ts';
+import {metrics} from '../../db/schema/metrics.ts';
+import {workspaceMembers} from '../../db/schema/workspaces.ts';
+import {publishEntityChange} from '../../realtime/eventPublisher.ts';
+
+type Viewer = Pick<AuthenticatedUser, 'id' | 'orgId' | 'role'> | Record<'id' | 'orgId' | 'role', SQLWrapper>;
+
+/** For a prepared query, which then takes the properties of an `AuthenticatedUser`. */
+export const VIEWER_PLACEHOLDERS = {
+  id: sql.placeholder('id'),
+  orgId: sql.placeholder('orgId'),
+  role: sql.placeholder('role'),
+};
+
+/** Matches the dashboards that `viewer` may read. An administrator outside the workspace is no exception. */
+export function isInAudience(viewer: Viewer): SQL {
+  return sql`(
+    ${dashboards.orgId} = ${viewer.orgId} and ${dashboards.minimumRole} <= ${viewer.role} and (
+      ${dashboards.workspaceId} is null or exists (
+        select from ${workspaceMembers} where workspace_id = ${dashboards.workspaceId} and user_id = ${viewer.id}
+      )
+    )
+  )`;
+}
+
+/** Sends `metric:update` to the audiences of the dashboards that show each metric. */
+export async function publishMetricUpdates({db, eventPublisher}: Dependencies, metricIds: string[]): Promise<void> {
+  const audiences = await db
+    .select({metricKey: metrics.key, userIds: sql<string[]>`json_agg(distinct ${users.id})`})
+    .from(metrics)
+    .innerJoin(widgets, eq(widgets.metricKey, metrics.key))
+    .innerJoin(dashboards, and(eq(dashboards.id, widgets.dashboardId), eq(dashboards.orgId, metrics.orgId)))
+    .innerJoin(users, and(users.active, isInAudience(users)))
+    .where(isAnyId(metrics.id, metricIds))
+    .groupBy(metrics.key);
+  for (const {metricKey, userIds} of audiences) {
+    eventPublisher.publish(userIds, 'metric:update', {metricKey});
+  }
+}
+
+/** Tells the dashboard's present audience and the administrators that it changed. */
+export async function publishDashboardChange(dependencies: Dependencies, dashboardId: string): Promise<void> {
+  const recipients = await dependencies.db
+    .select({id: users.id})
+    .from(dashboards)
+    .innerJoin(users, eq(users.orgId, dashboards.orgId))
+    .where(and(eq(dashboards.id, dashboardId), sql`(${users.role} = 'admin' or ${isInAudience(users)})`));
+  const userIds = recipients.map(recipient => recipient.id);
+  publishEntityChange(dependencies, userIds, {entityType: 'dashboard', entityId: dashboardId});
+}

@@ -1,0 +1,95 @@
+import {createCsvRowsError, type CsvRowError} from '../../../csv/csvErrors.ts';
+import type {CsvRow} from '../../../csv/readCsv.ts';
+import {MAX_NAME_LENGTH} from '../../../limits.ts';
+import {MAX_ABSOLUTE_VALUE} from '../schemas.ts';
+import {createTimeParser} from '../timeZones.ts';
+import {findDuplicatePoints, type Point} from '../writePoints.ts';
+import {detectDateOrder, detectDecimalMark} from './detectFormats.ts';
+import {isDateText, parseDate} from './parseDate.ts';
+import {findUnit, isMissingValue, isNumberText, parseNumber} from './parseNumber.ts';
+import type {ImportFields} from './schemas.ts';
+import type {ColumnSelection} from './selectColumns.ts';
+import {getCell, type Table} from './table.ts';
+
+const MAX_QUOTED_LENGTH = 40;
+const TOTAL_CAPTION = /^((grand |sub-?)?totals?|sum):?$/i;
+
+export interface RowPoint extends Point {
+  rowNumber: number;
+}
+
+function quoteCell(text: string): string {
+  return text.length > MAX_QUOTED_LENGTH ? `"${text.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…"` : `"${text}"`;
+}
+
+/** Matches a row without a value, a row of totals and a repeated header. */
+export function isSkippedRow(row: CsvRow, {dateColumn, valueColumn}: ColumnSelection): boolean {
+  const dateText = getCell(row, dateColumn);
+  if (isMissingValue(getCell(row, valueColumn))) {
+    // A row with another separator has its date and value in one cell, and must be reported.
+    return !/^\d/.test(dateText) || isDateText(dateText);
+  }
+  return dateText === dateColumn.name || (!/\d/.test(dateText) && row.cells.some(cell => TOTAL_CAPTION.test(cell)));
+}
+
+function createRowReader(
+  {rows, columns}: Table,
+  {dateColumn, valueColumn, labelColumn}: ColumnSelection,
+  fields: ImportFields,
+  timeZone: string,
+): (row: CsvRow) => RowPoint | CsvRowError {
+  const dateOrder = fields.dateOrder ?? detectDateOrder(rows, dateColumn);
+  const decimalMark = fields.decimalMark ?? detectDecimalMark(rows, valueColumn);
+  const valueTexts = rows.map(row => getCell(row, valueColumn));
+  const fileUnit = findUnit(valueTexts.find(text => findUnit(text) && isNumberText(text)) ?? '');
+  const parseTime = createTimeParser(timeZone);
+
+  return row => {
+    const {rowNumber, cells} = row;
+    const dateText = getCell(row, dateColumn);
+    const valueText = getCell(row, valueColumn);
+    const label = labelColumn ? getCell(row, labelColumn).normalize() : '';
+    const isoTime = parseDate(dateText, dateOrder);
+    const value = parseNumber(valueText, decimalMark);
+    if (cells.slice(columns.length).some(Boolean)) {
+      return {rowNumber, message: 'There are more cells than columns. Put a value with a comma in quotation marks.'};
+    }
+    if (isoTime === undefined) {
+      const cause = dateText ? `${quoteCell(dateText)} cannot be read as a date.` : 'The date is missing.';
+      return {rowNumber, message: `${cause} Write it like 2026-03-15.`};
+    }
+    if (value === undefined) {
+      return {rowNumber, message: `${quoteCell(valueText)} is not a number with a decimal ${decimalMark}.`};
+    }
+    if (Math.abs(value) >= MAX_ABSOLUTE_VALUE) {
+      return {rowNumber, message: `${quoteCell(valueText)} is too large. A value can have up to 18 digits.`};
+    }
+    if ((findUnit(valueText) ?? fileUnit) !== fileUnit) {
+      return {rowNumber, message: `${quoteCell(valueText)} is not in ${fileUnit}. Each unit needs its own metric.`};
+    }
+    if (label.length > MAX_NAME_LENGTH) {
+      return {rowNumber, message: `The label is longer than ${MAX_NAME_LENGTH} characters.`};
+    }
+    return {rowNumber, metricKey: fields.metricKey, value, label, ...parseTime(isoTime)};
+  };
+}
+
+/** Returns one point per row of `table`, or throws an error that names each faulty row in the user's words. */
+export function readPoints(
+  table: Table,
+  selection: ColumnSelection,
+  fields: ImportFields,
+  timeZone: string,
+): RowPoint[] {
+  const results = table.rows.map(createRowReader(table, selection, fields, timeZone));
+  const points = results.filter(result => 'value' in result);
+  const duplicateErrors = findDuplicatePoints(points).map(({duplicate, original}) => ({
+    rowNumber: duplicate.rowNumber,
+    message: `Row ${original.rowNumber} has the same ${selection.labelColumn ? 'date and label' : 'date'}. Keep one of them, or add them up.`,
+  }));
+  const rowErrors = [...results.filter(result => 'message' in result), ...duplicateErrors];
+  if (rowErrors.length > 0) {
+    throw createCsvRowsError(rowErrors.sort((first, second) => first.rowNumber - second.rowNumber));
+  }
+  return points;
+}

@@ -1,0 +1,69 @@
+import {eq} from 'drizzle-orm';
+import {DateTime, IANAZone} from 'luxon';
+import type {Dependencies} from '../../context.ts';
+import {getFirstRow} from '../../db/queries.ts';
+import {organisations} from '../../db/schema/accounts.ts';
+
+const DAY_MS = 86_400_000;
+const OFFSET_WINDOW_MS = 14 * DAY_MS;
+const PLAIN_DATE_LENGTH = 'YYYY-MM-DD'.length;
+const UTC_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+
+export interface PointTime {
+  ts: Date;
+  /** Set when the point was given as a date without a time. */
+  plainDate?: string;
+}
+
+/** PostgreSQL reads a name such as `CET` as a fixed offset, so those are replaced with their region's name. */
+export function toDatabaseZone(timeZone: string): string {
+  return timeZone === 'UTC' || timeZone.includes('/')
+    ? timeZone
+    : new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+}
+
+/** Returns the organisation's time zone, which cannot change until the transaction `db` ends. */
+export async function lockTimeZone({db}: Pick<Dependencies, 'db'>, orgId: string): Promise<string> {
+  const rows = await db
+    .select({timeZone: organisations.timeZone})
+    .from(organisations)
+    .where(eq(organisations.id, orgId))
+    .for('share');
+  return toDatabaseZone(getFirstRow(rows).timeZone);
+}
+
+/** Returns a parser for valid ISO 8601 dates and date-times, which reads those without an offset in `timeZone`. */
+export function createTimeParser(timeZone: string): (isoText: string) => PointTime {
+  const zone = IANAZone.create(timeZone);
+  // An offset lookup is too slow to repeat for each row of an import, so it is cached per window.
+  const offsetsByWindow = new Map<number, number[]>();
+
+  function parseLocalTime(isoText: string): Date {
+    const localMs = Date.parse(`${isoText}Z`);
+    const startMs = Math.floor(localMs / OFFSET_WINDOW_MS) * OFFSET_WINDOW_MS;
+    const offsets =
+      offsetsByWindow.get(startMs) ??
+      [startMs - DAY_MS, startMs + OFFSET_WINDOW_MS + DAY_MS].map(ms => zone.offset(ms));
+    offsetsByWindow.set(startMs, offsets);
+    const [startOffsetMinutes = 0, endOffsetMinutes] = offsets;
+    return startOffsetMinutes === endOffsetMinutes
+      ? new Date(localMs - Math.round(startOffsetMinutes * 60_000))
+      : DateTime.fromISO(isoText, {zone}).toJSDate();
+  }
+
+  return isoText => {
+    if (isoText.length === PLAIN_DATE_LENGTH) {
+      return {ts: parseLocalTime(`${isoText}T00:00:00`), plainDate: isoText};
+    }
+    return {ts: UTC_OFFSET.test(isoText) ? new Date(isoText) : parseLocalTime(isoText)};
+  };
+}
+
+/** Returns the date and wall-clock time of a point in `timeZone`. `time` is null for a point given as a date. */
+export function toLocalTime(
+  {ts, plainDate}: {ts: Date; plainDate?: string | null},
+  timeZone: string,
+): {date: string; time: string | null} {
+  const localTime = DateTime.fromJSDate(ts, {zone: timeZone});
+  return {date: plainDate ?? localTime.toFormat('yyyy-MM-dd'), time: plainDate ? null : localTime.toFormat('HH:mm')};
+}
