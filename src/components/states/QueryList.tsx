@@ -22,6 +22,8 @@ interface QueryListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** `rows` share one card. `cards` draw their own. */
   variant?: 'rows' | 'cards';
+  /** Consecutive rows of one group share a card. */
+  getGroup?: (item: Item) => string;
   /** Scrolls with the list, and stays while it is loading or empty. */
   header?: ReactElement;
   emptyState: ReactElement | null;
@@ -33,6 +35,7 @@ export default function QueryList<Item extends {id: string}>({
   query,
   renderItem,
   variant = 'rows',
+  getGroup,
   header,
   emptyState,
   skeleton = <RowsSkeleton />,
@@ -52,10 +55,15 @@ export default function QueryList<Item extends {id: string}>({
     if (variant === 'cards') {
       return <View className="pb-3">{renderItem(item, index)}</View>;
     }
+    const isInSameGroup = (other: Item | undefined): boolean =>
+      other !== undefined && getGroup?.(other) === getGroup?.(item);
+    const isFirst = !isInSameGroup(items?.[index - 1]);
     return (
-      <RowCell isFirst={index === 0} isLast={item === items?.at(-1)}>
-        {renderItem(item, index)}
-      </RowCell>
+      <View className={isFirst && index > 0 ? 'pt-2' : 'pt-0'}>
+        <RowCell isFirst={isFirst} isLast={!isInSameGroup(items?.[index + 1])}>
+          {renderItem(item, index)}
+        </RowCell>
+      </View>
     );
   }
 
@@ -63,6 +71,7 @@ export default function QueryList<Item extends {id: string}>({
     <FlashList
       data={items ?? []}
       keyExtractor={item => item.id}
+      getItemType={getGroup}
       renderItem={renderCell}
       ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
       ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
