@@ -89,6 +89,8 @@ export const documentVersions = pgTable(
       .references(() => documents.id, {onDelete: 'cascade'}),
     number: integer().notNull(),
     clientId: uuid(),
+    /** The name at upload. Its extension gives the content's format, whatever the document is renamed to. */
+    fileName: text().notNull(),
     /** Shared with the versions and attachments that were copied from this one. */
     storageKey: text().notNull(),
     sizeBytes: integer().notNull(),
@@ -172,6 +174,5 @@ export const reportedViews = pgTable(
 );
 
 export type PrincipalType = (typeof principalTypeEnum.enumValues)[number];
-export type FolderRow = typeof folders.$inferSelect;
 export type DocumentRow = typeof documents.$inferSelect;
 export type DocumentVersionRow = typeof documentVersions.$inferSelect;

@@ -1,17 +1,15 @@
 import {sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {users} from '../../db/schema/accounts.ts';
-import {permissions, type DocumentRow} from '../../db/schema/documents.ts';
+import {permissions} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces} from '../../db/schema/workspaces.ts';
 
 export async function insertDefaultGrants(
   {db, user}: RequestContext,
-  {id, workspaceId}: DocumentRow,
+  documentId: string,
+  workspaceId: string,
   isPrivate: boolean,
 ): Promise<void> {
-  if (workspaceId === null) {
-    return;
-  }
   const grants = [sql`select 'user'::principal_type, ${user.id}::text, 'manage'::permission_level`];
   if (!isPrivate) {
     grants.push(sql`select 'workspace', id::text, default_level from ${workspaces} where id = ${workspaceId}`);
@@ -24,5 +22,5 @@ export async function insertDefaultGrants(
   }
   await db.execute(sql`
     insert into ${permissions} (document_id, workspace_id, principal_type, principal_id, level)
-    select ${id}::uuid, ${workspaceId}::uuid, * from (${sql.join(grants, sql` union all `)}) grants`);
+    select ${documentId}::uuid, ${workspaceId}::uuid, * from (${sql.join(grants, sql` union all `)}) grants`);
 }

@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {fileTypeFromStream} from 'file-type';
+import {fileTypeFromBuffer, fileTypeFromStream} from 'file-type';
 import {ApiError} from '../../http/ApiError.ts';
 import type {FileReference, FileStorage} from '../../storage/fileStorage.ts';
 import {getExtension} from './names.ts';
@@ -15,6 +15,7 @@ const EXECUTABLE_FILE_TYPES = new Set(['apk', 'class', 'deb', 'elf', 'jar', 'lnk
 
 const MSI_CLASS_ID = Buffer.from('84100c0000000000c000000000000046', 'hex');
 const HEADER_SIZE_BYTES = 64;
+const SAMPLE_SIZE_BYTES = 4100;
 
 type ByteReader = (offset: number, byteCount: number) => Promise<Buffer>;
 
@@ -30,11 +31,13 @@ async function isWindowsInstaller(header: Buffer, readBytes: ByteReader): Promis
   return MSI_CLASS_ID.equals(await readBytes(rootEntryOffset + 0x50, MSI_CLASS_ID.length));
 }
 
-async function detectFileType(fileStorage: FileStorage, file: FileReference): Promise<string> {
-  const content = fileStorage.readFile(file);
-  // file-type rejects on a damaged archive, which is then a file of unknown type.
-  const fileType = await fileTypeFromStream(Readable.toWeb(content)).catch(() => undefined);
-  content.destroy();
+/** A ZIP archive is identified by its entries, which may be anywhere. Every other format shows in `sample`. */
+async function detectFileType(fileStorage: FileStorage, file: FileReference, sample: Buffer): Promise<string> {
+  const archive = sample.toString('latin1', 0, 2) === 'PK' ? fileStorage.readFile(file) : undefined;
+  const detection = archive ? fileTypeFromStream(Readable.toWeb(archive)) : fileTypeFromBuffer(sample);
+  // file-type rejects on a damaged file, which is then of unknown type.
+  const fileType = await detection.catch(() => undefined);
+  archive?.destroy();
   return fileType?.ext ?? '';
 }
 
@@ -44,8 +47,9 @@ async function hasExecutableContent(fileStorage: FileStorage, file: FileReferenc
       ? buffer(fileStorage.readFile(file, {start: offset, end: offset + byteCount - 1}))
       : Buffer.alloc(0);
 
-  const header = await readBytes(0, Math.min(HEADER_SIZE_BYTES, file.sizeBytes));
-  const fileType = await detectFileType(fileStorage, file);
+  const sample = await readBytes(0, Math.min(SAMPLE_SIZE_BYTES, file.sizeBytes));
+  const header = sample.subarray(0, HEADER_SIZE_BYTES);
+  const fileType = await detectFileType(fileStorage, file, sample);
   if (fileType === 'exe' && header.length === HEADER_SIZE_BYTES) {
     return header.includes(0) || isPortableExecutable(header, readBytes);
   }

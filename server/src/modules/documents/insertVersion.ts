@@ -4,11 +4,16 @@ import {documentVersions, type DocumentRow} from '../../db/schema/documents.ts';
 import type {StoredFile} from '../../storage/fileStorage.ts';
 import {schedulePreview} from '../previews/schedulePreview.ts';
 
+export interface VersionFile extends StoredFile {
+  fileName: string;
+  mimeType: string;
+}
+
 /** Inserts the version that `document.currentVersion` already counts, and schedules its preview. */
 export async function insertCurrentVersion(
   transaction: RequestContext,
   document: DocumentRow,
-  {storageKey, sizeBytes, sha256}: StoredFile,
+  {fileName, mimeType, storageKey, sizeBytes, sha256}: VersionFile,
   clientId?: string,
 ): Promise<void> {
   const versions = await transaction.db
@@ -20,11 +25,12 @@ export async function insertCurrentVersion(
       storageKey,
       sizeBytes,
       sha256,
-      mimeType: document.mimeType,
+      fileName,
+      mimeType,
       previewStatus: 'pending',
       uploadedBy: transaction.user.id,
       uploadedAt: document.updatedAt,
     })
     .returning();
-  await schedulePreview(transaction, getFirstRow(versions), document.name);
+  await schedulePreview(transaction, getFirstRow(versions), fileName);
 }

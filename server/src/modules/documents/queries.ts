@@ -43,13 +43,21 @@ const getDocumentQuery = definePreparedQuery(db =>
     .prepare('get_document'),
 );
 
+function throwDocumentNotFound(documentId: string): never {
+  throw createNotFoundError('document', documentId);
+}
+
 /** Finds any document of the caller's organisation, also a deleted or an unreadable one. */
-export async function findDocumentMetadata(
+async function findDocumentMetadata(
   {db, user}: RequestContext,
   documentId: string,
 ): Promise<DocumentMetadata | undefined> {
   const [row] = await getDocumentQuery(db).execute({...toReaderValues(user), documentId});
   return row && {...row, capabilities: getDocumentCapabilities(user, row)};
+}
+
+export async function getDocumentMetadata(context: RequestContext, documentId: string): Promise<DocumentMetadata> {
+  return (await findDocumentMetadata(context, documentId)) ?? throwDocumentNotFound(documentId);
 }
 
 export async function findDocument(context: RequestContext, documentId: string): Promise<Document | undefined> {
@@ -59,11 +67,7 @@ export async function findDocument(context: RequestContext, documentId: string):
 
 /** Throws `not_found` unless the caller can read the document. */
 export async function getDocument(context: RequestContext, documentId: string): Promise<Document> {
-  const document = await findDocument(context, documentId);
-  if (!document) {
-    throw createNotFoundError('document', documentId);
-  }
-  return document;
+  return (await findDocument(context, documentId)) ?? throwDocumentNotFound(documentId);
 }
 
 /** Also throws `forbidden` unless the caller has `capability`. */
@@ -77,16 +81,20 @@ export async function getFiledDocument(
   return document;
 }
 
+export async function lockDocumentRow({db, user}: RequestContext, documentId: string): Promise<void> {
+  await db
+    .select({id: documents.id})
+    .from(documents)
+    .where(and(eq(documents.id, documentId), eq(documents.orgId, user.orgId)))
+    .for('no key update');
+}
+
 /** Locks in a statement of its own, so that the level is read after any change that the lock waited for. */
 export async function lockFiledDocument(
   transaction: RequestContext,
   documentId: string,
   capability: keyof DocumentCapabilities,
 ): Promise<FiledDocument> {
-  await transaction.db
-    .select({id: documents.id})
-    .from(documents)
-    .where(and(eq(documents.id, documentId), eq(documents.orgId, transaction.user.orgId)))
-    .for('no key update');
+  await lockDocumentRow(transaction, documentId);
   return getFiledDocument(transaction, documentId, capability);
 }

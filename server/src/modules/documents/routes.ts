@@ -4,10 +4,12 @@ import {defineRoute, unwrapCreateResult} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
 import {sendFile} from '../../http/sendFile.ts';
 import {MAX_FILE_SIZE_BYTES} from '../../limits.ts';
+import {deleteDocument, updateDocument} from './changes.ts';
 import {listDocuments, listSharedDocuments} from './lists.ts';
 import {getDocument} from './queries.ts';
 import {recordReportedView} from './reportedViews.ts';
 import {
+  documentChangesSchema,
   documentQuerySchema,
   documentSchema,
   documentVersionSchema,
@@ -16,7 +18,7 @@ import {
   viewReportSchema,
 } from './schemas.ts';
 import {uploadDocument} from './uploadDocument.ts';
-import {listVersions, openVersionFile, openVersionPreview} from './versions.ts';
+import {listVersions, openVersionFile, openVersionPreview, restoreVersion} from './versions.ts';
 
 const documentPageSchema = createPageSchema('DocumentPage', documentSchema);
 
@@ -65,6 +67,24 @@ export const documentRoutes = [
     handle: (context, {params}) => getDocument(context, params.id),
   }),
   defineRoute({
+    method: 'patch',
+    path: '/documents/:id',
+    operationId: 'updateDocument',
+    summary: 'Rename a document, or move it within its workspace',
+    params: idParamsSchema,
+    body: documentChangesSchema,
+    response: documentSchema,
+    handle: (context, {params, body}) => updateDocument(context, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/documents/:id',
+    operationId: 'deleteDocument',
+    summary: 'Delete a document; an administrator can restore it for 30 days',
+    params: idParamsSchema,
+    handle: (context, {params}) => deleteDocument(context, params.id),
+  }),
+  defineRoute({
     method: 'post',
     path: '/documents/:id/views',
     operationId: 'recordDocumentView',
@@ -82,6 +102,15 @@ export const documentRoutes = [
     query: pageQuerySchema,
     response: createPageSchema('DocumentVersionPage', documentVersionSchema),
     handle: (context, {params, query}) => listVersions(context, params.id, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/versions/:id/restore',
+    operationId: 'restoreVersion',
+    summary: 'Copy a version as the new current version',
+    params: idParamsSchema,
+    response: documentSchema,
+    handle: (context, {params}) => restoreVersion(context, params.id),
   }),
   defineRoute({
     method: 'get',

@@ -1,16 +1,19 @@
 import {and, desc, eq, getTableColumns} from 'drizzle-orm';
 import {z} from 'zod';
 import type {RequestContext} from '../../context.ts';
+import {getFirstRow} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {documents, documentVersions, type DocumentVersionRow} from '../../db/schema/documents.ts';
+import {runTransaction} from '../../db/transaction.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
 import {decodeCursor, isAfterSortKey, toPage, type Page, type PageQuery} from '../../http/pagination.ts';
 import type {DownloadableFile} from '../../http/sendFile.ts';
-import type {AuditAction} from '../audit/actions.ts';
-import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {isDocumentReadableBy} from './access.ts';
-import {getDocument} from './queries.ts';
-import type {DocumentVersion} from './schemas.ts';
+import {recordDocumentAction} from './audit.ts';
+import {insertCurrentVersion} from './insertVersion.ts';
+import {getDocument, lockFiledDocument} from './queries.ts';
+import {publishDocumentChange} from './readers.ts';
+import type {Document, DocumentVersion} from './schemas.ts';
 
 const cursorSchema = z.tuple([z.int32()]);
 
@@ -50,22 +53,30 @@ export async function getReadableVersion(
   return version;
 }
 
-export function recordVersionAction(
-  context: RequestContext,
-  action: AuditAction,
-  version: DocumentVersionRow,
-): Promise<void> {
-  return recordAuditEntry(context, {
-    action,
-    targetType: 'document',
-    targetId: version.documentId,
-    details: {versionNumber: version.number},
+/** Copies the version as a new one. Both rows name the same stored file. */
+export function restoreVersion(context: RequestContext, versionId: string): Promise<Document> {
+  return runTransaction(context, async transaction => {
+    const version = await getReadableVersion(transaction, versionId);
+    const {id, currentVersion} = await lockFiledDocument(transaction, version.documentId, 'canEdit');
+    const versionNumber = currentVersion + 1;
+    const updatedRows = await transaction.db
+      .update(documents)
+      .set({currentVersion: versionNumber, mimeType: version.mimeType, updatedAt: transaction.clock.now()})
+      .where(eq(documents.id, id))
+      .returning();
+    await insertCurrentVersion(transaction, getFirstRow(updatedRows), version);
+    await recordDocumentAction(transaction, 'version_restore', id, {
+      versionNumber,
+      sourceVersionNumber: version.number,
+    });
+    await publishDocumentChange(transaction, id);
+    return getDocument(transaction, id);
   });
 }
 
 export async function openVersionFile(context: RequestContext, versionId: string): Promise<DownloadableFile> {
   const version = await getReadableVersion(context, versionId);
-  await recordVersionAction(context, 'download', version);
+  await recordDocumentAction(context, 'download', version.documentId, {versionNumber: version.number});
   return version;
 }
 
@@ -75,6 +86,6 @@ export async function openVersionPreview(context: RequestContext, versionId: str
   if (previewKey === null || previewSizeBytes === null || previewMimeType === null) {
     throw new ApiError('not_found', `version ${versionId} has no preview: previewStatus is "${version.previewStatus}"`);
   }
-  await recordVersionAction(context, 'view', version);
+  await recordDocumentAction(context, 'view', version.documentId, {versionNumber: version.number});
   return {name, storageKey: previewKey, sizeBytes: previewSizeBytes, mimeType: previewMimeType};
 }

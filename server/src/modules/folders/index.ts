@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule.ts';
+import {folderRoutes} from './routes.ts';
 
-export const foldersModule: ServerModule = {};
+export const foldersModule: ServerModule = {routes: folderRoutes};

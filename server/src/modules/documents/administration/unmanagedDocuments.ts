@@ -1,0 +1,78 @@
+import {and, eq, gte, isNull, sql, type SQL} from 'drizzle-orm';
+import type {RequestContext} from '../../../context.ts';
+import {users} from '../../../db/schema/accounts.ts';
+import {documents, permissions} from '../../../db/schema/documents.ts';
+import {workspaceMembers, workspaces} from '../../../db/schema/workspaces.ts';
+import {runTransaction} from '../../../db/transaction.ts';
+import {createFieldError, createNotFoundError} from '../../../http/ApiError.ts';
+import {
+  decodeCursor,
+  isAfterSortKey,
+  nameCursorSchema,
+  toPage,
+  type Page,
+  type PageQuery,
+} from '../../../http/pagination.ts';
+import {notifyUsers} from '../../notifications/notifyUsers.ts';
+import {lockDocumentRow} from '../queries.ts';
+import {publishDocumentChange} from '../readers.ts';
+import {saveGrants} from '../sharing/permissions.ts';
+import type {UnmanagedDocument} from './schemas.ts';
+
+function isActiveManagerOf(orgId: string): SQL | undefined {
+  return and(eq(users.orgId, orgId), eq(users.active, true), gte(users.role, 'manager'));
+}
+
+function selectUnmanagedDocuments(
+  {db, user}: RequestContext,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<UnmanagedDocument[]> {
+  const managerPrincipalIds = sql`(
+    with managers as (select id, role from ${users} where ${isActiveManagerOf(user.orgId)})
+    select id::text from managers
+    union select role::text from managers
+    union select workspace_id::text from ${workspaceMembers} join managers on managers.id = user_id)`;
+  const hasNoManager = sql`not exists (
+    select from ${permissions}
+    where document_id = ${documents.id} and level = 'manage' and principal_id in ${managerPrincipalIds})`;
+  return db
+    .select({
+      id: documents.id,
+      name: documents.name,
+      workspaceId: workspaces.id,
+      workspaceName: workspaces.name,
+      ownerName: users.name,
+    })
+    .from(documents)
+    .innerJoin(workspaces, eq(workspaces.id, documents.workspaceId))
+    .innerJoin(users, eq(users.id, documents.ownerId))
+    .where(and(eq(documents.orgId, user.orgId), isNull(documents.deletedAt), hasNoManager, condition))
+    .orderBy(documents.name, documents.id)
+    .limit(limit);
+}
+
+export async function listUnmanagedDocuments(
+  context: RequestContext,
+  {cursor, limit}: PageQuery,
+): Promise<Page<UnmanagedDocument>> {
+  const isAfterCursor = isAfterSortKey([documents.name, documents.id], 'asc', decodeCursor(nameCursorSchema, cursor));
+  return toPage(await selectUnmanagedDocuments(context, isAfterCursor, limit + 1), limit, row => [row.name, row.id]);
+}
+
+/** Applies to unmanaged documents only, so that it gives an administrator no way into any other. */
+export function appointDocumentManager(context: RequestContext, documentId: string, userId: string): Promise<void> {
+  return runTransaction(context, async transaction => {
+    await lockDocumentRow(transaction, documentId);
+    const [document] = await selectUnmanagedDocuments(transaction, eq(documents.id, documentId), 1);
+    if (!document) {
+      throw createNotFoundError('unmanaged document', documentId);
+    }
+    if ((await transaction.db.$count(users, and(eq(users.id, userId), isActiveManagerOf(context.user.orgId)))) === 0) {
+      throw createFieldError('userId', `${userId} is not an active manager or administrator of the organisation`);
+    }
+    await saveGrants(transaction, document, [{principalType: 'user', principalId: userId, level: 'manage'}], 'raise');
+    await notifyUsers(transaction, [userId], {reason: 'document_shared', refId: documentId, title: document.name});
+    await publishDocumentChange(transaction, documentId);
+  });
+}

@@ -1,0 +1,105 @@
+import {and, desc, eq, getTableColumns, ne, sql, type SQL} from 'drizzle-orm';
+import type {RequestContext} from '../../../context.ts';
+import {users} from '../../../db/schema/accounts.ts';
+import {documentComments} from '../../../db/schema/documents.ts';
+import {runTransaction} from '../../../db/transaction.ts';
+import {ApiError, createNotFoundError} from '../../../http/ApiError.ts';
+import {
+  decodeCursor,
+  instantCursorSchema,
+  isAfterSortKey,
+  toPage,
+  type Page,
+  type PageQuery,
+} from '../../../http/pagination.ts';
+import type {CreateResult} from '../../../http/route.ts';
+import {notifyUsers} from '../../notifications/notifyUsers.ts';
+import type {UserReference} from '../../users/schemas.ts';
+import {recordDocumentAction} from '../audit.ts';
+import {getDocument, getFiledDocument} from '../queries.ts';
+import {publishDocumentChange} from '../readers.ts';
+import {filterReaderIds} from '../sharing/effectiveAccess.ts';
+import {DELETED_COMMENT_CONTENT} from '../erasure.ts';
+import type {DocumentComment, NewComment} from './schemas.ts';
+
+function selectComments(
+  {db}: RequestContext,
+  documentId: string,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<DocumentComment[]> {
+  const mentionedUsers = sql<UserReference[]>`to_json(array(
+    select json_build_object('id', id, 'name', name) from ${users} mentioned
+    where mentioned.id = any(${documentComments.mentions})))`;
+  return db
+    .select({...getTableColumns(documentComments), authorName: users.name, mentionedUsers})
+    .from(documentComments)
+    .innerJoin(users, eq(users.id, documentComments.authorId))
+    .where(and(eq(documentComments.documentId, documentId), condition))
+    .orderBy(desc(documentComments.createdAt), desc(documentComments.id))
+    .limit(limit);
+}
+
+export async function listComments(
+  context: RequestContext,
+  documentId: string,
+  {cursor, limit}: PageQuery,
+): Promise<Page<DocumentComment>> {
+  await getDocument(context, documentId);
+  const sortKey = decodeCursor(instantCursorSchema, cursor);
+  const isAfterCursor = isAfterSortKey([documentComments.createdAt, documentComments.id], 'desc', sortKey);
+  const rows = await selectComments(context, documentId, isAfterCursor, limit + 1);
+  return toPage(rows, limit, comment => [comment.createdAt, comment.id]);
+}
+
+export function createComment(
+  context: RequestContext,
+  documentId: string,
+  newComment: NewComment,
+): Promise<CreateResult<DocumentComment>> {
+  return runTransaction(context, async transaction => {
+    const {db, user, clock} = transaction;
+    const {clientId, body} = newComment;
+    const {name} = await getFiledDocument(transaction, documentId, 'canComment');
+    // A tagged user may lose access while the comment is queued. That drops the mention, not the comment.
+    const mentions = await filterReaderIds(transaction, documentId, newComment.mentions);
+    const {rowCount} = await db
+      .insert(documentComments)
+      .values({documentId, authorId: user.id, clientId, body, mentions, createdAt: clock.now()})
+      .onConflictDoNothing();
+    const hasClientId = and(eq(documentComments.authorId, user.id), eq(documentComments.clientId, clientId));
+    const [comment] = await selectComments(transaction, documentId, hasClientId, 1);
+    if (!comment) {
+      throw new ApiError('conflict', `clientId ${clientId} belongs to a comment on another document`);
+    }
+    const isReplay = rowCount === 0;
+    if (!isReplay) {
+      await recordDocumentAction(transaction, 'comment', documentId, {commentId: comment.id});
+      await notifyUsers(transaction, mentions, {reason: 'comment_mention', refId: documentId, title: name});
+      await publishDocumentChange(transaction, documentId);
+    }
+    return {entity: comment, isReplay};
+  });
+}
+
+export function deleteComment(context: RequestContext, documentId: string, commentId: string): Promise<void> {
+  return runTransaction(context, async transaction => {
+    await getDocument(transaction, documentId);
+    const hasId = eq(documentComments.id, commentId);
+    const [comment] = await selectComments(transaction, documentId, hasId, 1);
+    if (!comment) {
+      throw createNotFoundError('comment', commentId);
+    }
+    if (comment.authorId !== transaction.user.id) {
+      throw new ApiError('forbidden', `only its author can delete comment ${commentId}`);
+    }
+    const {rowCount} = await transaction.db
+      .update(documentComments)
+      .set(DELETED_COMMENT_CONTENT)
+      .where(and(hasId, ne(documentComments.body, '')));
+    if (rowCount === 1) {
+      await recordDocumentAction(transaction, 'comment', documentId, {commentId, isRemoval: true});
+      await publishDocumentChange(transaction, documentId);
+    }
+  });
+}
