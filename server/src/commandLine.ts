@@ -1,9 +1,12 @@
 import {parseArgs} from 'node:util';
+import pg from 'pg';
 import {defineCommand, type Command} from './command.ts';
 import {parseConfig} from './config.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import {createBaseDependencies} from './dependencies.ts';
 import {commands as moduleCommands} from './modules/index.ts';
+
+const UNDEFINED_TABLE_CODE = '42P01';
 
 const migrateCommand = defineCommand({
   name: 'migrate',
@@ -23,6 +26,10 @@ function formatCommandUsage({name, optionNames, summary}: Command): string {
 
 const USAGE = `Usage: npm run cli -- <command>\n\n${commands.map(formatCommandUsage).join('\n')}`;
 
+function isMissingTable(error: unknown): boolean {
+  return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === UNDEFINED_TABLE_CODE;
+}
+
 /** Runs the command that `args` names with the settings in `environment`. Resolves with the text to print. */
 export async function runCommandLine(args: string[], environment: NodeJS.ProcessEnv): Promise<string> {
   if (args.includes('--help')) {
@@ -40,6 +47,8 @@ export async function runCommandLine(args: string[], environment: NodeJS.Process
   const dependencies = createBaseDependencies(parseConfig(environment));
   try {
     return await command.run(dependencies, values);
+  } catch (error) {
+    throw isMissingTable(error) ? new Error('The database lacks a table. Run the migrate command first.') : error;
   } finally {
     await dependencies.pool.end();
   }

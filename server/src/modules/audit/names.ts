@@ -10,7 +10,7 @@ import {tasks} from '../../db/schema/tasks.ts';
 import {workspaces} from '../../db/schema/workspaces.ts';
 import type {AuditTargetType} from './actions.ts';
 
-const NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
+const TARGET_NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
   organisation: organisations.name,
   user: users.name,
   device: devices.model,
@@ -23,15 +23,38 @@ const NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
   purchase_order: purchaseOrders.number,
 };
 
+/** By the key in `details` that holds the id. */
+const RELATED_NAME_COLUMNS: Record<string, PgColumn> = {
+  userId: users.name,
+  approverId: users.name,
+  folderId: folders.name,
+  parentId: folders.name,
+  channelId: channels.name,
+};
+
+function getDetail(key: string): SQL {
+  return sql`(${auditEntries.details} ->> ${key})`;
+}
+
 function selectById(column: PgColumn, id: SQLWrapper): SQL<string | null> {
   // Nested, because Drizzle drops the table name from columns at the top level of a selected expression.
   const subquery = sql`select ${column} from ${column.table} where ${column.table}.id = ${id}`;
   return sql`(${subquery})`;
 }
 
-const targetNameCases = Object.entries(NAME_COLUMNS).map(
+const targetNameCases = Object.entries(TARGET_NAME_COLUMNS).map(
   ([targetType, column]) => sql`when ${targetType} then ${selectById(column, auditEntries.targetId)}`,
 );
+
+const principalId = sql`${getDetail('principalId')}::uuid`;
+
+const relatedNameCases = [
+  sql`when ${getDetail('principalType')} = 'user' then ${selectById(users.name, principalId)}`,
+  sql`when ${getDetail('principalType')} = 'workspace' then ${selectById(workspaces.name, principalId)}`,
+  ...Object.entries(RELATED_NAME_COLUMNS).map(
+    ([key, column]) => sql`when ${getDetail(key)} is not null then ${selectById(column, sql`${getDetail(key)}::uuid`)}`,
+  ),
+];
 
 /** Entries hold only ids, so names are looked up on reading. A rename or an erasure therefore applies to old entries. */
 export const auditNameColumns = {
@@ -39,5 +62,5 @@ export const auditNameColumns = {
   actorEmail: selectById(users.email, auditEntries.actorId),
   deviceModel: selectById(devices.model, auditEntries.deviceId),
   targetName: sql<string | null>`case ${auditEntries.targetType} ${sql.join(targetNameCases, sql` `)} end`,
-  relatedUserName: selectById(users.name, sql`(${auditEntries.details} ->> 'userId')::uuid`),
+  relatedName: sql<string | null>`case ${sql.join(relatedNameCases, sql` `)} end`,
 };

@@ -6,13 +6,15 @@ import {definePreparedQuery, type Database} from '../../db/database.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
 import {decodeCursor, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
 import {instantInputSchema} from '../../http/schemas.ts';
-import {describeAuditEntry, type NamedAuditEntry} from './descriptions.ts';
 import {auditNameColumns} from './names.ts';
 import type {AuditEntry, AuditQuery} from './schemas.ts';
+import {describeAuditEntry} from './sentences/describeAuditEntry.ts';
+import type {NamedAuditEntry} from './sentences/nouns.ts';
 
 const cursorSchema = z.tuple([instantInputSchema, z.int()]);
 
-type EntryQuery = (db: Database) => {execute(values: Record<string, unknown>): Promise<NamedAuditEntry[]>};
+type EntryRow = NamedAuditEntry & {sequence: number};
+type EntryQuery = (db: Database) => {execute(values: Record<string, unknown>): Promise<EntryRow[]>};
 
 function defineEntryQuery(...filterKeys: ('actorId' | 'action')[]): EntryQuery {
   const {orgId, at, sequence} = auditEntries;

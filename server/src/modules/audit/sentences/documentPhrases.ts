@@ -1,0 +1,34 @@
+import type {AuditAction} from '../actions.ts';
+import {formatPrincipal, formatRelatedClause, type NamedAuditEntry, type PhraseFormatter} from './nouns.ts';
+
+function formatShare(target: string, entry: NamedAuditEntry): string {
+  if (entry.details.attachmentId) {
+    return `attached a copy of ${target} to a purchase order`;
+  }
+  return entry.details.isCopy ? `sent a copy of ${target} outside Portico` : `shared ${target} with ${formatPrincipal(entry)}`;
+}
+
+function formatPermissionChange(target: string, entry: NamedAuditEntry): string {
+  const {level, defaultLevel, isRemoval} = entry.details;
+  if (isRemoval) {
+    return `removed the access of ${formatPrincipal(entry)} to ${target}`;
+  }
+  if (level) {
+    return `let ${formatPrincipal(entry)} ${level} ${target}`;
+  }
+  return defaultLevel ? `let members ${defaultLevel} new documents in ${target}` : `changed who can see ${target}`;
+}
+
+export const DOCUMENT_PHRASES = {
+  view: (target, {details}) => (details.viewedAt ? `viewed a saved copy of ${target}` : `viewed ${target}`),
+  upload: (target, {details}) =>
+    Number(details.versionNumber) > 1 ? `uploaded version ${details.versionNumber} of ${target}` : `uploaded ${target}`,
+  download: target => `downloaded ${target}`,
+  share: formatShare,
+  comment: (target, {details}) => (details.isRemoval ? `deleted a comment on ${target}` : `commented on ${target}`),
+  permission_change: formatPermissionChange,
+  version_restore: (target, {details}) => `restored version ${details.sourceVersionNumber} of ${target}`,
+  move: (target, entry) => `moved ${target}${formatRelatedClause('to', entry)}`,
+  restore: target => `restored ${target}`,
+  purge: target => `permanently deleted ${target}`,
+} satisfies Partial<Record<AuditAction, PhraseFormatter>>;

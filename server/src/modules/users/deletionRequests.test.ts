@@ -1,0 +1,128 @@
+import {randomUUID} from 'node:crypto';
+import {eq} from 'drizzle-orm';
+import {expect, test} from 'vitest';
+import {createTestDocument, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
+import {db, runDueJobs, sentMails, testServer} from '../../../test/testServer.ts';
+import {devices} from '../../db/schema/accounts.ts';
+import {notifications} from '../../db/schema/notifications.ts';
+
+const decideRequest = (admin, user, status) => admin.post(`/admin/users/${user.id}/deletion-decision`, {status});
+
+async function eraseOnRequest(admin, user) {
+  await user.put('/me/deletion-request').expect(200);
+  await decideRequest(admin, user, 'erased').expect(204);
+}
+
+async function dumpDatabase() {
+  const {rows} = await testServer.dependencies.pool.query(`select schema_to_xml('public', false, false, '') as dump`);
+  return rows[0].dump;
+}
+
+test('a repeated request e-mails the administrator once', async () => {
+  const {admin, member} = await createTestTeam();
+
+  await member.put('/me/deletion-request');
+  await member.put('/me/deletion-request');
+  await runDueJobs();
+
+  expect(sentMails.filter(mail => mail.to === admin.email)).toHaveLength(1);
+});
+
+test("after an erasure no table holds the user's personal data", async () => {
+  const {admin, manager, member, workspace} = await createTestTeam();
+  await admin.patch(`/admin/users/${member.id}`, {name: 'Ada Okafor'});
+  const channel = (await member.post('/channels/direct', {userId: manager.id})).body;
+  const document = await createTestDocument(member, workspace);
+  const createPost = body => ({clientId: randomUUID(), body, mentions: [manager.id]});
+  await member.post(`/channels/${channel.id}/messages`, createPost('A private message')).expect(201);
+  await member.post(`/documents/${document.id}/comments`, createPost('A private comment')).expect(201);
+
+  await eraseOnRequest(admin, member);
+
+  const dump = await dumpDatabase();
+  const personalData = ['Ada Okafor', member.email, 'A private message', 'A private comment'];
+  expect(personalData.filter(text => dump.includes(text))).toEqual([]);
+});
+
+test("an erasure removes the user's device details", async () => {
+  const {admin, member} = await createTestTeam();
+
+  await eraseOnRequest(admin, member);
+
+  expect(await db.select().from(devices).where(eq(devices.userId, member.id))).toMatchObject([
+    {installationId: '', platform: '', model: 'Erased device'},
+  ]);
+});
+
+test("an erasure removes the user's notifications", async () => {
+  const {admin, manager, member, workspace} = await createTestTeam();
+  const document = await createTestDocument(manager, workspace);
+  await manager.post(`/documents/${document.id}/shares`, {userIds: [member.id]}).expect(204);
+
+  await eraseOnRequest(admin, member);
+
+  expect(await db.$count(notifications, eq(notifications.userId, member.id))).toBe(0);
+});
+
+test("an erased user's device is told to wipe", async () => {
+  const {admin, member} = await createTestTeam();
+
+  await eraseOnRequest(admin, member);
+
+  expect((await member.get('/me')).body.code).toBe('device_revoked');
+});
+
+test("an erased user's documents remain", async () => {
+  const {admin, manager, member, workspace} = await createTestTeam();
+  const document = await createTestDocument(member, workspace);
+
+  await eraseOnRequest(admin, member);
+
+  expect((await manager.get(`/documents/${document.id}`)).status).toBe(200);
+});
+
+test("an erased user's audit entries remain without their name", async () => {
+  const {admin, member} = await createTestTeam();
+
+  await eraseOnRequest(admin, member);
+
+  const {items} = (await admin.get('/admin/audit-entries', {actorId: member.id, action: 'sign_in'})).body;
+  expect(items).toMatchObject([{description: 'Deleted user signed in'}]);
+});
+
+test('an erased user cannot be reactivated', async () => {
+  const {admin, member} = await createTestTeam();
+  await eraseOnRequest(admin, member);
+
+  expect((await admin.patch(`/admin/users/${member.id}`, {active: true})).status).toBe(409);
+});
+
+test('a user who has not asked cannot be erased', async () => {
+  const {admin, member} = await createTestTeam();
+
+  expect((await decideRequest(admin, member, 'erased')).status).toBe(404);
+});
+
+test('the last active administrator cannot be erased', async () => {
+  const {admin} = await createTestTeam();
+  await admin.put('/me/deletion-request');
+
+  expect((await decideRequest(admin, admin, 'erased')).body.code).toBe('last_admin');
+});
+
+test('the requester sees a rejection', async () => {
+  const {admin, member} = await createTestTeam();
+  await member.put('/me/deletion-request');
+
+  await decideRequest(admin, member, 'rejected').expect(204);
+
+  expect((await member.get('/me/deletion-request')).body.status).toBe('rejected');
+});
+
+test('a rejected request cannot be approved', async () => {
+  const {admin, member} = await createTestTeam();
+  await member.put('/me/deletion-request');
+  await decideRequest(admin, member, 'rejected');
+
+  expect((await decideRequest(admin, member, 'erased')).body.code).toBe('already_decided');
+});
