@@ -100,11 +100,15 @@ test('clear-ip-allow-list is audited without an actor', async () => {
 
   await runCli('clear-ip-allow-list', '--domain', domain);
 
-  expect(await findAuditEntries(id, 'ip_allow_list_change')).toMatchObject([{actorId: null, details: {removedCount: 1}}]);
+  expect(await findAuditEntries(id, 'ip_allow_list_change')).toMatchObject([
+    {actorId: null, details: {removedCount: 1}},
+  ]);
 });
 
 test('clear-ip-allow-list names an unknown domain', async () => {
-  await expect(runCli('clear-ip-allow-list', '--domain', 'missing.example')).rejects.toThrow('missing.example was not found');
+  await expect(runCli('clear-ip-allow-list', '--domain', 'missing.example')).rejects.toThrow(
+    'missing.example was not found',
+  );
 });
 
 test('--help needs no settings', async () => {

@@ -37,7 +37,7 @@ test("the log holds only the caller's organisation", async () => {
   expect(new Set(entries.map(entry => entry.orgId))).toEqual(new Set([admin.orgId]));
 });
 
-test("an actorId of another organisation matches nothing", async () => {
+test('an actorId of another organisation matches nothing', async () => {
   const [{admin}, {manager}] = await Promise.all([createTestTeam(), createTestTeam()]);
 
   expect(await listEntries(admin, {actorId: manager.id})).toEqual([]);

@@ -93,7 +93,9 @@ test('confirmLockout saves a list that excludes the caller', async () => {
 test('a list cannot be saved through an untrusted proxy', async () => {
   const client = await createClientWithoutTrustedProxies((await createTestTeam()).admin);
 
-  const response = await saveList(client, {ipAllowList: ['127.0.0.1'], confirmLockout: true}).set(createForwardedHeader(OFFICE_IP));
+  const response = await saveList(client, {ipAllowList: ['127.0.0.1'], confirmLockout: true}).set(
+    createForwardedHeader(OFFICE_IP),
+  );
 
   expect(response.body.code).toBe('untrusted_proxy');
 });

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
-import {createTestDocument, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
+import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {db, runDueJobs, sentMails, testServer} from '../../../test/testServer.ts';
 import {devices} from '../../db/schema/accounts.ts';
 import {notifications} from '../../db/schema/notifications.ts';

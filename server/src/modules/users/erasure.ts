@@ -5,6 +5,7 @@ import {notifications} from '../../db/schema/notifications.ts';
 import {resetMfa} from '../auth/resetMfa.ts';
 import {eraseUserMessages} from '../chat/erasure.ts';
 import {revokeUserDevices} from '../devices/revocation.ts';
+import {eraseUserComments} from '../documents/erasure.ts';
 import {deleteMailedCodes} from './credentials.ts';
 
 /** The user and device rows remain, anonymised: records refer to them, and the devices must still learn to wipe. */
@@ -30,4 +31,5 @@ export async function eraseUser(transaction: RequestContext, userId: string): Pr
   const isMentionByUser = and(eq(notifications.actorId, userId), eq(notifications.kind, 'mention'));
   await db.delete(notifications).where(or(eq(notifications.userId, userId), isMentionByUser));
   await eraseUserMessages(transaction, userId);
+  await eraseUserComments(transaction, userId);
 }

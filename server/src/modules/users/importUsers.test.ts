@@ -13,7 +13,9 @@ async function findUsers(admin, query) {
 test('a dry run reports what an import would do', async () => {
   const {admin, member} = await createTestTeam();
 
-  const {body} = await importRows(admin, ['Ada Okafor,ada@acme.example,manager', `Li,${member.email},`], {dryRun: true});
+  const {body} = await importRows(admin, ['Ada Okafor,ada@acme.example,manager', `Li,${member.email},`], {
+    dryRun: true,
+  });
 
   expect(body).toEqual({
     importedCount: 1,

@@ -8,7 +8,12 @@ import {authenticators} from '../../db/schema/auth.ts';
 const patchUser = (admin, user, changes) => admin.patch(`/admin/users/${user.id}`, changes);
 
 function submitPassword({domain}, {email}) {
-  return anonymousClient.post('/auth/password', {domain, email, password: TEST_PASSWORD, device: createDeviceDetails()});
+  return anonymousClient.post('/auth/password', {
+    domain,
+    email,
+    password: TEST_PASSWORD,
+    device: createDeviceDetails(),
+  });
 }
 
 test('a new role applies to a token that was issued before', async () => {

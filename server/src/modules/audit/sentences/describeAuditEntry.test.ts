@@ -2,7 +2,14 @@ import {expect, test} from 'vitest';
 import {AUDIT_ACTIONS, AUDIT_TARGET_TYPES} from '../actions.ts';
 import {describeAuditEntry} from './describeAuditEntry.ts';
 
-const ENTRY = {actorId: 'actor', actorName: 'Ada', targetId: 'target', targetName: 'Q4', relatedName: 'Li', details: {}};
+const ENTRY = {
+  actorId: 'actor',
+  actorName: 'Ada',
+  targetId: 'target',
+  targetName: 'Q4',
+  relatedName: 'Li',
+  details: {},
+};
 
 test.each([
   ['sign_in_failure', 'user', {factor: 'mfa'}, 'Ada failed to sign in: wrong verification code'],
@@ -10,7 +17,12 @@ test.each([
   ['upload', 'document', {versionNumber: 3}, 'Ada uploaded version 3 of “Q4”'],
   ['share', 'document', {principalType: 'user'}, 'Ada shared “Q4” with Li'],
   ['share', 'document', {isCopy: true}, 'Ada sent a copy of “Q4” outside Portico'],
-  ['permission_change', 'document', {principalType: 'role', principalId: 'admin', level: 'edit'}, 'Ada let every administrator edit “Q4”'],
+  [
+    'permission_change',
+    'document',
+    {principalType: 'role', principalId: 'admin', level: 'edit'},
+    'Ada let every administrator edit “Q4”',
+  ],
   ['permission_change', 'document', {principalType: 'user', isRemoval: true}, 'Ada removed the access of Li to “Q4”'],
   ['approval', 'purchase_order', {status: 'rejected'}, 'Ada rejected the order “Q4”'],
   ['member_removal', 'channel', {userId: 'actor'}, 'Ada left the channel “Q4”'],
@@ -27,7 +39,9 @@ test.each([
   ['ip_allow_list_change', 'organisation', 'The server operator cleared the IP allow list'],
   ['sign_in_failure', 'organisation', 'Someone failed to sign in'],
 ])('%s of a %s without an actor reads "%s"', (action, targetType, expected) => {
-  expect(describeAuditEntry({...ENTRY, actorId: null, actorName: null, targetName: null, action, targetType})).toBe(expected);
+  expect(describeAuditEntry({...ENTRY, actorId: null, actorName: null, targetName: null, action, targetType})).toBe(
+    expected,
+  );
 });
 
 test('no sentence about a removed target shows a technical value', () => {

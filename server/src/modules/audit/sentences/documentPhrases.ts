@@ -5,7 +5,9 @@ function formatShare(target: string, entry: NamedAuditEntry): string {
   if (entry.details.attachmentId) {
     return `attached a copy of ${target} to a purchase order`;
   }
-  return entry.details.isCopy ? `sent a copy of ${target} outside Portico` : `shared ${target} with ${formatPrincipal(entry)}`;
+  return entry.details.isCopy
+    ? `sent a copy of ${target} outside Portico`
+    : `shared ${target} with ${formatPrincipal(entry)}`;
 }
 
 function formatPermissionChange(target: string, entry: NamedAuditEntry): string {

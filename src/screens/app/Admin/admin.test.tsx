@@ -1,0 +1,48 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {openAdminScreen} from '../../../../test/admin';
+import {createTestTeam, createTestUser} from '../../../../test/backend';
+import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+
+test('a manager is not offered Admin', async () => {
+  await renderApp((await createTestTeam()).manager);
+
+  await pressTab('More');
+
+  await screen.findByRole('button', {name: 'Workspaces'});
+  expect(screen.queryByRole('button', {name: 'Admin'})).toBeNull();
+});
+
+test('the Admin screens close when the role is lost', async () => {
+  const {admin, organisation} = await openAdminScreen('Users and roles');
+  const otherAdmin = await createTestUser(organisation, 'admin', 'Noor Haddad');
+
+  await otherAdmin.patch(`/admin/users/${admin.id}`, {role: 'member'});
+
+  expect(await screen.findByRole('tab', {name: 'Home'})).toBeVisible();
+});
+
+test('administration needs a connection', async () => {
+  const {device} = await openAdminScreen();
+
+  await device.setAirplaneMode(true);
+
+  expect(screen.getByRole('button', {name: /^Devices/, disabled: true})).toHaveTextContent(/Needs connection/);
+});
+
+test("the organisation's settings are saved together", async () => {
+  const {admin} = await openAdminScreen('Organisation settings');
+
+  await fillField('Name', 'Larch');
+  await pressControl('switch', 'Require a verification code');
+  await pressButton('Time zone');
+  await fillField('Search', 'new york');
+  await pressControl('radio', 'New York');
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  expect(await admin.get('/admin/organisation')).toMatchObject({
+    name: 'Larch',
+    timeZone: 'America/New_York',
+    mfaRequired: true,
+  });
+});

@@ -1,0 +1,64 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {openAdminScreen} from '../../../../../test/admin';
+import {pressButton, pressControl, pressTab} from '../../../../../test/renderApp';
+
+const CREATION_SENTENCE = 'Amara Diallo created the workspace “Operations”';
+
+async function openAuditLog() {
+  const team = await openAdminScreen('Audit log');
+  await screen.findByText(CREATION_SENTENCE);
+  return team;
+}
+
+async function applyFilter(groupLabel, choiceLabel) {
+  await pressButton('Filter');
+  await pressTab(groupLabel);
+  await pressControl('radio', choiceLabel);
+  await pressButton('Apply');
+}
+
+test('an entry opens with its address', async () => {
+  await openAuditLog();
+
+  await pressButton(CREATION_SENTENCE);
+
+  expect(await screen.findByText('127.0.0.1')).toBeOnTheScreen();
+});
+
+test.each([
+  ['User', 'Amara Diallo'],
+  ['Action', 'Creation'],
+])('the %s filter leaves the entries of %s', async (groupLabel, choiceLabel) => {
+  await openAuditLog();
+
+  await applyFilter(groupLabel, choiceLabel);
+
+  await screen.findByText(CREATION_SENTENCE);
+  expect(screen.queryByText('Jonas Weber signed in')).toBeNull();
+});
+
+test('an end date before the first entry leaves none', async () => {
+  await openAuditLog();
+  await pressButton('Filter');
+  await pressTab('Date');
+
+  await pressButton('To:');
+  await fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2020, 0, 1));
+  await pressButton('Apply');
+
+  expect(await screen.findByText('No entries match')).toBeVisible();
+});
+
+test('the export holds the filtered entries', async () => {
+  const {device} = await openAuditLog();
+  const {filePicker, fileStore} = device.nativeServices;
+  const saveFile = jest.spyOn(filePicker, 'saveFile').mockImplementation(({path}) => fileStore.readText(path));
+  await applyFilter('Action', 'Creation');
+
+  await pressButton('Export log');
+  await pressButton('Save CSV file');
+
+  await waitFor(() => expect(device.toastMessages).toContain('Audit log saved'));
+  const [, ...entryLines] = (await saveFile.mock.results[0].value).trim().split('\r\n');
+  expect(entryLines).toEqual([expect.stringContaining(CREATION_SENTENCE)]);
+});

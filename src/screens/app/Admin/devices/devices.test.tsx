@@ -1,0 +1,51 @@
+import {screen} from '@testing-library/react-native';
+import {openAdminScreen} from '../../../../../test/admin';
+import {createTestTeam} from '../../../../../test/backend';
+import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../../test/renderApp';
+
+const REVOCATION_MESSAGE = 'Your administrator signed this device out, and its data was removed.';
+
+test('an administrator finds a device by its user and revokes it', async () => {
+  const {member} = await openAdminScreen('Devices');
+  await screen.findByText(/^Amara Diallo/);
+  await fillField('Search by person or model', 'jonas');
+  await screen.findByRole('button', {name: 'Revoke'});
+
+  await pressButton('Revoke');
+  await pressButton('Revoke device');
+
+  await screen.findByText('No devices found');
+  await expect(member.get('/me')).rejects.toThrow('device_revoked');
+});
+
+test('a connected device is signed out as soon as it is revoked', async () => {
+  const {admin, member} = await createTestTeam();
+  const device = await renderApp(member);
+  await screen.findByText(/^Member · Operations/);
+
+  await admin.post(`/admin/devices/${device.deviceId}/revoke`);
+
+  expect(await screen.findByText(REVOCATION_MESSAGE)).toBeVisible();
+});
+
+test('a device that is revoked while offline keeps no file, record, queued change or key once it syncs', async () => {
+  const {admin, manager, member, workspace} = await createTestTeam();
+  await manager.upload('/documents', {folderId: workspace.rootFolderId});
+  const device = await renderApp(member);
+  await pressTab('Documents');
+  await pressButton('notes.txt');
+  await pressControl('switch', 'Keep offline');
+  await screen.findByText('Version 1 is on this device');
+  await pressButton('Back');
+  await device.setAirplaneMode(true);
+  device.setPickedFile('unsent.txt', 'Written on the train');
+  await pressButton('Upload');
+  await pressButton('File');
+  await screen.findByText('unsent.txt');
+  await admin.post(`/admin/devices/${device.deviceId}/revoke`);
+
+  await device.setAirplaneMode(false);
+
+  await screen.findByText(REVOCATION_MESSAGE);
+  expect([...device.keychain.keys(), ...device.storedValues.keys(), ...device.files.keys()]).toEqual([]);
+});
