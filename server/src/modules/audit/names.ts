@@ -3,14 +3,16 @@ import type {PgColumn} from 'drizzle-orm/pg-core';
 import {devices, organisations, users} from '../../db/schema/accounts.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
 import {channels} from '../../db/schema/chat.ts';
+import {dashboards, widgets} from '../../db/schema/dashboards.ts';
 import {documents, folders} from '../../db/schema/documents.ts';
 import {events} from '../../db/schema/events.ts';
+import {apiKeys, metrics} from '../../db/schema/metrics.ts';
 import {purchaseOrders} from '../../db/schema/purchaseOrders.ts';
 import {tasks} from '../../db/schema/tasks.ts';
 import {workspaces} from '../../db/schema/workspaces.ts';
 import type {AuditTargetType} from './actions.ts';
 
-const TARGET_NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
+const TARGET_NAME_COLUMNS: Record<Exclude<AuditTargetType, 'message'>, PgColumn> = {
   organisation: organisations.name,
   user: users.name,
   device: devices.model,
@@ -21,6 +23,10 @@ const TARGET_NAME_COLUMNS: Partial<Record<AuditTargetType, PgColumn>> = {
   task: tasks.title,
   event: events.title,
   purchase_order: purchaseOrders.number,
+  dashboard: dashboards.title,
+  widget: widgets.title,
+  metric: metrics.key,
+  api_key: apiKeys.name,
 };
 
 /** By the key in `details` that holds the id. */
@@ -30,6 +36,7 @@ const RELATED_NAME_COLUMNS: Record<string, PgColumn> = {
   folderId: folders.name,
   parentId: folders.name,
   channelId: channels.name,
+  dashboardId: dashboards.title,
 };
 
 function getDetail(key: string): SQL {

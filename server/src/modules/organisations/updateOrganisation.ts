@@ -6,6 +6,7 @@ import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {recordAuditEntry, type AuditEvent} from '../audit/recordAuditEntry.ts';
 import {isIpAllowed} from '../auth/allowList.ts';
+import {rebuildMetricRollups} from '../metrics/rebuildMetricRollups.ts';
 import {publishUserChange} from '../users/administrators.ts';
 import {getOrganisation} from './queries.ts';
 import type {Organisation, OrganisationChanges} from './schemas.ts';
@@ -69,6 +70,9 @@ export function updateOrganisation(
     const updated = {...previous, ...values};
     for (const event of listAuditEvents(previous, updated)) {
       await recordAuditEntry(transaction, event);
+    }
+    if (updated.timeZone !== previous.timeZone) {
+      await rebuildMetricRollups(transaction, orgId);
     }
     if (changes.ipAllowList) {
       transaction.eventPublisher.revalidateSockets({orgId});

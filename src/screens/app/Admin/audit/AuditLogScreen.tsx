@@ -19,7 +19,7 @@ export default function AuditLogScreen({route}: RootScreenProps<'AuditLog'>): Re
         <>
           <IconButton
             icon="tray-arrow-down"
-            label="Export"
+            label="Export log"
             color="on-brand"
             onPress={() => openSheet(<AuditExportSheet filter={filter} />)}
           />
