@@ -1,5 +1,5 @@
 import {fileURLToPath} from 'node:url';
-import {parseConfig} from '../src/config.ts';
+import {isLoopbackUrl, parseConfig} from '../src/config.ts';
 import {migrateDatabase} from '../src/db/migrate.ts';
 import {createBaseDependencies} from '../src/dependencies.ts';
 import {reportFatalError} from '../src/fatalError.ts';
@@ -8,6 +8,7 @@ import {startServer, stopOnSignal} from '../src/server.ts';
 import {createDatabaseIfMissing, loadDatabaseUrl} from './databases.ts';
 import {seedDemoData} from './demo/index.ts';
 import {TEST_LOGINS} from './demo/organisations.ts';
+import {SSO_TEST_LOGINS, startSsoOrganisations} from './demo/ssoOrganisations.ts';
 import {findMailedCode, startMailbox} from './mailbox.ts';
 import {startMetricFeed} from './metricFeed.ts';
 import {DEVELOPMENT_SETTINGS, TEST_PASSWORD} from './settings.ts';
@@ -32,12 +33,16 @@ async function main(): Promise<void> {
   const server = await startServer(baseDependencies);
   stopOnSignal(server.stop);
   await seedDemoData(server.dependencies);
+  // The local providers use HTTP, which the server accepts only while it is on loopback itself.
+  if (isLoopbackUrl(new URL(config.PUBLIC_URL))) {
+    await startSsoOrganisations(server.dependencies);
+  }
   startMetricFeed(server.dependencies);
 
   console.log(`Server:  ${config.PUBLIC_URL}`);
   console.log(`Preview: http://localhost:${process.env.PREVIEW_PORT ?? 5173}`);
   console.log(`Test logins, with the password ${TEST_PASSWORD} (e-mailed codes are printed here):`);
-  for (const {email, description} of TEST_LOGINS) {
+  for (const {email, description} of [...TEST_LOGINS, ...SSO_TEST_LOGINS]) {
     console.log(`  ${email.padEnd(32)}${description}`);
   }
 }

@@ -1,19 +1,26 @@
 import {and, eq} from 'drizzle-orm';
-import type {PublicContext} from '../../context.ts';
+import type {Dependencies, PublicContext} from '../../context.ts';
 import {organisations, users, type OrganisationRow, type UserRow} from '../../db/schema/accounts.ts';
-import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
+import {createNotFoundError} from '../../http/ApiError.ts';
+import {insertAuditEntry, type AuditEvent} from '../audit/recordAuditEntry.ts';
 import {assertIpAllowed} from './allowList.ts';
 
-/** Throws `ip_not_allowed` when the organisation exists and excludes the caller's address. */
-export async function findOrganisationByDomain(
-  {db, ip}: PublicContext,
-  domain: string,
-): Promise<OrganisationRow | undefined> {
+async function findOrganisationByDomain({db}: Pick<Dependencies, 'db'>, domain: string): Promise<OrganisationRow | undefined> {
   const [organisation] = await db.select().from(organisations).where(eq(organisations.domain, domain));
-  if (organisation) {
-    assertIpAllowed(organisation, ip);
+  return organisation;
+}
+
+export async function getOrganisationByDomain(dependencies: Pick<Dependencies, 'db'>, domain: string): Promise<OrganisationRow> {
+  const organisation = await findOrganisationByDomain(dependencies, domain);
+  if (!organisation) {
+    throw createNotFoundError('organisation with domain', domain);
   }
   return organisation;
+}
+
+export async function findUserByEmail({db}: Pick<Dependencies, 'db'>, orgId: string, email: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(and(eq(users.orgId, orgId), eq(users.email, email)));
+  return user;
 }
 
 /** Finds an active user who may use a password. Under SSO nobody may. */
@@ -22,28 +29,23 @@ export async function findPasswordUser(
   {domain, email}: {domain: string; email: string},
 ): Promise<UserRow | undefined> {
   const organisation = await findOrganisationByDomain(context, domain);
-  if (organisation?.ssoType !== 'password') {
+  if (!organisation) {
     return undefined;
   }
-  const [user] = await context.db
-    .select()
-    .from(users)
-    .where(and(eq(users.orgId, organisation.id), eq(users.email, email), eq(users.active, true)));
-  return user;
+  assertIpAllowed(organisation, context.ip);
+  const user = await findUserByEmail(context, organisation.id, email);
+  return organisation.ssoType === 'password' && user?.active ? user : undefined;
 }
 
-export function recordSignInFailure(
+/** Audits an event whose actor and target are both `user`, who need not be signed in. */
+export function recordAccountEvent(
   context: PublicContext,
   user: {id: string; orgId: string},
-  factor: string,
+  event: Pick<AuditEvent, 'action' | 'details'> & {deviceId?: string},
 ): Promise<void> {
-  return insertAuditEntry(context, {
-    orgId: user.orgId,
-    actorId: user.id,
-    ip: context.ip,
-    action: 'sign_in_failure',
-    targetType: 'user',
-    targetId: user.id,
-    details: {factor},
-  });
+  return insertAuditEntry(context, {...event, orgId: user.orgId, actorId: user.id, ip: context.ip, targetType: 'user', targetId: user.id});
+}
+
+export function recordSignInFailure(context: PublicContext, user: UserRow, factor: 'password' | 'mfa'): Promise<void> {
+  return recordAccountEvent(context, user, {action: 'sign_in_failure', details: {factor}});
 }

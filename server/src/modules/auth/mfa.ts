@@ -6,6 +6,7 @@ import {mfaChallenges} from '../../db/schema/auth.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {recordSignInFailure} from './accounts.ts';
 import {assertIpAllowed} from './allowList.ts';
+import {consumeAuthenticatorCode} from './authenticator.ts';
 import type {AuthenticatedResult, DeviceDetails, MfaRequiredResult, MfaVerification} from './schemas.ts';
 import {DIGITS, generateCode, hashCode} from './secrets.ts';
 import {createSession} from './sessions.ts';
@@ -21,26 +22,29 @@ function createExpiredError(challengeId: string): ApiError {
   );
 }
 
+/** Resolves with the hash of the code. */
+async function sendMfaCode({config, mailer}: PublicContext, email: string): Promise<string> {
+  const mfaCode = generateCode(DIGITS, 6);
+  await mailer.sendMail({
+    to: email,
+    subject: 'Your Portico sign-in code',
+    text: `Enter this code in Portico to finish signing in:\n\n${mfaCode}\n\nIt works for five minutes. If you are not signing in, tell your administrator.\n`,
+  });
+  return hashCode(config, mfaCode);
+}
+
 export async function createMfaChallenge(
   context: PublicContext,
   user: UserRow,
   device: DeviceDetails,
+  method: MfaRequiredResult['mfaMethod'],
 ): Promise<MfaRequiredResult> {
-  const {db, clock, config, mailer} = context;
-  const mfaCode = generateCode(DIGITS, 6);
-  await mailer.sendMail({
-    to: user.email,
-    subject: 'Your Portico sign-in code',
-    text: `Enter this code in Portico to finish signing in:\n\n${mfaCode}\n\nIt works for five minutes. If you are not signing in, tell your administrator.\n`,
-  });
-  const expiresAt = new Date(clock.now().getTime() + CHALLENGE_LIFETIME_MS);
+  const codeHash = method === 'email' ? await sendMfaCode(context, user.email) : null;
+  const expiresAt = new Date(context.clock.now().getTime() + CHALLENGE_LIFETIME_MS);
   const challenge = getFirstRow(
-    await db
-      .insert(mfaChallenges)
-      .values({userId: user.id, method: 'email', codeHash: hashCode(config, mfaCode), device, expiresAt})
-      .returning(),
+    await context.db.insert(mfaChallenges).values({userId: user.id, method, codeHash, device, expiresAt}).returning(),
   );
-  return {status: 'mfa_required', challengeId: challenge.id, mfaMethod: challenge.method};
+  return {status: 'mfa_required', challengeId: challenge.id, mfaMethod: method};
 }
 
 export async function verifyMfaCode(
@@ -73,7 +77,7 @@ export async function verifyMfaCode(
     context,
     'mfa_code',
     challenge.userId,
-    async () => hashCode(config, mfaCode) === challenge.codeHash,
+    async () => challenge.method === 'totp' ? consumeAuthenticatorCode(context, challenge.userId, mfaCode) : hashCode(config, mfaCode) === challenge.codeHash,
   );
   if (!isValid) {
     await recordSignInFailure(context, account.user, 'mfa');

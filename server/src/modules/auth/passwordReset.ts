@@ -1,14 +1,14 @@
 import {and, eq, gt} from 'drizzle-orm';
 import type {PublicContext} from '../../context.ts';
-import {users, type UserRow} from '../../db/schema/accounts.ts';
-import {mfaChallenges, passwordResets} from '../../db/schema/auth.ts';
+import type {UserRow} from '../../db/schema/accounts.ts';
+import {passwordResets} from '../../db/schema/auth.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {reportError} from '../../http/errorHandler.ts';
-import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
-import {findPasswordUser} from './accounts.ts';
+import {findPasswordUser, recordAccountEvent} from './accounts.ts';
+import {replacePassword} from './replacePassword.ts';
 import type {PasswordResetConfirmation, PasswordResetRequest} from './schemas.ts';
-import {generateCode, hashCode, hashPassword, UNAMBIGUOUS_CHARACTERS} from './secrets.ts';
+import {generateCode, hashCode, UNAMBIGUOUS_CHARACTERS} from './secrets.ts';
 import {endSessions} from './sessions.ts';
 import {countAttempt, verifyWithThrottle} from './throttle.ts';
 
@@ -48,7 +48,7 @@ function applyPasswordReset(
   {resetCode, password}: PasswordResetConfirmation,
 ): Promise<boolean> {
   return runTransaction(context, async transaction => {
-    const {db, clock, config, ip} = transaction;
+    const {db, clock, config} = transaction;
     const {rowCount} = await db
       .delete(passwordResets)
       .where(
@@ -61,20 +61,9 @@ function applyPasswordReset(
     if (rowCount === 0) {
       return false;
     }
-    await db
-      .update(users)
-      .set({passwordHash: await hashPassword(password)})
-      .where(eq(users.id, user.id));
-    await db.delete(mfaChallenges).where(eq(mfaChallenges.userId, user.id));
+    await replacePassword(transaction, user.id, password);
     await endSessions(transaction, user.id);
-    await insertAuditEntry(transaction, {
-      orgId: user.orgId,
-      actorId: user.id,
-      ip,
-      action: 'password_change',
-      targetType: 'user',
-      targetId: user.id,
-    });
+    await recordAccountEvent(transaction, user, {action: 'password_change'});
     return true;
   });
 }

@@ -20,10 +20,12 @@ export const deviceDetailsSchema = z
   .object({installationId: nameSchema, platform: nameSchema, model: nameSchema})
   .meta({id: 'DeviceDetails'});
 
-export const signInStartSchema = z.object({domain: domainSchema}).meta({id: 'SignInStart'});
+export const signInStartSchema = z
+  .object({domain: domainSchema, codeChallenge: z.base64url().length(43).optional()})
+  .meta({id: 'SignInStart'});
 
 export const signInOptionsSchema = z
-  .object({organisationName: z.string(), domain: z.string(), ssoType: ssoTypeSchema})
+  .object({organisationName: z.string(), domain: z.string(), ssoType: ssoTypeSchema, authorizationUrl: z.string().optional()})
   .meta({id: 'SignInOptions'});
 
 export const passwordSignInSchema = z

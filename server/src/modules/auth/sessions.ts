@@ -1,12 +1,12 @@
 import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
 import type {Dependencies, PublicContext} from '../../context.ts';
 import {getFirstRow} from '../../db/queries.ts';
-import {devices} from '../../db/schema/accounts.ts';
+import {devices, users} from '../../db/schema/accounts.ts';
 import {sessions} from '../../db/schema/auth.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
-import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
 import {getCurrentUser} from '../users/directory.ts';
+import {recordAccountEvent} from './accounts.ts';
 import {authoriseSession} from './authenticate.ts';
 import type {AuthenticatedResult, DeviceDetails, TokenPair} from './schemas.ts';
 import {signTokens, verifyRefreshToken} from './tokens.ts';
@@ -52,15 +52,7 @@ export function createSession(
     const session = getFirstRow(
       await transaction.db.insert(sessions).values({userId, deviceId, lastUsedAt: context.clock.now()}).returning(),
     );
-    await insertAuditEntry(transaction, {
-      orgId: user.orgId,
-      actorId: userId,
-      deviceId,
-      ip: context.ip,
-      action: 'sign_in',
-      targetType: 'user',
-      targetId: userId,
-    });
+    await recordAccountEvent(transaction, user, {action: 'sign_in', deviceId});
     const tokens = await signTokens(context, user, {sessionId: session.id, generation: session.refreshGeneration});
     return {status: 'authenticated', ...tokens, deviceId, user};
   });
@@ -97,8 +89,16 @@ export async function refreshSession(context: PublicContext, refreshToken: strin
 /** Works from any network, because it only removes access. */
 export async function signOut(context: PublicContext, refreshToken: string): Promise<void> {
   const {sessionId} = await verifyRefreshToken(context, refreshToken);
-  const [session] = await context.db.select().from(sessions).where(eq(sessions.id, sessionId));
-  if (session) {
-    await endSessions(context, session.userId, eq(sessions.id, sessionId));
-  }
+  await runTransaction(context, async transaction => {
+    const [session] = await transaction.db
+      .select({userId: sessions.userId, deviceId: sessions.deviceId, orgId: users.orgId})
+      .from(sessions)
+      .innerJoin(users, eq(users.id, sessions.userId))
+      .where(and(eq(sessions.id, sessionId), isNull(sessions.endedAt)));
+    if (session) {
+      const {userId, orgId, deviceId} = session;
+      await endSessions(transaction, userId, eq(sessions.id, sessionId));
+      await recordAccountEvent(transaction, {id: userId, orgId}, {action: 'sign_out', deviceId});
+    }
+  });
 }

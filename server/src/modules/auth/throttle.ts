@@ -7,8 +7,8 @@ import {consumeRateLimit} from '../../http/rateLimit.ts';
 
 const WINDOW_SECONDS = 15 * 60;
 
-// The limit per IP address is high because a whole office shares one.
-const MAX_ATTEMPT_COUNTS = {password: 10, mfa_code: 10, reset_code: 10, reset_request: 5, ip: 500};
+// `ip` and `sso_request` count per IP address. They are high because a whole office shares one.
+const MAX_ATTEMPT_COUNTS = {password: 10, mfa_code: 10, reset_code: 10, reset_request: 5, ip: 500, sso_request: 2000};
 
 export type ThrottleName = keyof typeof MAX_ATTEMPT_COUNTS;
 
