@@ -3,6 +3,7 @@ import {CurrentUserContext} from '../hooks/useCurrentUser';
 import LaunchScreen from '../screens/auth/LaunchScreen';
 import {useSessionStore} from '../stores/useSessionStore';
 import AuthNavigator from './AuthNavigator';
+import LockBoundary from './LockBoundary';
 import SignedInNavigator from './SignedInNavigator';
 
 export default function RootNavigator(): ReactElement {
@@ -11,7 +12,9 @@ export default function RootNavigator(): ReactElement {
   if (status === 'signed_in' && user) {
     return (
       <CurrentUserContext value={user}>
-        <SignedInNavigator key={user.id} />
+        <LockBoundary key={user.id}>
+          <SignedInNavigator />
+        </LockBoundary>
       </CurrentUserContext>
     );
   }

@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {AppState, type AppStateStatus} from 'react-native';
 import {hasErrorCode, isTransportError} from '../api/ApiError';
 import {configureApiClient} from '../api/client';
 import {useConnectionStore} from '../stores/useConnectionStore';
@@ -7,12 +7,14 @@ import type {AppConfig} from '../types/appConfig';
 import type {NativeServices, Unsubscribe} from '../types/nativeServices';
 import {createCoreServices, type CoreServices} from './coreServices';
 import {createFeatureServices, type FeatureServices} from './featureServices';
+import {createAppLock, type AppLock} from './session/appLock';
 import {createSession, type Session} from './session/session';
 import {createTokenStore} from './session/tokens';
 import {persistStore} from './storage/persistStore';
 
 export interface AppServices extends CoreServices, FeatureServices {
   session: Session;
+  appLock: AppLock;
   startApp(): Promise<void>;
   stopApp(): void;
 }
@@ -22,8 +24,10 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
   const featureServices = createFeatureServices(coreServices);
   const {localFiles, cachePersistence, cacheInvalidation, outbox, realtime, connectivity, preferences} = coreServices;
   const tokenStore = createTokenStore(nativeServices.secureStore);
+  const appLock = createAppLock(nativeServices);
   // In start order: stored data is loaded before the network can change it.
-  const session = createSession(nativeServices, tokenStore, [
+  const sessionServices = [
+    appLock,
     localFiles,
     cachePersistence,
     cacheInvalidation,
@@ -32,7 +36,8 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
     ...Object.values(featureServices),
     realtime,
     connectivity,
-  ]);
+  ];
+  const session = createSession(nativeServices, tokenStore, sessionServices, appLock.handleSignIn);
   let subscriptions: Unsubscribe[] = [];
 
   function handleRequestError(error: unknown): void {
@@ -47,10 +52,19 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
     }
   }
 
+  function handleAppStateChange(appState: AppStateStatus): void {
+    void session.enforceInactivityLimit();
+    // On a refused network no socket is open, and a locked app offers no Retry, so revocation needs this request.
+    if (appState === 'active' && useConnectionStore.getState().isNetworkRefused) {
+      connectivity.retryRefusedNetwork().catch(() => {});
+    }
+  }
+
   return {
     ...coreServices,
     ...featureServices,
     session,
+    appLock,
     startApp() {
       const {getAccessToken, refreshAccessToken} = tokenStore;
       configureApiClient({
@@ -59,7 +73,7 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
         refreshAccessToken,
         onError: handleRequestError,
       });
-      const appStateSubscription = AppState.addEventListener('change', session.enforceInactivityLimit);
+      const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
       subscriptions = [preferences.persistTheme(), () => appStateSubscription.remove()];
       return session.restoreSession();
     },

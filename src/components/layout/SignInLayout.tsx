@@ -2,8 +2,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView, useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {mergeClasses} from '../../utils/mergeClasses';
 import Card from '../primitives/Card';
+import type {IconName} from '../primitives/Icon';
 import IconButton from '../primitives/IconButton';
+import IconDisc from '../primitives/IconDisc';
 import Logo from '../primitives/Logo';
 import Text from '../primitives/Text';
 import {KEYBOARD_CLEARANCE} from './ScrollContent';
@@ -12,13 +15,15 @@ const MIN_HEIGHT_FOR_FULL_PANEL = 700;
 const PANEL_HEIGHT_RATIO = 0.4;
 
 interface SignInLayoutProps {
+  /** For a step without fields: shown above the title, which is then centred. */
+  icon?: IconName;
   title: string;
   message?: string;
   onBack?: () => void;
   children: ReactNode;
 }
 
-export default function SignInLayout({title, message, onBack, children}: SignInLayoutProps): ReactElement {
+export default function SignInLayout({icon, title, message, onBack, children}: SignInLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const isCompact = useKeyboardState(state => state.isVisible) || height < MIN_HEIGHT_FOR_FULL_PANEL;
@@ -46,11 +51,12 @@ export default function SignInLayout({title, message, onBack, children}: SignInL
         </View>
         <View className="w-full max-w-form self-center px-3.5 py-6">
           <Card className="gap-4 rounded-3xl p-6">
+            {icon && <View className="items-center"><IconDisc icon={icon} size={70} /></View>}
             <View className="gap-1">
-              <Text role="heading" variant="screenTitle">
+              <Text role="heading" variant="screenTitle" className={icon && 'text-center'}>
                 {title}
               </Text>
-              {message && <Text className="text-foreground-muted">{message}</Text>}
+              {message && <Text className={mergeClasses('text-foreground-muted', icon && 'text-center')}>{message}</Text>}
             </View>
             {children}
           </Card>

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import ErrorNotice from '../../components/forms/ErrorNotice';
 import FormTextField from '../../components/forms/FormTextField';
+import {LETTER_CODE_INPUT_PROPS, PASSWORD_INPUT_PROPS} from '../../components/forms/secretInputProps';
 import SignInLayout from '../../components/layout/SignInLayout';
 import {MIN_PASSWORD_LENGTH} from '../../config/limits';
 import {useConfirmPasswordReset} from '../../hooks/queries/auth';
 import type {AuthScreenProps} from '../../types/navigation/auth';
 import {createRequiredRule, validateNewPassword} from '../../utils/fieldRules';
-import {PASSWORD_INPUT_PROPS} from './inputProps';
 import SignInButton from './SignInButton';
 
 export default function NewPasswordScreen({navigation, route}: AuthScreenProps<'NewPassword'>): ReactElement {
@@ -25,15 +25,12 @@ export default function NewPasswordScreen({navigation, route}: AuthScreenProps<'
       message={`If ${email} has an account, a code is on its way. It works for 30 minutes.`}
       onBack={navigation.goBack}>
       <FormTextField
+        {...LETTER_CODE_INPUT_PROPS}
         control={control}
         name="resetCode"
         rule={createRequiredRule('Enter the code from the e-mail.')}
         variant="underlined"
         label="Code from the e-mail"
-        icon="key-outline"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="one-time-code"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
@@ -43,6 +40,7 @@ export default function NewPasswordScreen({navigation, route}: AuthScreenProps<'
         control={control}
         name="password"
         rule={validateNewPassword}
+        variant="underlined"
         label="New password"
         hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
         autoComplete="new-password"

@@ -2,13 +2,14 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import ErrorNotice from '../../components/forms/ErrorNotice';
 import FormTextField from '../../components/forms/FormTextField';
+import {PASSWORD_INPUT_PROPS} from '../../components/forms/secretInputProps';
 import SignInLayout from '../../components/layout/SignInLayout';
-import Button from '../../components/primitives/Button';
 import {usePasswordSignIn} from '../../hooks/queries/auth';
 import type {AuthScreenProps} from '../../types/navigation/auth';
 import {createRequiredRule, validateEmail} from '../../utils/fieldRules';
-import {EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS} from './inputProps';
+import {EMAIL_INPUT_PROPS} from './inputProps';
 import SignInButton from './SignInButton';
+import SignInLink from './SignInLink';
 
 export default function PasswordScreen({navigation, route}: AuthScreenProps<'Password'>): ReactElement {
   const {domain, organisationName, email = ''} = route.params;
@@ -43,13 +44,14 @@ export default function PasswordScreen({navigation, route}: AuthScreenProps<'Pas
         control={control}
         name="password"
         rule={createRequiredRule('Enter your password.')}
+        variant="underlined"
         label="Password"
         autoComplete="current-password"
         onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice error={signIn.error} />
       <SignInButton label="Sign in" isLoading={signIn.isPending} onPress={submitForm} />
-      <Button className="-my-2" variant="link" label="Set up or reset password" onPress={openPasswordReset} />
+      <SignInLink label="Set up or reset password" onPress={openPasswordReset} />
     </SignInLayout>
   );
 }

@@ -13,12 +13,3 @@ export const EMAIL_INPUT_PROPS = {
   icon: 'email-outline',
   autoComplete: 'username',
 } satisfies TextFieldProps;
-
-export const PASSWORD_INPUT_PROPS = {
-  variant: 'underlined',
-  icon: 'lock-outline',
-  secureTextEntry: true,
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  returnKeyType: 'go',
-} satisfies Partial<TextFieldProps>;

@@ -29,6 +29,8 @@ export function createSession(
   nativeServices: NativeServices,
   tokenStore: TokenStore,
   services: SessionService[],
+  /** Runs at the end of a full sign-in, before the signed-in screens appear. */
+  onSignIn?: () => Promise<void>,
 ): Session {
   const profileStore = createEncryptedStore(nativeServices, 'profile');
   let lastTransition = Promise.resolve();
@@ -48,7 +50,6 @@ export function createSession(
     for (const service of services) {
       await service.start?.(profile.user);
     }
-    useSessionStore.setState({status: 'signed_in'});
   }
 
   function stopServices(): void {
@@ -88,6 +89,7 @@ export function createSession(
     const profile = profileStore.readValue<Profile>('profile');
     if (profile && !isSessionInactive()) {
       await startServices(profile);
+      useSessionStore.setState({status: 'signed_in'});
       return;
     }
     await clearData('expiry');
@@ -95,18 +97,20 @@ export function createSession(
   }
 
   async function completeSignIn({user, deviceId, ...tokenPair}: AuthenticatedResult): Promise<void> {
-    const isSameUser = useSessionStore.getState().user?.id === user.id;
-    if (!isSameUser) {
+    const runningSession = useSessionStore.getState();
+    // A new `deviceId` for the same user means that this device was revoked before the app heard of it.
+    const isResumed = runningSession.user?.id === user.id && runningSession.deviceId === deviceId;
+    if (!isResumed) {
       await endRunningSession('sign_out');
       await profileStore.open();
     }
     profileStore.writeValue('profile', {user, deviceId});
     await tokenStore.saveTokens(tokenPair);
-    if (isSameUser) {
-      useSessionStore.setState({user, deviceId});
-    } else {
+    if (!isResumed) {
       await startServices({user, deviceId});
     }
+    await onSignIn?.();
+    useSessionStore.setState({status: 'signed_in', user});
   }
 
   const endSession = (reason: SessionEndReason): Promise<void> => enqueueTransition(() => endRunningSession(reason));

@@ -28,7 +28,7 @@ function isAccessTokenExpiring({accessToken, receivedAt}: StoredTokens): boolean
 
 export function createTokenStore(secureStore: SecureStore): TokenStore {
   let tokens: StoredTokens | undefined;
-  let pendingRefresh: Promise<string> | undefined;
+  let pendingRefresh: Promise<void> | undefined;
 
   function requireTokens(): StoredTokens {
     if (!tokens) {
@@ -43,25 +43,31 @@ export function createTokenStore(secureStore: SecureStore): TokenStore {
     await secureStore.setItem(KEYCHAIN_KEY, JSON.stringify(tokens));
   }
 
-  async function rotateTokens(): Promise<string> {
+  async function rotateTokens(): Promise<void> {
     const previousTokens = requireTokens();
-    const tokenPair = await refreshSession({refreshToken: previousTokens.refreshToken});
-    // The user may have signed out meanwhile.
-    if (tokens === previousTokens) {
-      await saveTokens(tokenPair);
+    // The user may sign out or sign in again meanwhile. The outcome for `previousTokens` then no longer applies.
+    try {
+      const tokenPair = await refreshSession({refreshToken: previousTokens.refreshToken});
+      return tokens === previousTokens ? saveTokens(tokenPair) : undefined;
+    } catch (error) {
+      if (tokens === previousTokens) {
+        throw error;
+      }
     }
-    return requireTokens().accessToken;
   }
 
   async function refreshAccessToken(rejectedToken: string): Promise<string> {
-    const {accessToken} = requireTokens();
-    if (accessToken !== rejectedToken) {
-      return accessToken;
+    if (requireTokens().accessToken === rejectedToken) {
+      pendingRefresh ??= rotateTokens().finally(() => {
+        pendingRefresh = undefined;
+      });
+      await pendingRefresh;
     }
-    pendingRefresh ??= rotateTokens().finally(() => {
-      pendingRefresh = undefined;
-    });
-    return pendingRefresh;
+    const {accessToken} = requireTokens();
+    if (jwtDecode(accessToken).sub !== jwtDecode(rejectedToken).sub) {
+      throw new ApiError('cancelled', 'request belongs to the previous user');
+    }
+    return accessToken;
   }
 
   return {

@@ -1,4 +1,7 @@
 export type SettingsStackParams = {
   Settings: undefined;
+  Authenticator: undefined;
+  ChangePassword: undefined;
+  MyDevices: undefined;
   SsoSettings: undefined;
 };

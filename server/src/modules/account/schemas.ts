@@ -6,7 +6,6 @@ export const accountSchema = z
     emailNotificationsEnabled: z.boolean(),
     hasAuthenticator: z.boolean(),
     recoveryCodeCount: z.int(),
-    capabilities: z.object({canChangePassword: z.boolean()}),
   })
   .meta({id: 'Account'});
 

@@ -1,7 +1,7 @@
 import {eq, ne} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {getFirstRow} from '../../db/queries.ts';
-import {organisations, users, type UserRow} from '../../db/schema/accounts.ts';
+import {users, type UserRow} from '../../db/schema/accounts.ts';
 import {sessions} from '../../db/schema/auth.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
@@ -11,27 +11,20 @@ import {replacePassword} from '../auth/replacePassword.ts';
 import {verifyPassword} from '../auth/secrets.ts';
 import {endSessions} from '../auth/sessions.ts';
 import {verifyWithThrottle} from '../auth/throttle.ts';
+import {getCurrentUser} from '../users/directory.ts';
 import type {Account, AccountChanges, PasswordChange} from './schemas.ts';
 
-async function loadCaller(context: RequestContext): Promise<{user: UserRow; canChangePassword: boolean}> {
-  const {user, ssoType} = getFirstRow(
-    await context.db
-      .select({user: users, ssoType: organisations.ssoType})
-      .from(users)
-      .innerJoin(organisations, eq(organisations.id, users.orgId))
-      .where(eq(users.id, context.user.id)),
-  );
-  return {user, canChangePassword: ssoType === 'password'};
+async function getUserRow({db, user}: RequestContext): Promise<UserRow> {
+  return getFirstRow(await db.select().from(users).where(eq(users.id, user.id)));
 }
 
 export async function getAccount(context: RequestContext): Promise<Account> {
-  const {user, canChangePassword} = await loadCaller(context);
+  const user = await getUserRow(context);
   const authenticator = await findConfirmedAuthenticator(context, user.id);
   return {
     emailNotificationsEnabled: user.emailNotificationsEnabled,
     hasAuthenticator: authenticator !== undefined,
     recoveryCodeCount: authenticator?.recoveryCodeHashes.length ?? 0,
-    capabilities: {canChangePassword},
   };
 }
 
@@ -41,8 +34,9 @@ export async function updateAccount(context: RequestContext, changes: AccountCha
 }
 
 export async function changePassword(context: RequestContext, {currentPassword, newPassword}: PasswordChange): Promise<void> {
-  const {user, canChangePassword} = await loadCaller(context);
-  if (!canChangePassword) {
+  const user = await getUserRow(context);
+  const {organisation} = await getCurrentUser(context, user.id);
+  if (organisation.ssoType !== 'password') {
     throw new ApiError('forbidden', 'a password cannot be changed while the organisation uses SSO');
   }
   const isValid = await verifyWithThrottle(context, 'password', user.id, () => verifyPassword(user.passwordHash, currentPassword));

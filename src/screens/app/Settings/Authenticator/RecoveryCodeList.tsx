@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Button from '../../../../components/primitives/Button';
+import Card from '../../../../components/primitives/Card';
+import Notice from '../../../../components/primitives/Notice';
+import Text from '../../../../components/primitives/Text';
+import {useCopyText} from '../../../../hooks/useCopyText';
+
+interface RecoveryCodeListProps {
+  recoveryCodes: string[];
+  onDone: () => void;
+}
+
+export default function RecoveryCodeList({recoveryCodes, onDone}: RecoveryCodeListProps): ReactElement {
+  const copyText = useCopyText();
+  return (
+    <>
+      <Card className="gap-3">
+        <Text role="heading" variant="sectionTitle">
+          Save your recovery codes
+        </Text>
+        <Text className="text-foreground-muted">If you lose your authenticator, each of these signs you in once.</Text>
+        <View className="flex-row flex-wrap gap-y-2 rounded-xl border border-divider py-3.5">
+          {recoveryCodes.map(code => (
+            <Text key={code} variant="cardTitle" selectable className="w-1/2 pl-3.5">
+              {code}
+            </Text>
+          ))}
+        </View>
+        <Button variant="secondary" icon="content-copy" label="Copy codes" onPress={() => copyText(recoveryCodes.join('\n'))} />
+      </Card>
+      <Notice tone="warning" message="They are shown only now. Keep them somewhere other than this device." />
+      <Button label="I have saved them" onPress={onDone} />
+    </>
+  );
+}

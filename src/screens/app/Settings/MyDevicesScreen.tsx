@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import DeviceCard from '../../../components/devices/DeviceCard';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import Notice from '../../../components/primitives/Notice';
+import QueryList from '../../../components/states/QueryList';
+import {useMyDevices, useRevokeMyDevice} from '../../../hooks/queries/account';
+
+export default function MyDevicesScreen(): ReactElement {
+  const devicesQuery = useMyDevices();
+  const revokeDevice = useRevokeMyDevice();
+  return (
+    <ScreenLayout title="My devices">
+      <View className="w-full max-w-form flex-1 self-center">
+        <QueryList
+          query={devicesQuery}
+          variant="cards"
+          header={<Notice message="Revoke a device that you have lost or do not recognise." />}
+          emptyState={null}
+          renderItem={device => <DeviceCard device={device} onRevoke={revokeDevice.mutateAsync} />}
+        />
+      </View>
+    </ScreenLayout>
+  );
+}
