@@ -2,12 +2,14 @@ import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {promisify} from 'node:util';
 import express from 'express';
+import {TOTP} from 'otpauth';
 import {findMailedCode} from '../../dev/mailbox.ts';
 import {createReportPdf} from '../../dev/reportPdf.ts';
 import {TEST_PASSWORD} from '../../dev/settings.ts';
 import {organisations, users} from '../../src/db/schema/accounts.ts';
 import {hashPassword} from '../../src/modules/auth/secrets.ts';
 import {createSession} from '../../src/modules/auth/sessions.ts';
+import {createSsoControls} from './ssoControls.ts';
 
 /** What the app's tests need besides the API: accounts, the mailbox, the CLI and fixtures. */
 export async function createControlApp({dependencies, environment, mails}) {
@@ -46,6 +48,10 @@ export async function createControlApp({dependencies, environment, mails}) {
     response.json({code: mailIndex === -1 ? null : findMailedCode(mails.splice(mailIndex, 1)[0])});
   });
 
+  app.post('/totp-codes', ({body: {secret, offsetMs = 0}}, response) => {
+    response.json({code: new TOTP({secret}).generate({timestamp: Date.now() + offsetMs})});
+  });
+
   app.post('/cli', async ({body}, response) => {
     response.json(
       await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli.ts', ...body.args], {env: environment}),
@@ -55,6 +61,8 @@ export async function createControlApp({dependencies, environment, mails}) {
   app.post('/report-pdfs', async ({body}, response) => {
     response.json({base64: (await createReportPdf(body)).toString('base64')});
   });
+
+  app.use(createSsoControls(dependencies.config.PUBLIC_URL));
 
   return app;
 }

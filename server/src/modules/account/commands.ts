@@ -2,8 +2,9 @@ import {defineCommand} from '../../command.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 import {emailSchema} from '../../http/schemas.ts';
 import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
-import {findUserByEmail, getOrganisationByDomain} from '../auth/accounts.ts';
+import {findUserByEmail} from '../auth/accounts.ts';
 import {resetMfa} from '../auth/resetMfa.ts';
+import {getOrganisationByDomain} from '../organisations/queries.ts';
 import {domainSchema} from '../organisations/schemas.ts';
 
 export const resetMfaCommand = defineCommand({

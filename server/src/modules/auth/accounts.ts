@@ -1,19 +1,15 @@
 import {and, eq} from 'drizzle-orm';
 import type {Dependencies, PublicContext} from '../../context.ts';
 import {organisations, users, type OrganisationRow, type UserRow} from '../../db/schema/accounts.ts';
-import {createNotFoundError} from '../../http/ApiError.ts';
+import type {AuditDetails} from '../audit/actions.ts';
 import {insertAuditEntry, type AuditEvent} from '../audit/recordAuditEntry.ts';
 import {assertIpAllowed} from './allowList.ts';
 
-async function findOrganisationByDomain({db}: Pick<Dependencies, 'db'>, domain: string): Promise<OrganisationRow | undefined> {
+/** Throws `ip_not_allowed` when the organisation exists and excludes the caller's address. */
+async function findOrganisationByDomain({db, ip}: PublicContext, domain: string): Promise<OrganisationRow | undefined> {
   const [organisation] = await db.select().from(organisations).where(eq(organisations.domain, domain));
-  return organisation;
-}
-
-export async function getOrganisationByDomain(dependencies: Pick<Dependencies, 'db'>, domain: string): Promise<OrganisationRow> {
-  const organisation = await findOrganisationByDomain(dependencies, domain);
-  if (!organisation) {
-    throw createNotFoundError('organisation with domain', domain);
+  if (organisation) {
+    assertIpAllowed(organisation, ip);
   }
   return organisation;
 }
@@ -29,12 +25,11 @@ export async function findPasswordUser(
   {domain, email}: {domain: string; email: string},
 ): Promise<UserRow | undefined> {
   const organisation = await findOrganisationByDomain(context, domain);
-  if (!organisation) {
+  if (organisation?.ssoType !== 'password') {
     return undefined;
   }
-  assertIpAllowed(organisation, context.ip);
   const user = await findUserByEmail(context, organisation.id, email);
-  return organisation.ssoType === 'password' && user?.active ? user : undefined;
+  return user?.active ? user : undefined;
 }
 
 /** Audits an event whose actor and target are both `user`, who need not be signed in. */
@@ -46,6 +41,18 @@ export function recordAccountEvent(
   return insertAuditEntry(context, {...event, orgId: user.orgId, actorId: user.id, ip: context.ip, targetType: 'user', targetId: user.id});
 }
 
-export function recordSignInFailure(context: PublicContext, user: UserRow, factor: 'password' | 'mfa'): Promise<void> {
-  return recordAccountEvent(context, user, {action: 'sign_in_failure', details: {factor}});
+/** Without `userId` the entry names only the organisation, because what was typed may be a password. */
+export function recordSignInFailure(context: PublicContext, orgId: string, userId: string | undefined, details: AuditDetails): Promise<void> {
+  const event = {action: 'sign_in_failure', details} as const;
+  return userId
+    ? recordAccountEvent(context, {id: userId, orgId}, event)
+    : insertAuditEntry(context, {...event, orgId, ip: context.ip, targetType: 'organisation', targetId: orgId});
+}
+
+export async function recordPasswordFailure(context: PublicContext, domain: string, email: string): Promise<void> {
+  const organisation = await findOrganisationByDomain(context, domain);
+  if (organisation) {
+    const user = await findUserByEmail(context, organisation.id, email);
+    await recordSignInFailure(context, organisation.id, user?.id, {factor: 'password'});
+  }
 }

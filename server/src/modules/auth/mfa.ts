@@ -80,7 +80,7 @@ export async function verifyMfaCode(
     async () => challenge.method === 'totp' ? consumeAuthenticatorCode(context, challenge.userId, mfaCode) : hashCode(config, mfaCode) === challenge.codeHash,
   );
   if (!isValid) {
-    await recordSignInFailure(context, account.user, 'mfa');
+    await recordSignInFailure(context, account.organisation.id, challenge.userId, {factor: 'mfa'});
     throw new ApiError('invalid_code', 'mfaCode is incorrect');
   }
 

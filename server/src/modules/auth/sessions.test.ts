@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {anonymousClient, createClient} from '../../../test/clients.ts';
-import {createTestOrganisation, createTestUser} from '../../../test/factories.ts';
+import {createTestOrganisation, createTestUser, findAuditEntries} from '../../../test/factories.ts';
 import {db, testClock} from '../../../test/testServer.ts';
 import {devices} from '../../db/schema/accounts.ts';
 
@@ -68,6 +68,15 @@ test('signing out invalidates the access token', async () => {
   await signOut(user);
 
   expect((await user.get('/me')).status).toBe(401);
+});
+
+test('a repeated sign-out is audited once', async () => {
+  const user = await createSignedInUser();
+
+  await signOut(user);
+  await signOut(user);
+
+  expect(await findAuditEntries(user.id, 'sign_out')).toMatchObject([{deviceId: user.deviceId}]);
 });
 
 test("signing out closes the session's socket", async () => {

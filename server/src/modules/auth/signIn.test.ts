@@ -1,29 +1,13 @@
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
-import {TEST_PASSWORD} from '../../../dev/settings.ts';
 import {anonymousClient, createClient, receiveMailedCode} from '../../../test/clients.ts';
 import {
-  createDeviceDetails,
   createTestOrganisation,
-  createTestUser,
   findAuditEntries,
 } from '../../../test/factories.ts';
+import {createPasswordAccount} from '../../../test/passwordAccount.ts';
 import {db, testClock} from '../../../test/testServer.ts';
 import {mfaChallenges} from '../../db/schema/auth.ts';
-
-async function createAccount(organisationOverrides) {
-  const organisation = await createTestOrganisation(organisationOverrides);
-  const user = await createTestUser(organisation);
-  const submitPassword = overrides =>
-    anonymousClient.post('/auth/password', {
-      domain: organisation.domain,
-      email: user.email,
-      password: TEST_PASSWORD,
-      device: createDeviceDetails(),
-      ...overrides,
-    });
-  return {organisation, user, submitPassword};
-}
 
 async function createChallenge({user, submitPassword}) {
   const {challengeId} = (await submitPassword()).body;
@@ -63,7 +47,7 @@ describe('POST /auth/start', () => {
 
 describe('POST /auth/password', () => {
   test('returns a challenge without tokens when MFA is required', async () => {
-    const {submitPassword} = await createAccount();
+    const {submitPassword} = await createPasswordAccount();
 
     const response = await submitPassword();
 
@@ -71,7 +55,7 @@ describe('POST /auth/password', () => {
   });
 
   test('authenticates at once when MFA is not required', async () => {
-    const {submitPassword} = await createAccount({mfaRequired: false});
+    const {submitPassword} = await createPasswordAccount({mfaRequired: false});
 
     const response = await submitPassword();
 
@@ -81,7 +65,7 @@ describe('POST /auth/password', () => {
   test.each([{password: 'not the password'}, {email: 'nobody@acme.example'}, {domain: 'unknown.example'}])(
     'returns the same error for %o',
     async overrides => {
-      const {submitPassword} = await createAccount();
+      const {submitPassword} = await createPasswordAccount();
 
       const response = await submitPassword(overrides);
 
@@ -91,15 +75,31 @@ describe('POST /auth/password', () => {
   );
 
   test('creates no challenge for a wrong password', async () => {
-    const {user, submitPassword} = await createAccount();
+    const {user, submitPassword} = await createPasswordAccount();
 
     await submitPassword({password: 'not the password'});
 
     expect(await db.$count(mfaChallenges, eq(mfaChallenges.userId, user.id))).toBe(0);
   });
 
+  test('audits a wrong password on the account', async () => {
+    const {user, submitPassword} = await createPasswordAccount();
+
+    await submitPassword({password: 'not the password'});
+
+    expect(await findAuditEntries(user.id, 'sign_in_failure')).toMatchObject([{details: {factor: 'password'}}]);
+  });
+
+  test('audits an unknown address on the organisation', async () => {
+    const {organisation, submitPassword} = await createPasswordAccount();
+
+    await submitPassword({email: 'nobody@acme.example'});
+
+    expect(await findAuditEntries(organisation.id, 'sign_in_failure')).toMatchObject([{actorId: null}]);
+  });
+
   test('throttles an account after ten wrong passwords', async () => {
-    const {submitPassword} = await createAccount();
+    const {submitPassword} = await createPasswordAccount();
     await sendRepeatedly(10, () => submitPassword({password: 'not the password'}));
 
     const response = await submitPassword();
@@ -109,7 +109,7 @@ describe('POST /auth/password', () => {
   });
 
   test('refuses a password under SSO', async () => {
-    const {submitPassword} = await createAccount({ssoType: 'saml'});
+    const {submitPassword} = await createPasswordAccount({ssoType: 'saml'});
 
     const response = await submitPassword();
 
@@ -119,7 +119,7 @@ describe('POST /auth/password', () => {
 
 describe('POST /auth/mfa', () => {
   test('issues a working access token for the e-mailed code', async () => {
-    const account = await createAccount();
+    const account = await createPasswordAccount();
     const {correctCode, submitCode} = await createChallenge(account);
 
     const {body} = await submitCode(correctCode);
@@ -128,7 +128,7 @@ describe('POST /auth/mfa', () => {
   });
 
   test('audits the sign-in with its device', async () => {
-    const account = await createAccount();
+    const account = await createPasswordAccount();
     const {correctCode, submitCode} = await createChallenge(account);
 
     const {body} = await submitCode(correctCode);
@@ -137,7 +137,7 @@ describe('POST /auth/mfa', () => {
   });
 
   test('stores the code hashed', async () => {
-    const {challengeId} = await createChallenge(await createAccount());
+    const {challengeId} = await createChallenge(await createPasswordAccount());
 
     const [challenge] = await db.select().from(mfaChallenges).where(eq(mfaChallenges.id, challengeId));
 
@@ -145,20 +145,20 @@ describe('POST /auth/mfa', () => {
   });
 
   test('refuses a wrong code', async () => {
-    const {wrongCode, submitCode} = await createChallenge(await createAccount());
+    const {wrongCode, submitCode} = await createChallenge(await createPasswordAccount());
 
     expect((await submitCode(wrongCode)).body.code).toBe('invalid_code');
   });
 
   test('refuses a code after five minutes', async () => {
-    const {correctCode, submitCode} = await createChallenge(await createAccount());
+    const {correctCode, submitCode} = await createChallenge(await createPasswordAccount());
     testClock.advance(5 * 60_000);
 
     expect((await submitCode(correctCode)).body.code).toBe('challenge_expired');
   });
 
   test('accepts a code once among simultaneous requests', async () => {
-    const {correctCode, submitCode} = await createChallenge(await createAccount());
+    const {correctCode, submitCode} = await createChallenge(await createPasswordAccount());
 
     const responses = await Promise.all([submitCode(correctCode), submitCode(correctCode)]);
 
@@ -166,14 +166,14 @@ describe('POST /auth/mfa', () => {
   });
 
   test('ends a challenge after five wrong codes', async () => {
-    const {correctCode, wrongCode, submitCode} = await createChallenge(await createAccount());
+    const {correctCode, wrongCode, submitCode} = await createChallenge(await createPasswordAccount());
     await sendRepeatedly(5, () => submitCode(wrongCode));
 
     expect((await submitCode(correctCode)).body.code).toBe('challenge_expired');
   });
 
   test('counts wrong codes per account across challenges', async () => {
-    const account = await createAccount();
+    const account = await createPasswordAccount();
     for (const challenge of [await createChallenge(account), await createChallenge(account)]) {
       await sendRepeatedly(5, () => challenge.submitCode(challenge.wrongCode));
     }

@@ -3,8 +3,9 @@ import type {PublicContext} from '../../context.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {organisations, type UserRow} from '../../db/schema/accounts.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {getOrganisationByDomain} from '../organisations/queries.ts';
 import {startSsoRequest} from '../sso/requests.ts';
-import {findPasswordUser, getOrganisationByDomain, recordSignInFailure} from './accounts.ts';
+import {findPasswordUser, recordPasswordFailure} from './accounts.ts';
 import {assertIpAllowed} from './allowList.ts';
 import {findConfirmedAuthenticator} from './authenticator.ts';
 import {createMfaChallenge} from './mfa.ts';
@@ -46,8 +47,6 @@ export async function signInWithPassword(
   if (user && isValid) {
     return completeFirstFactor(context, user, device);
   }
-  if (user) {
-    await recordSignInFailure(context, user, 'password');
-  }
+  await recordPasswordFailure(context, domain, email);
   throw new ApiError('invalid_credentials', 'email or password is incorrect');
 }

@@ -1,5 +1,5 @@
 import type {PublicContext} from '../../context.ts';
-import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
+import {recordSignInFailure} from '../auth/accounts.ts';
 import {isIpAllowed} from '../auth/allowList.ts';
 import {issueAuthorizationCode} from './authorizationCodes.ts';
 import {consumeSsoRequest, createProtocol, type PendingSignIn} from './requests.ts';
@@ -16,18 +16,6 @@ async function authoriseResponse(context: PublicContext, signIn: PendingSignIn, 
   return issueAuthorizationCode(context, user.id, signIn.request.codeChallenge);
 }
 
-async function recordFailure(context: PublicContext, orgId: string, error: SsoError): Promise<void> {
-  context.logger.warn({error, orgId}, 'SSO response was refused');
-  await insertAuditEntry(context, {
-    orgId,
-    ip: context.ip,
-    action: 'sign_in_failure',
-    targetType: 'organisation',
-    targetId: orgId,
-    details: {factor: 'sso', reason: error.reason},
-  });
-}
-
 /** Resolves with the URL that returns the browser to the app, with an authorisation code or the reason for a refusal. */
 async function handleResponse(context: PublicContext, signIn: PendingSignIn | undefined, parameters: URLSearchParams): Promise<string> {
   if (!signIn) {
@@ -39,7 +27,9 @@ async function handleResponse(context: PublicContext, signIn: PendingSignIn | un
     if (!(error instanceof SsoError)) {
       throw error;
     }
-    await recordFailure(context, signIn.organisation.id, error);
+    const orgId = signIn.organisation.id;
+    context.logger.warn({error, orgId}, 'SSO response was refused');
+    await recordSignInFailure(context, orgId, undefined, {factor: 'sso', reason: error.reason});
     return createAppCallbackUrl({error: error.reason});
   }
 }

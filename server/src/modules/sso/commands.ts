@@ -1,6 +1,6 @@
 import {defineCommand} from '../../command.ts';
 import {insertAuditEntry} from '../audit/recordAuditEntry.ts';
-import {getOrganisationByDomain} from '../auth/accounts.ts';
+import {getOrganisationByDomain} from '../organisations/queries.ts';
 import {domainSchema} from '../organisations/schemas.ts';
 import {removeSsoConfiguration} from './configuration.ts';
 
