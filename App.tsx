@@ -1,7 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {colorScheme} from 'nativewind';
 import {useEffect, useState, type ReactElement} from 'react';
-import {StatusBar} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -48,9 +48,12 @@ export default function App(appProps: AppProps): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar barStyle="light-content" />
-          <RootErrorBoundary>
-            <ServicesRoot {...appProps} />
-          </RootErrorBoundary>
+          {/* Hides the native launch screen, which would show during screen transitions. */}
+          <View className="flex-1 bg-background">
+            <RootErrorBoundary>
+              <ServicesRoot {...appProps} />
+            </RootErrorBoundary>
+          </View>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -6,7 +6,9 @@
   border-radius: 16px 16px 0 0;
   background: #e7e5e4;
   color: #292524;
-  font: 15px system-ui, sans-serif;
+  font:
+    15px system-ui,
+    sans-serif;
 }
 .preview-dialog::backdrop {
   background: #0006;

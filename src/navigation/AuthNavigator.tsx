@@ -20,8 +20,10 @@ export default function AuthNavigator({onCancel}: AuthNavigatorProps): ReactElem
   return (
     <ThemedNavigationContainer>
       <AuthStack.Navigator screenOptions={{headerShown: false}}>
-        <AuthStack.Screen name="Domain">{screenProps => <DomainScreen {...screenProps} onBack={onCancel} />}</AuthStack.Screen>
-<AuthStack.Screen name="Sso" component={SsoScreen} />
+        <AuthStack.Screen name="Domain">
+          {screenProps => <DomainScreen {...screenProps} onBack={onCancel} />}
+        </AuthStack.Screen>
+        <AuthStack.Screen name="Sso" component={SsoScreen} />
         <AuthStack.Screen name="Password" component={PasswordScreen} />
         <AuthStack.Screen name="PasswordResetRequest" component={PasswordResetRequestScreen} />
         <AuthStack.Screen name="NewPassword" component={NewPasswordScreen} />

@@ -7,6 +7,7 @@ import type {AppConfig} from '../types/appConfig';
 import type {NativeServices, Unsubscribe} from '../types/nativeServices';
 import {createCoreServices, type CoreServices} from './coreServices';
 import {createFeatureServices, type FeatureServices} from './featureServices';
+import {subscribeToLinks} from './links';
 import {createAppLock, type AppLock} from './session/appLock';
 import {createSession, type Session} from './session/session';
 import {createTokenStore} from './session/tokens';
@@ -74,7 +75,11 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
         onError: handleRequestError,
       });
       const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
-      subscriptions = [preferences.persistTheme(), () => appStateSubscription.remove()];
+      subscriptions = [
+        preferences.persistTheme(),
+        subscribeToLinks(nativeServices.localNotifications),
+        () => appStateSubscription.remove(),
+      ];
       return session.restoreSession();
     },
     stopApp() {

@@ -41,7 +41,10 @@ export async function startSsoOrganisations(dependencies: Dependencies): Promise
         .onConflictDoUpdate({target: organisations.domain, set: {domain: organisation.domain}})
         .returning(),
     );
-    await db.insert(users).values({...administrator, orgId, role: 'admin'}).onConflictDoNothing();
+    await db
+      .insert(users)
+      .values({...administrator, orgId, role: 'admin'})
+      .onConflictDoNothing();
     await saveSsoConfiguration(dependencies, await resolveConfiguration(dependencies, orgId, settings));
   }
 }

@@ -1,7 +1,14 @@
 import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import express from 'express';
 import Provider from 'oidc-provider';
-import {areCredentialsValid, deliverResponseForPreview, deriveName, isPreviewRequest, renderErrorPage, renderLoginPage} from './pages.ts';
+import {
+  areCredentialsValid,
+  deliverResponseForPreview,
+  deriveName,
+  isPreviewRequest,
+  renderErrorPage,
+  renderLoginPage,
+} from './pages.ts';
 import {startProviderServer, type IdentityProvider} from './providerServer.ts';
 
 const CLIENT_ID = 'portico';
@@ -18,7 +25,9 @@ function createProvider(issuer: string, redirectUri: string): Provider {
     }),
     jwks: {keys: [generateKeyPairSync('rsa', {modulusLength: 2048}).privateKey.export({format: 'jwk'})]},
     cookies: {keys: [randomUUID()]},
-    ttl: Object.fromEntries(['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map(model => [model, LIFETIME_SECONDS])),
+    ttl: Object.fromEntries(
+      ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map(model => [model, LIFETIME_SECONDS]),
+    ),
     // The library's own pages load a hosted font.
     features: {devInteractions: {enabled: false}, rpInitiatedLogout: {enabled: false}},
     renderError(context, {error, error_description}) {
@@ -51,9 +60,15 @@ export async function startOidcProvider(serverUrl: string, port = 0): Promise<Id
     const accountId = request.body.username;
     const grant = new provider.Grant({accountId, clientId: CLIENT_ID});
     grant.addOIDCScope('openid email profile');
-    return provider.interactionFinished(request, response, {login: {accountId}, consent: {grantId: await grant.save()}});
+    return provider.interactionFinished(request, response, {
+      login: {accountId},
+      consent: {grantId: await grant.save()},
+    });
   });
   app.use(provider.callback());
 
-  return {settings: {ssoType: 'oauth', issuer, clientId: CLIENT_ID, clientSecret: CLIENT_SECRET, createsMembers: false}, stop};
+  return {
+    settings: {ssoType: 'oauth', issuer, clientId: CLIENT_ID, clientSecret: CLIENT_SECRET, createsMembers: false},
+    stop,
+  };
 }

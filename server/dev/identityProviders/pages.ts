@@ -60,7 +60,9 @@ export function renderErrorPage(message: string): string {
 }
 
 export function renderAutoSubmitPage(url: string, fields: URLSearchParams): string {
-  const inputs = [...fields].map(([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`);
+  const inputs = [...fields].map(
+    ([name, value]) => `<input type="hidden" name="${name}" value="${escapeHtml(value)}">`,
+  );
   return renderPage(`
     <form method="post" action="${escapeHtml(url)}">${inputs.join('')}</form>
     <script>document.forms[0].submit()</script>`);

@@ -25,7 +25,10 @@ interface ResponseOptions {
 
 /** Generates a new key pair on each call. */
 export async function createSamlIssuer(url: string): Promise<SamlIssuer> {
-  const keyPair = await generate([{name: 'commonName', value: 'Portico development'}], {keySize: 2048, algorithm: 'sha256'});
+  const keyPair = await generate([{name: 'commonName', value: 'Portico development'}], {
+    keySize: 2048,
+    algorithm: 'sha256',
+  });
   const createEndpoint = (path: string) => [{Binding: Constants.namespace.binding.redirect, Location: url + path}];
   return IdentityProvider({
     entityID: `${url}/metadata`,
@@ -75,11 +78,17 @@ export async function createSamlResponse(
     DisplayName: deriveName(email),
     AuthnStatement: '',
   };
-  const response = await issuer.createLoginResponse(serviceProvider, {extract: {}}, 'post', {}, {
-    customTagReplacement: template => ({
-      id: values.ID,
-      context: SamlLib.replaceTagsByValue(template.replace('{AttributeStatement}', NAME_ATTRIBUTE_TEMPLATE), values),
-    }),
-  });
+  const response = await issuer.createLoginResponse(
+    serviceProvider,
+    {extract: {}},
+    'post',
+    {},
+    {
+      customTagReplacement: template => ({
+        id: values.ID,
+        context: SamlLib.replaceTagsByValue(template.replace('{AttributeStatement}', NAME_ATTRIBUTE_TEMPLATE), values),
+      }),
+    },
+  );
   return response.context;
 }

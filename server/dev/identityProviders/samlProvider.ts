@@ -31,7 +31,9 @@ export async function startSamlProvider(serverUrl: string, port = 0): Promise<Id
       RelayState: String(request.query.RelayState),
     });
     return response.send(
-      isPreviewRequest(request) ? await deliverResponseForPreview(acsUrl, fields) : renderAutoSubmitPage(acsUrl, fields),
+      isPreviewRequest(request)
+        ? await deliverResponseForPreview(acsUrl, fields)
+        : renderAutoSubmitPage(acsUrl, fields),
     );
   });
 

@@ -32,8 +32,13 @@ async function writeConfiguration(directory, url, {serviceProviderMetadata, attr
     'session.cookie.secure': false,
     'session.phpsession.savepath': directory,
   });
-  const logins = Object.entries(attributesByUsername).map(([username, attributes]) => [`${username}:${TEST_PASSWORD}`, attributes]);
-  await writePhpVariable('authsources.php', 'config', {users: {0: 'exampleauth:UserPass', ...Object.fromEntries(logins)}});
+  const logins = Object.entries(attributesByUsername).map(([username, attributes]) => [
+    `${username}:${TEST_PASSWORD}`,
+    attributes,
+  ]);
+  await writePhpVariable('authsources.php', 'config', {
+    users: {0: 'exampleauth:UserPass', ...Object.fromEntries(logins)},
+  });
   await writePhpVariable('saml20-idp-hosted.php', 'metadata', {
     [`${url}/idp`]: {host: '__DEFAULT__', privatekey: 'idp.key', certificate: 'idp.crt', auth: 'users'},
   });

@@ -51,12 +51,18 @@ export default function SignInLayout({icon, title, message, onBack, children}: S
         </View>
         <View className="w-full max-w-form self-center px-3.5 py-6">
           <Card className="gap-4 rounded-3xl p-6">
-            {icon && <View className="items-center"><IconDisc icon={icon} size={70} /></View>}
+            {icon && (
+              <View className="items-center">
+                <IconDisc icon={icon} size={70} />
+              </View>
+            )}
             <View className="gap-1">
               <Text role="heading" variant="screenTitle" className={icon && 'text-center'}>
                 {title}
               </Text>
-              {message && <Text className={mergeClasses('text-foreground-muted', icon && 'text-center')}>{message}</Text>}
+              {message && (
+                <Text className={mergeClasses('text-foreground-muted', icon && 'text-center')}>{message}</Text>
+              )}
             </View>
             {children}
           </Card>

@@ -50,7 +50,10 @@ export function useReplaceRecoveryCodes(): ServerMutation<RecoveryCodeSet, MfaCo
 }
 
 export function useRemoveAuthenticator(): ServerMutation<void, MfaCodeBody> {
-  return useServerMutation('account', removeAuthenticator, {successMessage: 'Authenticator removed', isErrorHandled: true});
+  return useServerMutation('account', removeAuthenticator, {
+    successMessage: 'Authenticator removed',
+    isErrorHandled: true,
+  });
 }
 
 export function useMyDevices(): PagedQuery<Device> {

@@ -7,5 +7,8 @@ export function useSsoSettings(): UseQueryResult<SsoSettings> {
 }
 
 export function useUpdateSsoSettings(): ServerMutation<SsoSettings, SsoChanges> {
-  return useServerMutation('admin', updateSsoSettings, {successMessage: 'Sign-in settings saved', isErrorHandled: true});
+  return useServerMutation('admin', updateSsoSettings, {
+    successMessage: 'Sign-in settings saved',
+    isErrorHandled: true,
+  });
 }

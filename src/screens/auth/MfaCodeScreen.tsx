@@ -32,7 +32,10 @@ export default function MfaCodeScreen({navigation, route}: AuthScreenProps<'MfaC
   }
 
   return (
-    <SignInLayout title="Enter your code" message={INSTRUCTIONS[isRecovery ? 'recovery' : mfaMethod]} onBack={navigation.goBack}>
+    <SignInLayout
+      title="Enter your code"
+      message={INSTRUCTIONS[isRecovery ? 'recovery' : mfaMethod]}
+      onBack={navigation.goBack}>
       {/* The key remounts the field, so that it takes the focus with the other keyboard. */}
       <FormTextField
         key={String(isRecovery)}

@@ -4,7 +4,8 @@ import Notice from '../../components/primitives/Notice';
 import {useLockStore} from '../../stores/useLockStore';
 import {useSessionStore, type SessionEndReason} from '../../stores/useSessionStore';
 
-const LOCKED_MESSAGE = 'Sign in again to unlock Portico. If someone else signs in, your data is removed from this device.';
+const LOCKED_MESSAGE =
+  'Sign in again to unlock Portico. If someone else signs in, your data is removed from this device.';
 
 const END_REASON_MESSAGES: Partial<Record<SessionEndReason, string>> = {
   expiry: ERROR_MESSAGES.unauthenticated,

@@ -11,7 +11,10 @@ export default function SsoScreen({navigation, route}: AuthScreenProps<'Sso'>): 
   const {mutate, error, isPending} = useSsoSignIn();
 
   const startSignIn = useCallback(
-    () => mutate(domain, {onSuccess: result => result?.status === 'mfa_required' && navigation.navigate('MfaCode', result)}),
+    () =>
+      mutate(domain, {
+        onSuccess: result => result?.status === 'mfa_required' && navigation.navigate('MfaCode', result),
+      }),
     [mutate, domain, navigation],
   );
   useEffect(startSignIn, [startSignIn]);

@@ -28,7 +28,10 @@ export default function UnlockScreen({onSignIn}: UnlockScreenProps): ReactElemen
   return (
     <SignInLayout icon={icon} title="Portico is locked" message={`Use your ${noun} to continue.`}>
       {remainingAttemptCount < MAX_UNLOCK_ATTEMPT_COUNT && (
-        <Notice tone="warning" message={`${formatCount(remainingAttemptCount, 'attempt')} left before you need to sign in again.`} />
+        <Notice
+          tone="warning"
+          message={`${formatCount(remainingAttemptCount, 'attempt')} left before you need to sign in again.`}
+        />
       )}
       <SignInButton label="Unlock" isLoading={isPending} onPress={unlockApp} />
       <SignInLink label="Sign in instead" onPress={onSignIn} />

@@ -43,7 +43,12 @@ export function createAppLock({secureStore, biometrics}: NativeServices): AppLoc
 
   async function releaseLock(): Promise<void> {
     await saveLock({remainingAttemptCount: MAX_UNLOCK_ATTEMPT_COUNT});
-    useLockStore.setState({isEnabled: true, isLocked: false, isOfferPending: false, remainingAttemptCount: MAX_UNLOCK_ATTEMPT_COUNT});
+    useLockStore.setState({
+      isEnabled: true,
+      isLocked: false,
+      isOfferPending: false,
+      remainingAttemptCount: MAX_UNLOCK_ATTEMPT_COUNT,
+    });
   }
 
   async function disableBiometrics(): Promise<void> {
@@ -106,7 +111,11 @@ export function createAppLock({secureStore, biometrics}: NativeServices): AppLoc
     async start() {
       const storedLock = await loadLock();
       if (storedLock) {
-        useLockStore.setState({isEnabled: true, isLocked: true, remainingAttemptCount: storedLock.remainingAttemptCount});
+        useLockStore.setState({
+          isEnabled: true,
+          isLocked: true,
+          remainingAttemptCount: storedLock.remainingAttemptCount,
+        });
       }
       isRunning = true;
       appStateSubscription = AppState.addEventListener('change', handleAppStateChange);

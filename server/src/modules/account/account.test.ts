@@ -5,7 +5,8 @@ import {createPasswordAccount} from '../../../test/passwordAccount.ts';
 
 describe('POST /me/password', () => {
   const NEW_PASSWORD = 'a much longer password';
-  const changePassword = (user, overrides) => user.post('/me/password', {currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD, ...overrides});
+  const changePassword = (user, overrides) =>
+    user.post('/me/password', {currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD, ...overrides});
 
   test.each([
     ['new', NEW_PASSWORD, 200],

@@ -12,7 +12,8 @@ const TOTP_STEP_MS = 30_000;
 
 async function createKey(user) {
   const {secret, otpauthUrl} = (await user.post('/me/authenticator').expect(201)).body;
-  const generateCode = (stepOffset = 0) => URI.parse(otpauthUrl).generate({timestamp: testClock.now().getTime() + stepOffset * TOTP_STEP_MS});
+  const generateCode = (stepOffset = 0) =>
+    URI.parse(otpauthUrl).generate({timestamp: testClock.now().getTime() + stepOffset * TOTP_STEP_MS});
   return {secret, generateCode};
 }
 
@@ -23,7 +24,8 @@ async function enrolAuthenticator(account) {
   return {...account, ...key, ...response.body};
 }
 
-const createEnrolledAccount = async organisationOverrides => enrolAuthenticator(await createPasswordAccount(organisationOverrides));
+const createEnrolledAccount = async organisationOverrides =>
+  enrolAuthenticator(await createPasswordAccount(organisationOverrides));
 
 async function signInWithCode({submitPassword}, mfaCode) {
   const {challengeId} = (await submitPassword()).body;

@@ -19,7 +19,10 @@ export const resetMfaCommand = defineCommand({
     }
     await dependencies.db.transaction(async db => {
       await resetMfa({db}, user.id);
-      await insertAuditEntry({...dependencies, db}, {orgId, action: 'mfa_reset', targetType: 'user', targetId: user.id});
+      await insertAuditEntry(
+        {...dependencies, db},
+        {orgId, action: 'mfa_reset', targetType: 'user', targetId: user.id},
+      );
     });
     return `${email} now gets sign-in codes by e-mail.`;
   },

@@ -25,7 +25,9 @@ async function issueRecoveryCodes({db, config, user}: RequestContext): Promise<R
 
 async function assertAuthenticatorCode(context: RequestContext, mfaCode: string): Promise<void> {
   const userId = context.user.id;
-  const isValid = await verifyWithThrottle(context, 'mfa_code', userId, () => consumeAuthenticatorCode(context, userId, mfaCode));
+  const isValid = await verifyWithThrottle(context, 'mfa_code', userId, () =>
+    consumeAuthenticatorCode(context, userId, mfaCode),
+  );
   if (!isValid) {
     throw new ApiError('invalid_code', 'mfaCode is incorrect or was already used');
   }
@@ -38,7 +40,11 @@ export async function createAuthenticatorKey({db, config, user}: RequestContext)
   const {rowCount} = await db
     .insert(authenticators)
     .values({userId: user.id, encryptedSecret})
-    .onConflictDoUpdate({target: authenticators.userId, set: {encryptedSecret}, setWhere: isNull(authenticators.confirmedAt)});
+    .onConflictDoUpdate({
+      target: authenticators.userId,
+      set: {encryptedSecret},
+      setWhere: isNull(authenticators.confirmedAt),
+    });
   if (rowCount === 0) {
     throw new ApiError('conflict', `user ${user.id} already has a confirmed authenticator`);
   }

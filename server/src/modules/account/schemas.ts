@@ -15,7 +15,9 @@ export const passwordChangeSchema = z
   .object({currentPassword: passwordSchema, newPassword: newPasswordSchema})
   .meta({id: 'PasswordChange'});
 
-export const authenticatorKeySchema = z.object({secret: z.string(), otpauthUrl: z.string()}).meta({id: 'AuthenticatorKey'});
+export const authenticatorKeySchema = z
+  .object({secret: z.string(), otpauthUrl: z.string()})
+  .meta({id: 'AuthenticatorKey'});
 
 export const mfaCodeBodySchema = z.object({mfaCode: codeSchema}).meta({id: 'MfaCodeBody'});
 

@@ -33,13 +33,18 @@ export async function updateAccount(context: RequestContext, changes: AccountCha
   return getAccount(context);
 }
 
-export async function changePassword(context: RequestContext, {currentPassword, newPassword}: PasswordChange): Promise<void> {
+export async function changePassword(
+  context: RequestContext,
+  {currentPassword, newPassword}: PasswordChange,
+): Promise<void> {
   const user = await getUserRow(context);
   const {organisation} = await getCurrentUser(context, user.id);
   if (organisation.ssoType !== 'password') {
     throw new ApiError('forbidden', 'a password cannot be changed while the organisation uses SSO');
   }
-  const isValid = await verifyWithThrottle(context, 'password', user.id, () => verifyPassword(user.passwordHash, currentPassword));
+  const isValid = await verifyWithThrottle(context, 'password', user.id, () =>
+    verifyPassword(user.passwordHash, currentPassword),
+  );
   if (!isValid) {
     throw new ApiError('invalid_credentials', 'currentPassword is incorrect');
   }

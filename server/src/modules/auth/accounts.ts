@@ -14,8 +14,15 @@ async function findOrganisationByDomain({db, ip}: PublicContext, domain: string)
   return organisation;
 }
 
-export async function findUserByEmail({db}: Pick<Dependencies, 'db'>, orgId: string, email: string): Promise<UserRow | undefined> {
-  const [user] = await db.select().from(users).where(and(eq(users.orgId, orgId), eq(users.email, email)));
+export async function findUserByEmail(
+  {db}: Pick<Dependencies, 'db'>,
+  orgId: string,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), eq(users.email, email)));
   return user;
 }
 
@@ -38,11 +45,23 @@ export function recordAccountEvent(
   user: {id: string; orgId: string},
   event: Pick<AuditEvent, 'action' | 'details'> & {deviceId?: string},
 ): Promise<void> {
-  return insertAuditEntry(context, {...event, orgId: user.orgId, actorId: user.id, ip: context.ip, targetType: 'user', targetId: user.id});
+  return insertAuditEntry(context, {
+    ...event,
+    orgId: user.orgId,
+    actorId: user.id,
+    ip: context.ip,
+    targetType: 'user',
+    targetId: user.id,
+  });
 }
 
 /** Without `userId` the entry names only the organisation, because what was typed may be a password. */
-export function recordSignInFailure(context: PublicContext, orgId: string, userId: string | undefined, details: AuditDetails): Promise<void> {
+export function recordSignInFailure(
+  context: PublicContext,
+  orgId: string,
+  userId: string | undefined,
+  details: AuditDetails,
+): Promise<void> {
   const event = {action: 'sign_in_failure', details} as const;
   return userId
     ? recordAccountEvent(context, {id: userId, orgId}, event)

@@ -9,7 +9,10 @@ const TOTP_CODE_PATTERN = /^\d{6}$/;
 
 type AuthenticatorRow = typeof authenticators.$inferSelect;
 
-export async function findConfirmedAuthenticator({db}: Dependencies, userId: string): Promise<AuthenticatorRow | undefined> {
+export async function findConfirmedAuthenticator(
+  {db}: Dependencies,
+  userId: string,
+): Promise<AuthenticatorRow | undefined> {
   const [authenticator] = await db
     .select()
     .from(authenticators)
@@ -47,7 +50,11 @@ async function consumeRecoveryCode({db, config}: Dependencies, userId: string, c
 }
 
 /** Resolves with whether `code` was an unused TOTP code or recovery code of `userId`. */
-export async function consumeAuthenticatorCode(dependencies: Dependencies, userId: string, code: string): Promise<boolean> {
+export async function consumeAuthenticatorCode(
+  dependencies: Dependencies,
+  userId: string,
+  code: string,
+): Promise<boolean> {
   const authenticator = await findConfirmedAuthenticator(dependencies, userId);
   if (!authenticator) {
     return false;

@@ -73,11 +73,10 @@ export async function verifyMfaCode(
     throw createExpiredError(challengeId);
   }
 
-  const isValid = await verifyWithThrottle(
-    context,
-    'mfa_code',
-    challenge.userId,
-    async () => challenge.method === 'totp' ? consumeAuthenticatorCode(context, challenge.userId, mfaCode) : hashCode(config, mfaCode) === challenge.codeHash,
+  const isValid = await verifyWithThrottle(context, 'mfa_code', challenge.userId, async () =>
+    challenge.method === 'totp'
+      ? consumeAuthenticatorCode(context, challenge.userId, mfaCode)
+      : hashCode(config, mfaCode) === challenge.codeHash,
   );
   if (!isValid) {
     await recordSignInFailure(context, account.organisation.id, challenge.userId, {factor: 'mfa'});

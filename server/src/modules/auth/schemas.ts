@@ -25,7 +25,12 @@ export const signInStartSchema = z
   .meta({id: 'SignInStart'});
 
 export const signInOptionsSchema = z
-  .object({organisationName: z.string(), domain: z.string(), ssoType: ssoTypeSchema, authorizationUrl: z.string().optional()})
+  .object({
+    organisationName: z.string(),
+    domain: z.string(),
+    ssoType: ssoTypeSchema,
+    authorizationUrl: z.string().optional(),
+  })
   .meta({id: 'SignInOptions'});
 
 export const passwordSignInSchema = z

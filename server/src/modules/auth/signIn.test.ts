@@ -1,10 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {anonymousClient, createClient, receiveMailedCode} from '../../../test/clients.ts';
-import {
-  createTestOrganisation,
-  findAuditEntries,
-} from '../../../test/factories.ts';
+import {createTestOrganisation, findAuditEntries} from '../../../test/factories.ts';
 import {createPasswordAccount} from '../../../test/passwordAccount.ts';
 import {db, testClock} from '../../../test/testServer.ts';
 import {mfaChallenges} from '../../db/schema/auth.ts';

@@ -14,7 +14,10 @@ import {verifyPassword} from './secrets.ts';
 import {createSession} from './sessions.ts';
 import {verifyWithThrottle} from './throttle.ts';
 
-export async function startSignIn(context: PublicContext, {domain, codeChallenge}: SignInStart): Promise<SignInOptions> {
+export async function startSignIn(
+  context: PublicContext,
+  {domain, codeChallenge}: SignInStart,
+): Promise<SignInOptions> {
   const organisation = await getOrganisationByDomain(context, domain);
   assertIpAllowed(organisation, context.ip);
   const authorizationUrl = codeChallenge && (await startSsoRequest(context, organisation, codeChallenge));

@@ -12,10 +12,16 @@ import type {SsoExchange} from './schemas.ts';
 
 const CODE_LIFETIME_MS = 2 * 60_000;
 
-export async function issueAuthorizationCode({db, clock, config}: Dependencies, userId: string, codeChallenge: string): Promise<string> {
+export async function issueAuthorizationCode(
+  {db, clock, config}: Dependencies,
+  userId: string,
+  codeChallenge: string,
+): Promise<string> {
   const authorizationCode = randomBytes(32).toString('base64url');
   const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MS);
-  await db.insert(ssoAuthorizationCodes).values({codeHash: hashCode(config, authorizationCode), userId, codeChallenge, expiresAt});
+  await db
+    .insert(ssoAuthorizationCodes)
+    .values({codeHash: hashCode(config, authorizationCode), userId, codeChallenge, expiresAt});
   return authorizationCode;
 }
 
@@ -26,7 +32,12 @@ export async function exchangeAuthorizationCode(
   const {db, clock, config} = context;
   const [grant] = await db
     .delete(ssoAuthorizationCodes)
-    .where(and(eq(ssoAuthorizationCodes.codeHash, hashCode(config, authorizationCode)), gt(ssoAuthorizationCodes.expiresAt, clock.now())))
+    .where(
+      and(
+        eq(ssoAuthorizationCodes.codeHash, hashCode(config, authorizationCode)),
+        gt(ssoAuthorizationCodes.expiresAt, clock.now()),
+      ),
+    )
     .returning();
   if (grant?.codeChallenge !== createHash('sha256').update(codeVerifier).digest('base64url')) {
     throw new ApiError('invalid_code', 'authorizationCode is unknown, used or expired, or does not match codeVerifier');

@@ -7,7 +7,11 @@ import {resolveUser} from './resolveUser.ts';
 import {SsoError} from './SsoError.ts';
 import {createAppCallbackUrl} from './urls.ts';
 
-async function authoriseResponse(context: PublicContext, signIn: PendingSignIn, parameters: URLSearchParams): Promise<string> {
+async function authoriseResponse(
+  context: PublicContext,
+  signIn: PendingSignIn,
+  parameters: URLSearchParams,
+): Promise<string> {
   if (!isIpAllowed(signIn.organisation.ipAllowList, context.ip)) {
     throw new SsoError('ip_not_allowed');
   }
@@ -17,7 +21,11 @@ async function authoriseResponse(context: PublicContext, signIn: PendingSignIn, 
 }
 
 /** Resolves with the URL that returns the browser to the app, with an authorisation code or the reason for a refusal. */
-async function handleResponse(context: PublicContext, signIn: PendingSignIn | undefined, parameters: URLSearchParams): Promise<string> {
+async function handleResponse(
+  context: PublicContext,
+  signIn: PendingSignIn | undefined,
+  parameters: URLSearchParams,
+): Promise<string> {
   if (!signIn) {
     return createAppCallbackUrl({error: 'request_expired'});
   }
@@ -34,7 +42,11 @@ async function handleResponse(context: PublicContext, signIn: PendingSignIn | un
   }
 }
 
-export async function handleSamlResponse(context: PublicContext, domain: string, parameters: URLSearchParams): Promise<string> {
+export async function handleSamlResponse(
+  context: PublicContext,
+  domain: string,
+  parameters: URLSearchParams,
+): Promise<string> {
   const signIn = await consumeSsoRequest(context, parameters.get('RelayState'));
   return handleResponse(context, signIn?.organisation.domain === domain ? signIn : undefined, parameters);
 }

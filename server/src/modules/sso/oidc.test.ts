@@ -14,7 +14,12 @@ async function startStubProvider() {
   const {app, url, stop} = await startProviderServer(0);
   onTestFinished(stop);
   app.get('/.well-known/openid-configuration', (_request, response) =>
-    response.json({issuer: url, authorization_endpoint: `${url}/auth`, token_endpoint: `${url}/token`, jwks_uri: `${url}/jwks`}),
+    response.json({
+      issuer: url,
+      authorization_endpoint: `${url}/auth`,
+      token_endpoint: `${url}/token`,
+      jwks_uri: `${url}/jwks`,
+    }),
   );
   app.get('/jwks', async (_request, response) => response.json({keys: [await exportJWK(providerKeys.publicKey)]}));
   app.post('/token', express.urlencoded(), ({body}, response) =>
@@ -25,7 +30,12 @@ async function startStubProvider() {
 
 async function startRequest() {
   const {issuer, stopProvider} = await startStubProvider();
-  const {organisation, admin} = await createSsoOrganisation({ssoType: 'oauth', issuer, clientId: 'portico', clientSecret: 'secret'});
+  const {organisation, admin} = await createSsoOrganisation({
+    ssoType: 'oauth',
+    issuer,
+    clientId: 'portico',
+    clientSecret: 'secret',
+  });
   const {state, nonce, prompt} = getUrlParameters((await startSsoSignIn(organisation)).authorizationUrl);
   const issuedAt = Math.floor(Date.now() / 1000);
   return {

@@ -13,7 +13,9 @@ import {assertSecureProviderUrl, isSecureProviderUrl} from './urls.ts';
 function createClientAuthentication(clientSecret: string): openid.ClientAuth {
   return (server, ...requestParts) => {
     const isPostSupported = server.token_endpoint_auth_methods_supported?.includes('client_secret_post');
-    const authenticateClient = isPostSupported ? openid.ClientSecretPost(clientSecret) : openid.ClientSecretBasic(clientSecret);
+    const authenticateClient = isPostSupported
+      ? openid.ClientSecretPost(clientSecret)
+      : openid.ClientSecretBasic(clientSecret);
     return authenticateClient(server, ...requestParts);
   };
 }
@@ -24,7 +26,10 @@ function discoverProvider(config: Config, orgId: string, provider: OidcProvider)
   return openid.discovery(issuerUrl, provider.clientId, undefined, createClientAuthentication(clientSecret), {
     timeout: PROVIDER_TIMEOUT_MS / 1000,
     // The first verifies the ID token's signature. An HTTP issuer can only have been saved on loopback.
-    execute: [openid.enableNonRepudiationChecks, ...(issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : [])],
+    execute: [
+      openid.enableNonRepudiationChecks,
+      ...(issuerUrl.protocol === 'http:' ? [openid.allowInsecureRequests] : []),
+    ],
   });
 }
 

@@ -19,7 +19,10 @@ export interface PendingSignIn {
   configuration: SsoConfigurationRow;
 }
 
-export function createProtocol(dependencies: Dependencies, {request, organisation, configuration: {provider}}: PendingSignIn): SsoProtocol {
+export function createProtocol(
+  dependencies: Dependencies,
+  {request, organisation, configuration: {provider}}: PendingSignIn,
+): SsoProtocol {
   const serviceProvider = getServiceProvider(dependencies.config, organisation.domain);
   return provider.ssoType === 'saml'
     ? createSamlProtocol(dependencies, provider, serviceProvider, request)
@@ -45,7 +48,10 @@ export async function startSsoRequest(
 }
 
 /** Deletes the request, so that only the first response to it is considered. */
-export async function consumeSsoRequest({db, clock}: Dependencies, state: string | null): Promise<PendingSignIn | undefined> {
+export async function consumeSsoRequest(
+  {db, clock}: Dependencies,
+  state: string | null,
+): Promise<PendingSignIn | undefined> {
   const requestId = idSchema.safeParse(state).data;
   if (!requestId) {
     return undefined;

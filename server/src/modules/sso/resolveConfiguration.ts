@@ -45,7 +45,11 @@ async function resolveOidcProvider(
 }
 
 /** Validates `changes` against the provider, and fills what they omit from the saved configuration. */
-export async function resolveConfiguration(dependencies: Dependencies, orgId: string, changes: SamlChanges | OidcChanges): Promise<SsoConfigurationRow> {
+export async function resolveConfiguration(
+  dependencies: Dependencies,
+  orgId: string,
+  changes: SamlChanges | OidcChanges,
+): Promise<SsoConfigurationRow> {
   const savedProvider = (await findSsoConfiguration(dependencies, orgId))?.provider;
   const provider =
     changes.ssoType === 'saml'
@@ -53,4 +57,3 @@ export async function resolveConfiguration(dependencies: Dependencies, orgId: st
       : await resolveOidcProvider(dependencies.config, orgId, changes, savedProvider);
   return {orgId, provider, createsMembers: changes.createsMembers};
 }
-

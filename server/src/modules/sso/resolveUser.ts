@@ -10,7 +10,10 @@ import {SsoError} from './SsoError.ts';
 
 const nameClaimSchema = nameSchema.regex(PRINTABLE_TEXT_PATTERN);
 
-function createMemberIfMissing(context: PublicContext, member: Pick<UserRow, 'orgId' | 'email' | 'name'>): Promise<void> {
+function createMemberIfMissing(
+  context: PublicContext,
+  member: Pick<UserRow, 'orgId' | 'email' | 'name'>,
+): Promise<void> {
   return runTransaction(context, async transaction => {
     const [user] = await transaction.db
       .insert(users)

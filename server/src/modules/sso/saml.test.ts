@@ -122,7 +122,9 @@ test.each([
   ['refuses a third', thirdIssuer, INVALID],
 ])('metadata with two certificates %s', async (_title, signer, expected) => {
   const [secondKey] = /<KeyDescriptor.*<\/KeyDescriptor>/s.exec(secondIssuer.getMetadata());
-  const request = await startRequest(await createAccount(issuer.getMetadata().replace('</KeyDescriptor>', `$&${secondKey}`)));
+  const request = await startRequest(
+    await createAccount(issuer.getMetadata().replace('</KeyDescriptor>', `$&${secondKey}`)),
+  );
 
   expect(await postResponse(request, await createSamlResponse(signer, request, request.email))).toEqual(expected);
 });

@@ -19,7 +19,12 @@ const ACCEPTED_CLOCK_SKEW_MS = 2 * 60_000;
 const MICROSOFT_CLAIM_PREFIX = 'http://schemas.xmlsoap.org/ws/2005/05/identity/claims';
 const ATTRIBUTE_NAMES = {
   email: ['email', 'mail', 'urn:oid:0.9.2342.19200300.100.1.3', `${MICROSOFT_CLAIM_PREFIX}/emailaddress`],
-  fullName: ['displayName', 'name', 'urn:oid:2.16.840.1.113730.3.1.241', 'http://schemas.microsoft.com/identity/claims/displayname'],
+  fullName: [
+    'displayName',
+    'name',
+    'urn:oid:2.16.840.1.113730.3.1.241',
+    'http://schemas.microsoft.com/identity/claims/displayname',
+  ],
   givenName: ['firstName', 'givenName', 'urn:oid:2.5.4.42', `${MICROSOFT_CLAIM_PREFIX}/givenname`],
   surname: ['lastName', 'sn', 'urn:oid:2.5.4.4', `${MICROSOFT_CLAIM_PREFIX}/surname`],
 };
@@ -91,9 +96,11 @@ export function createSamlProtocol(
   return {
     createAuthorizationUrl: () => saml.getAuthorizeUrlAsync(request.id, {}),
     async verifyResponse(parameters) {
-      const {profile} = await saml.validatePostResponseAsync({SAMLResponse: parameters.get('SAMLResponse') ?? ''}).catch(error => {
-        throw new SsoError(error instanceof SamlStatusError ? 'provider_refused' : 'invalid_response', error);
-      });
+      const {profile} = await saml
+        .validatePostResponseAsync({SAMLResponse: parameters.get('SAMLResponse') ?? ''})
+        .catch(error => {
+          throw new SsoError(error instanceof SamlStatusError ? 'provider_refused' : 'invalid_response', error);
+        });
       if (!profile) {
         throw new SsoError('provider_refused');
       }

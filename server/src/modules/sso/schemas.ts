@@ -25,7 +25,11 @@ export const ssoFailureReasonSchema = z.enum([
 export const domainParamsSchema = z.object({domain: domainSchema});
 
 export const ssoExchangeSchema = z
-  .object({authorizationCode: z.string().max(128), codeVerifier: z.string().min(43).max(128), device: deviceDetailsSchema})
+  .object({
+    authorizationCode: z.string().max(128),
+    codeVerifier: z.string().min(43).max(128),
+    device: deviceDetailsSchema,
+  })
   .meta({id: 'SsoExchange'});
 
 const serviceProviderSchema = z

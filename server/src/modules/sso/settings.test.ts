@@ -5,7 +5,12 @@ import {createSamlIssuer} from '../../../dev/identityProviders/samlMessages.ts';
 import {TEST_PASSWORD} from '../../../dev/settings.ts';
 import {runCli} from '../../../test/cli.ts';
 import {anonymousClient} from '../../../test/clients.ts';
-import {createDeviceDetails, createTestOrganisation, createTestUser, findAuditEntries} from '../../../test/factories.ts';
+import {
+  createDeviceDetails,
+  createTestOrganisation,
+  createTestUser,
+  findAuditEntries,
+} from '../../../test/factories.ts';
 import {authoriseAtProvider, createSsoOrganisation} from '../../../test/sso.ts';
 import {testServer} from '../../../test/testServer.ts';
 import {MAX_JSON_SIZE_BYTES} from '../../limits.ts';
@@ -32,7 +37,9 @@ describe('PUT /admin/sso', () => {
   test('audits the change', async () => {
     const {organisation, admin} = await createSsoOrganisation(oidcSettings);
 
-    expect(await findAuditEntries(organisation.id, 'sso_change')).toMatchObject([{actorId: admin.id, details: {ssoType: 'oauth'}}]);
+    expect(await findAuditEntries(organisation.id, 'sso_change')).toMatchObject([
+      {actorId: admin.id, details: {ssoType: 'oauth'}},
+    ]);
   });
 
   test('ends no session', async () => {
@@ -95,7 +102,9 @@ describe('PUT /admin/sso', () => {
   });
 
   test('refuses fetched metadata over 1 MB', async () => {
-    const response = await (await createUser('admin')).put('/admin/sso', {ssoType: 'saml', metadataUrl: `${webServer.url}/large`});
+    const response = await (
+      await createUser('admin')
+    ).put('/admin/sso', {ssoType: 'saml', metadataUrl: `${webServer.url}/large`});
 
     expect(response.body.fieldErrors).toHaveProperty('metadataUrl');
   });
@@ -125,7 +134,10 @@ describe('GET /admin/sso', () => {
 
 describe('disable-sso', () => {
   test('makes passwords work again', async () => {
-    const {organisation: {domain}, admin} = await createSsoOrganisation(oidcSettings);
+    const {
+      organisation: {domain},
+      admin,
+    } = await createSsoOrganisation(oidcSettings);
 
     await runCli('disable-sso', '--domain', domain);
 
@@ -138,7 +150,10 @@ describe('disable-sso', () => {
 
     await runCli('disable-sso', '--domain', organisation.domain);
 
-    expect((await findAuditEntries(organisation.id, 'sso_change')).at(-1)).toMatchObject({actorId: null, details: {ssoType: 'password'}});
+    expect((await findAuditEntries(organisation.id, 'sso_change')).at(-1)).toMatchObject({
+      actorId: null,
+      details: {ssoType: 'password'},
+    });
   });
 });
 

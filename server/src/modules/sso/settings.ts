@@ -25,7 +25,8 @@ export async function getSsoSettings(context: RequestContext): Promise<SsoSettin
     ssoType: organisation.ssoType,
     createsMembers: configuration?.createsMembers ?? false,
     serviceProvider: getServiceProvider(context.config, organisation.domain),
-    saml: provider?.ssoType === 'saml' ? {...provider, certificateExpiresAt: getCertificateExpiry(provider)} : undefined,
+    saml:
+      provider?.ssoType === 'saml' ? {...provider, certificateExpiresAt: getCertificateExpiry(provider)} : undefined,
     oidc: provider?.ssoType === 'oauth' ? {issuer: provider.issuer, clientId: provider.clientId} : undefined,
   };
 }
@@ -33,7 +34,8 @@ export async function getSsoSettings(context: RequestContext): Promise<SsoSettin
 /** Ends no session, so that the administrator can correct a mistake. */
 export async function updateSsoSettings(context: RequestContext, changes: SsoChanges): Promise<SsoSettings> {
   const {id: userId, orgId} = context.user;
-  const configuration = changes.ssoType === 'password' ? undefined : await resolveConfiguration(context, orgId, changes);
+  const configuration =
+    changes.ssoType === 'password' ? undefined : await resolveConfiguration(context, orgId, changes);
   return runTransaction(context, async transaction => {
     if (configuration) {
       await saveSsoConfiguration(transaction, configuration);

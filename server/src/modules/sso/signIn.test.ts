@@ -2,7 +2,12 @@ import {afterAll, describe, expect, onTestFinished, test} from 'vitest';
 import {startOidcProvider} from '../../../dev/identityProviders/oidcProvider.ts';
 import {startSamlProvider} from '../../../dev/identityProviders/samlProvider.ts';
 import {createClient} from '../../../test/clients.ts';
-import {createTestOrganisation, createTestUser, findAuditEntries, updateTestOrganisation} from '../../../test/factories.ts';
+import {
+  createTestOrganisation,
+  createTestUser,
+  findAuditEntries,
+  updateTestOrganisation,
+} from '../../../test/factories.ts';
 import {authoriseAtProvider, createSsoOrganisation, exchangeCode, startSsoSignIn} from '../../../test/sso.ts';
 import {signInAtProvider} from '../../../test/ssoBrowser.ts';
 import {startTestInstance, testClock, testServer} from '../../../test/testServer.ts';
@@ -102,7 +107,9 @@ describe('a user whom the provider authenticates', () => {
 
     await authoriseAtProvider(organisation, 'new@other.example');
 
-    expect(await findAuditEntries(organisation.id, 'sign_in_failure')).toMatchObject([{details: {factor: 'sso', reason: 'unknown_user'}}]);
+    expect(await findAuditEntries(organisation.id, 'sign_in_failure')).toMatchObject([
+      {details: {factor: 'sso', reason: 'unknown_user'}},
+    ]);
   });
 });
 

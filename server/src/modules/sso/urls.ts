@@ -20,7 +20,9 @@ export function isSecureProviderUrl({PUBLIC_URL}: Config, value: string): boolea
     return false;
   }
   const url = new URL(value);
-  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopbackUrl(url) && isLoopbackUrl(new URL(PUBLIC_URL)));
+  return (
+    url.protocol === 'https:' || (url.protocol === 'http:' && isLoopbackUrl(url) && isLoopbackUrl(new URL(PUBLIC_URL)))
+  );
 }
 
 export function assertSecureProviderUrl(config: Config, value: string, field: string): void {

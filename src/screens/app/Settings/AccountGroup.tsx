@@ -43,7 +43,11 @@ export default function AccountGroup(): ReactElement {
         needsConnection={!isPending}
         onPress={isPending ? undefined : confirmDeletionRequest}
       />
-      <ListRow title="Sign out" leading={<IconDisc icon="logout" tone="danger" />} onPress={() => openSheet(<SignOutSheet />)} />
+      <ListRow
+        title="Sign out"
+        leading={<IconDisc icon="logout" tone="danger" />}
+        onPress={() => openSheet(<SignOutSheet />)}
+      />
     </RowGroup>
   );
 }

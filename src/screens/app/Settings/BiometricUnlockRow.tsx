@@ -28,7 +28,11 @@ export default function BiometricUnlockRow(): ReactElement {
   return (
     <SwitchRow
       title="Biometric unlock"
-      caption={isUnavailable ? "Set up a fingerprint or face in your device's settings first" : `Lock Portico with your ${noun}`}
+      caption={
+        isUnavailable
+          ? "Set up a fingerprint or face in your device's settings first"
+          : `Lock Portico with your ${noun}`
+      }
       leading={<IconDisc icon={icon} />}
       value={isEnabled}
       isDisabled={isUnavailable || enableBiometrics.isPending}

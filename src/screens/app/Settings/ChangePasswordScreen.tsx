@@ -16,7 +16,9 @@ import {createRequiredRule, validateNewPassword} from '../../../utils/fieldRules
 
 export default function ChangePasswordScreen({navigation}: RootScreenProps<'ChangePassword'>): ReactElement {
   const changePassword = useChangePassword();
-  const {control, handleSubmit, setFocus, setError, formState} = useForm({defaultValues: {currentPassword: '', newPassword: ''}});
+  const {control, handleSubmit, setFocus, setError, formState} = useForm({
+    defaultValues: {currentPassword: '', newPassword: ''},
+  });
   const markSaved = useUnsavedChangesGuard(formState.isDirty);
 
   const submitForm = handleSubmit(passwords =>

@@ -38,7 +38,11 @@ export default function OfflineDataGroup(): ReactElement {
         hasChevron
         onPress={() => navigation.navigate('OfflineDocuments')}
       />
-      <ListRow title="Clear offline data" leading={<IconDisc icon="broom" tone="warning" />} onPress={confirmClearing} />
+      <ListRow
+        title="Clear offline data"
+        leading={<IconDisc icon="broom" tone="warning" />}
+        onPress={confirmClearing}
+      />
     </RowGroup>
   );
 }

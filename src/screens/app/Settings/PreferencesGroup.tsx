@@ -22,7 +22,9 @@ export default function PreferencesGroup(): ReactElement {
   const settings = updateAccount.isPending ? updateAccount.variables : account;
 
   function openThemePicker(): void {
-    openSheet(<OptionPickerSheet title="Theme" options={THEME_OPTIONS} value={themePreference} onPick={setThemePreference} />);
+    openSheet(
+      <OptionPickerSheet title="Theme" options={THEME_OPTIONS} value={themePreference} onPick={setThemePreference} />,
+    );
   }
 
   return (
@@ -36,7 +38,9 @@ export default function PreferencesGroup(): ReactElement {
       />
       <SwitchRow
         title="E-mail notifications"
-        caption={error && !account ? getErrorMessage(error) : 'For mentions, tasks and approvals still unread after 15 minutes'}
+        caption={
+          error && !account ? getErrorMessage(error) : 'For mentions, tasks and approvals still unread after 15 minutes'
+        }
         leading={<IconDisc icon="email-outline" />}
         needsConnection
         isDisabled={!account}

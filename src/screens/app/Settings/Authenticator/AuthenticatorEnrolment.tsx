@@ -19,7 +19,10 @@ interface AuthenticatorEnrolmentProps {
   onConfirmed: (recoveryCodes: string[]) => void;
 }
 
-export default function AuthenticatorEnrolment({authenticatorKey: {secret, otpauthUrl}, onConfirmed}: AuthenticatorEnrolmentProps): ReactElement {
+export default function AuthenticatorEnrolment({
+  authenticatorKey: {secret, otpauthUrl},
+  onConfirmed,
+}: AuthenticatorEnrolmentProps): ReactElement {
   const {toast} = useNativeServices();
   const copyText = useCopyText();
   const confirmAuthenticator = useConfirmAuthenticator();
@@ -33,7 +36,9 @@ export default function AuthenticatorEnrolment({authenticatorKey: {secret, otpau
   );
 
   function openAuthenticatorApp(): void {
-    Linking.openURL(otpauthUrl).catch(() => toast.showMessage('No authenticator app was found. Install one, or copy the key.'));
+    Linking.openURL(otpauthUrl).catch(() =>
+      toast.showMessage('No authenticator app was found. Install one, or copy the key.'),
+    );
   }
 
   return (

@@ -36,7 +36,12 @@ export default function AuthenticatorScreen(): ReactElement {
               icon="shield-key-outline"
               title="Get your codes from an app"
               message="An authenticator app is safer than e-mail and needs no signal. Microsoft Authenticator, Google Authenticator and most password managers work."
-              action={{label: 'Set up authenticator', needsConnection: true, isLoading: createKey.isPending, onPress: createKey.mutate}}
+              action={{
+                label: 'Set up authenticator',
+                needsConnection: true,
+                isLoading: createKey.isPending,
+                onPress: createKey.mutate,
+              }}
             />
           )
         }

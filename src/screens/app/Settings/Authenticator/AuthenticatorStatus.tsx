@@ -31,7 +31,10 @@ function promptForCode(title: string, submitLabel: string, onSubmit: (mfaCode: s
   );
 }
 
-export default function AuthenticatorStatus({recoveryCodeCount, onCodesReplaced}: AuthenticatorStatusProps): ReactElement {
+export default function AuthenticatorStatus({
+  recoveryCodeCount,
+  onCodesReplaced,
+}: AuthenticatorStatusProps): ReactElement {
   const replaceRecoveryCodes = useReplaceRecoveryCodes();
   const removeAuthenticator = useRemoveAuthenticator();
 
@@ -47,13 +50,22 @@ export default function AuthenticatorStatus({recoveryCodeCount, onCodesReplaced}
 
   return (
     <>
-      <Notice tone="success" icon="shield-check-outline" message="Your authenticator is on. Every sign-in asks for its code." />
+      <Notice
+        tone="success"
+        icon="shield-check-outline"
+        message="Your authenticator is on. Every sign-in asks for its code."
+      />
       <RowGroup>
         <ListRow
           title="Get new recovery codes"
           caption="The old ones stop working"
           leading={<IconDisc icon="key-outline" />}
-          trailing={<StatusChip label={`${recoveryCodeCount} left`} tone={recoveryCodeCount > LOW_RECOVERY_CODE_COUNT ? 'neutral' : 'warning'} />}
+          trailing={
+            <StatusChip
+              label={`${recoveryCodeCount} left`}
+              tone={recoveryCodeCount > LOW_RECOVERY_CODE_COUNT ? 'neutral' : 'warning'}
+            />
+          }
           needsConnection
           onPress={confirmReplacement}
         />

@@ -27,7 +27,12 @@ export default function RecoveryCodeList({recoveryCodes, onDone}: RecoveryCodeLi
             </Text>
           ))}
         </View>
-        <Button variant="secondary" icon="content-copy" label="Copy codes" onPress={() => copyText(recoveryCodes.join('\n'))} />
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label="Copy codes"
+          onPress={() => copyText(recoveryCodes.join('\n'))}
+        />
       </Card>
       <Notice tone="warning" message="They are shown only now. Keep them somewhere other than this device." />
       <Button label="I have saved them" onPress={onDone} />

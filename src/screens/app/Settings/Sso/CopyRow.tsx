@@ -14,7 +14,9 @@ export default function CopyRow({label, value}: CopyRowProps): ReactElement {
     <ListRow
       title={label}
       caption={value}
-      accessory={<IconButton icon="content-copy" label={`Copy ${label}`} color="accent" onPress={() => copyText(value)} />}
+      accessory={
+        <IconButton icon="content-copy" label={`Copy ${label}`} color="accent" onPress={() => copyText(value)} />
+      }
     />
   );
 }

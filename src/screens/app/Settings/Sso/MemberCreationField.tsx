@@ -17,7 +17,9 @@ export default function MemberCreationField({control}: MemberCreationFieldProps)
     <RowGroup>
       <SwitchRow
         title="Create members at first sign-in"
-        caption={field.value ? `Anyone with an address at ${domain} can join` : 'Only people you have added can sign in'}
+        caption={
+          field.value ? `Anyone with an address at ${domain} can join` : 'Only people you have added can sign in'
+        }
         leading={<IconDisc icon="account-plus-outline" tone="success" />}
         value={field.value}
         onChange={field.onChange}

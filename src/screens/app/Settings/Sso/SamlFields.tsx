@@ -34,7 +34,11 @@ export default function SamlFields({control, settings: {serviceProvider, saml}}:
         label="Provider metadata"
         isRequired={!saml}
         placeholder="Its address, or the XML itself"
-        hint={saml ? 'Leave this empty to keep the saved metadata.' : "The provider must send each person's e-mail address, as the Name ID or an attribute."}
+        hint={
+          saml
+            ? 'Leave this empty to keep the saved metadata.'
+            : "The provider must send each person's e-mail address, as the Name ID or an attribute."
+        }
         multiline
         autoCapitalize="none"
         autoCorrect={false}

@@ -54,7 +54,9 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
       <Controller
         control={control}
         name="ssoType"
-        render={({field}) => <SegmentedControl segments={SSO_TYPE_SEGMENTS} value={field.value} onChange={field.onChange} />}
+        render={({field}) => (
+          <SegmentedControl segments={SSO_TYPE_SEGMENTS} value={field.value} onChange={field.onChange} />
+        )}
       />
       {ssoType === 'saml' && <SamlFields control={control} settings={settings} />}
       {ssoType === 'oauth' && <OidcFields control={control} settings={settings} />}
@@ -68,7 +70,13 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
         <MemberCreationField control={control} />
       )}
       {!findFieldError(updateSettings.error) && <ErrorNotice error={updateSettings.error} />}
-      <Button label="Save" needsConnection isDisabled={!formState.isDirty} isLoading={updateSettings.isPending} onPress={submitForm} />
+      <Button
+        label="Save"
+        needsConnection
+        isDisabled={!formState.isDirty}
+        isLoading={updateSettings.isPending}
+        onPress={submitForm}
+      />
     </ScrollContent>
   );
 }

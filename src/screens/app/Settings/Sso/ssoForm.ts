@@ -28,7 +28,11 @@ const SERVER_FIELD_ERRORS = [
     name: 'issuer',
     message: 'No OpenID Connect provider answered at this address. Check it, and that it starts with https://.',
   },
-  {serverField: 'clientSecret', name: 'clientSecret', message: 'Enter the client secret for this issuer and client ID.'},
+  {
+    serverField: 'clientSecret',
+    name: 'clientSecret',
+    message: 'Enter the client secret for this issuer and client ID.',
+  },
 ] as const;
 
 export function findFieldError(error: unknown): {name: keyof SsoFormValues; message: string} | undefined {
@@ -36,11 +40,25 @@ export function findFieldError(error: unknown): {name: keyof SsoFormValues; mess
 }
 
 export function toFormValues({ssoType, createsMembers, oidc}: SsoSettings): SsoFormValues {
-  return {ssoType, createsMembers, metadata: '', issuer: oidc?.issuer ?? '', clientId: oidc?.clientId ?? '', clientSecret: ''};
+  return {
+    ssoType,
+    createsMembers,
+    metadata: '',
+    issuer: oidc?.issuer ?? '',
+    clientId: oidc?.clientId ?? '',
+    clientSecret: '',
+  };
 }
 
 /** An empty `metadata` or `clientSecret` is omitted, so that the server keeps the saved one. */
-export function toSsoChanges({ssoType, createsMembers, metadata, issuer, clientId, clientSecret}: SsoFormValues): SsoChanges {
+export function toSsoChanges({
+  ssoType,
+  createsMembers,
+  metadata,
+  issuer,
+  clientId,
+  clientSecret,
+}: SsoFormValues): SsoChanges {
   if (ssoType === 'saml') {
     const metadataField = metadata.includes('<') ? 'metadataXml' : 'metadataUrl';
     return {ssoType, createsMembers, [metadataField]: metadata.trim() || undefined};
