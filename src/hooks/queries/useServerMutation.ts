@@ -5,7 +5,7 @@ export type ServerMutation<Result, Variables = void> = UseMutationResult<Result,
 
 /** An online write. It stays pending until the queries on `entityType` show its result. */
 export function useServerMutation<Result, Variables = void>(
-  entityType: EntityChange['entityType'] | 'admin' | 'account',
+  entityType: EntityChange['entityType'] | 'admin' | 'account' | 'metric',
   sendChange: (variables: Variables) => Promise<Result>,
   meta?: MutationMeta,
 ): ServerMutation<Result, Variables> {
