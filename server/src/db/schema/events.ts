@@ -2,6 +2,7 @@ import {sql} from 'drizzle-orm';
 import {boolean, check, date, index, integer, pgEnum, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {defineInstant} from '../columns.ts';
 import {users} from './accounts.ts';
+import {channels} from './chat.ts';
 import {workspaces} from './workspaces.ts';
 
 export const frequencyEnum = pgEnum('recurrence_frequency', ['daily', 'weekly', 'monthly']);
@@ -20,9 +21,12 @@ export const events = pgTable(
     /** Of the first occurrence. An all-day event starts and ends at midnight in `timeZone`. */
     start: defineInstant().notNull(),
     end: defineInstant().notNull(),
+    /** The first and the last date, in `timeZone`, of the first occurrence. */
+    startDate: date().notNull(),
+    endDate: date().notNull(),
     timeZone: text().notNull(),
     isAllDay: boolean().notNull().default(false),
-    channelId: uuid(),
+    channelId: uuid().references(() => channels.id, {onDelete: 'set null'}),
     frequency: frequencyEnum(),
     /** The last date in `timeZone` on which an occurrence may start. */
     until: date(),
@@ -33,7 +37,7 @@ export const events = pgTable(
     revision: integer().notNull().default(0),
   },
   table => [
-    index('events_end_index').on(table.workspaceId, table.end),
+    index('events_end_index').on(table.workspaceId, table.end, table.start),
     index('events_series_index')
       .on(table.workspaceId)
       .where(sql`frequency is not null`),

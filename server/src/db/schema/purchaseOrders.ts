@@ -43,12 +43,16 @@ export const purchaseOrders = pgTable(
     comment: text(),
     createdAt: defineInstant().notNull().defaultNow(),
     decidedAt: defineInstant(),
+    /** The list order, so that a new decision leads the decided orders. */
+    lastActivityAt: defineInstant()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(decided_at, created_at)`),
   },
   table => [
     unique('purchase_orders_number_unique').on(table.orgId, table.number),
-    index('purchase_orders_organisation_index').on(table.orgId, table.createdAt, table.id),
-    index('purchase_orders_requester_index').on(table.requesterId, table.createdAt, table.id),
-    index('purchase_orders_approver_index').on(table.approverId, table.status, table.createdAt, table.id),
+    index('purchase_orders_organisation_index').on(table.orgId, table.lastActivityAt, table.id),
+    index('purchase_orders_requester_index').on(table.requesterId, table.lastActivityAt, table.id),
+    index('purchase_orders_approver_index').on(table.approverId, table.status, table.lastActivityAt, table.id),
     index('purchase_orders_attachment_index')
       .on(table.attachmentDocId)
       .where(sql`attachment_doc_id is not null`),

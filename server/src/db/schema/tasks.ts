@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {boolean, check, date, index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {bigint, boolean, check, date, index, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {defineInstant} from '../columns.ts';
 import {organisations, users} from './accounts.ts';
 import {documents} from './documents.ts';
@@ -31,21 +31,26 @@ export const tasks = pgTable(
     createdAt: defineInstant().notNull().defaultNow(),
     /** Set while `status` is `done`. */
     completedAt: defineInstant(),
-    /** With `sortDate`, the list order: open tasks first, by due date, and undated ones last. */
     isDone: boolean()
       .notNull()
       .generatedAlwaysAs(sql`status = 'done'`),
-    sortDate: date()
+    /** After `isDone`, the list order: open tasks by due date with undated ones last, done tasks newest first. */
+    sortKey: bigint({mode: 'number'})
       .notNull()
-      .generatedAlwaysAs(sql`coalesce(due_date, date '9999-12-31')`),
+      .generatedAlwaysAs(
+        sql`case when status = 'done'
+          then -extract(epoch from coalesce(completed_at, created_at) at time zone 'UTC')::bigint
+          else coalesce(due_date, date '9999-12-31') - date '1970-01-01' end`,
+      ),
   },
   table => {
-    const sortColumns = [table.isDone, table.sortDate, table.id] as const;
+    const sortColumns = [table.isDone, table.sortKey, table.id] as const;
     return [
       index('tasks_organisation_index').on(table.orgId, ...sortColumns),
       index('tasks_workspace_index').on(table.workspaceId, ...sortColumns),
       index('tasks_assignee_index').on(table.assigneeId, ...sortColumns),
       index('tasks_creator_index').on(table.creatorId, ...sortColumns),
+      index('tasks_due_index').on(table.orgId, table.isDone, table.dueDate),
       index('tasks_document_index')
         .on(table.documentId)
         .where(sql`document_id is not null`),

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule.ts';
+import {purchaseOrderRoutes} from './routes.ts';
 
-export const purchaseOrdersModule: ServerModule = {};
+export const purchaseOrdersModule: ServerModule = {routes: purchaseOrderRoutes};

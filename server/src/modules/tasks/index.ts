@@ -1,3 +1,4 @@
 import type {ServerModule} from '../serverModule.ts';
+import {taskRoutes} from './routes.ts';
 
-export const tasksModule: ServerModule = {};
+export const tasksModule: ServerModule = {routes: taskRoutes};

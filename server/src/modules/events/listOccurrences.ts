@@ -1,0 +1,92 @@
+import {and, eq, isNull, or, sql, type SQL} from 'drizzle-orm';
+import type {RequestContext} from '../../context.ts';
+import {eventAttendees, events} from '../../db/schema/events.ts';
+import {createFieldError} from '../../http/ApiError.ts';
+import {decodeCursor, instantCursorSchema, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
+import {DAY_MS} from '../../plainDates.ts';
+import {selectVisibleEvents, toCalendarEvent, type EventWithNames} from './queries.ts';
+import {createRange, generateOccurrences, isSeriesNearRange, isSingleEventInRange, type Range} from './range.ts';
+import type {CalendarEvent, EventRangeQuery, Period} from './schemas.ts';
+
+const MAX_RANGE_DAY_COUNT = 400;
+
+type SortKey = [start: Date, eventId: string];
+
+interface Occurrence {
+  event: EventWithNames;
+  period: Period;
+  laterPeriods: Iterator<Period, undefined>;
+}
+
+function compareSortKeys([firstStart, firstId]: SortKey, [secondStart, secondId]: SortKey): number {
+  return firstStart.getTime() - secondStart.getTime() || Number(firstId > secondId) - Number(firstId < secondId);
+}
+
+function getSortKey({event, period}: Occurrence): SortKey {
+  return [period.start, event.id];
+}
+
+function readNextOccurrence(event: EventWithNames, periods: Iterator<Period, undefined>): Occurrence[] {
+  const period = periods.next().value;
+  return period ? [{event, period, laterPeriods: periods}] : [];
+}
+
+/** Yields the occurrences of all `eventRows` in list order. A series is expanded only as far as the caller reads. */
+function* mergeOccurrences(eventRows: EventWithNames[], range: Range, minStart?: Date): Generator<Occurrence> {
+  const queue = eventRows.flatMap(event => readNextOccurrence(event, generateOccurrences(event, range, minStart)));
+  for (;;) {
+    const occurrence = queue.sort((first, second) => compareSortKeys(getSortKey(first), getSortKey(second))).shift();
+    if (!occurrence) {
+      return;
+    }
+    yield occurrence;
+    queue.push(...readNextOccurrence(occurrence.event, occurrence.laterPeriods));
+  }
+}
+
+function assertRange({from, to}: EventRangeQuery): void {
+  const dayCount = (to.getTime() - from.getTime()) / DAY_MS;
+  if (dayCount <= 0 || dayCount > MAX_RANGE_DAY_COUNT) {
+    throw createFieldError('to', `must be after from (${from.toISOString()}) by at most ${MAX_RANGE_DAY_COUNT} days`);
+  }
+}
+
+export async function listOccurrences(
+  context: RequestContext,
+  query: EventRangeQuery,
+  condition?: SQL,
+): Promise<Page<CalendarEvent>> {
+  assertRange(query);
+  const range = createRange(query.from, query.to, context.timeZone);
+  const lastSortKey = decodeCursor(instantCursorSchema, query.cursor);
+  const isListed = and(condition, isNull(events.cancelledAt));
+  const isAfterCursor = isAfterSortKey([events.start, events.id], 'asc', lastSortKey);
+  const eventRows = await Promise.all([
+    selectVisibleEvents(context, and(isListed, isSingleEventInRange(range), isAfterCursor), query.limit + 1),
+    selectVisibleEvents(context, and(isListed, isSeriesNearRange(range))),
+  ]);
+
+  const items: CalendarEvent[] = [];
+  for (const occurrence of mergeOccurrences(eventRows.flat(), range, lastSortKey?.[0])) {
+    if (!lastSortKey || compareSortKeys(getSortKey(occurrence), lastSortKey) > 0) {
+      items.push(toCalendarEvent(context.user, occurrence.event, occurrence.period));
+    }
+    if (items.length > query.limit) {
+      break;
+    }
+  }
+  return toPage(items, query.limit, item => [item.start, item.id]);
+}
+
+/** The next occurrence that the caller attends or created. One in progress counts only when no later one exists. */
+export async function findNextEvent(context: RequestContext): Promise<CalendarEvent | undefined> {
+  const {user, clock} = context;
+  const from = clock.now();
+  const to = new Date(from.getTime() + MAX_RANGE_DAY_COUNT * DAY_MS);
+  const isOwnEvent = or(
+    eq(events.creatorId, user.id),
+    sql`exists (select from ${eventAttendees} where event_id = ${events.id} and user_id = ${user.id})`,
+  );
+  const {items} = await listOccurrences(context, {from, to, limit: 10}, isOwnEvent);
+  return items.find(item => item.start >= from) ?? items.at(-1);
+}
