@@ -15,7 +15,7 @@ export const EMPTY_DRAFT: Draft = {text: '', pickedUsers: [], replyTo: null, edi
 /** The composer's content, by channel id. */
 export const useDraftStore = create<Record<string, Draft | undefined>>(() => ({}));
 
-function getDraft(channelId: string): Draft {
+export function getDraft(channelId: string): Draft {
   return useDraftStore.getState()[channelId] ?? EMPTY_DRAFT;
 }
 

@@ -1,6 +1,7 @@
-import type {Channel, MessageSummary} from '../api/generated';
+import type {Channel} from '../api/generated';
 import {formatCount} from './text';
 
+export const CHAT_OFFLINE_NOTE = 'Messages will send when you reconnect';
 export const DELETED_MESSAGE_LABEL = 'This message was deleted';
 
 export function formatChannelName({kind, name}: Channel): string {
@@ -12,6 +13,6 @@ export function describeChannel({kind, memberIds}: Channel): string {
 }
 
 /** A message on one line. */
-export function formatMessageSummary({body, isDeleted}: Pick<MessageSummary, 'body' | 'isDeleted'>): string {
+export function formatMessageSummary({body, isDeleted}: {body: string; isDeleted?: boolean}): string {
   return isDeleted ? DELETED_MESSAGE_LABEL : body.replace(/\s+/g, ' ') || 'Attachment';
 }

@@ -1,9 +1,10 @@
 import {DrawerActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import IconButton from '../primitives/IconButton';
+import NotificationBell from './NotificationBell';
 import ScreenLayout, {type ScreenLayoutProps} from './ScreenLayout';
 
-/** The layout of a tab's root screen, whose header opens the drawer. */
+/** The layout of a tab's root screen, whose header opens the drawer and the notifications. */
 export default function TabScreenLayout(
   layoutProps: Omit<ScreenLayoutProps, 'leadingButton' | 'actions'>,
 ): ReactElement {
@@ -11,6 +12,7 @@ export default function TabScreenLayout(
   return (
     <ScreenLayout
       {...layoutProps}
+      actions={<NotificationBell />}
       leadingButton={
         <IconButton
           icon="menu"

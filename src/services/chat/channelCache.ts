@@ -42,7 +42,7 @@ function applyNextChange(channel: Channel, message: Message, userId: string | un
   return message.deletedAt ? {...changedChannel, unreadCount: channel.unreadCount - unreadIncrement} : changedChannel;
 }
 
-function findCachedChannel(queryClient: QueryClient, channelId: string): Channel | undefined {
+export function findCachedChannel(queryClient: QueryClient, channelId: string): Channel | undefined {
   return queryClient.getQueryData<Channel[]>(CHANNEL_LIST_KEY)?.find(channel => channel.id === channelId);
 }
 

@@ -27,9 +27,16 @@ export function createNotificationsService(coreServices: CoreServices): Notifica
 
   const refreshNotifications = (): void => void refreshQueries(queryClient, ['notification']);
 
+  /** The system's question comes with the first notification, when its purpose is plain. */
+  async function ensurePermission(): Promise<boolean> {
+    const permission = await localNotifications.getPermission();
+    const canRequest = permission === 'undetermined' && !useLockStore.getState().isLocked;
+    return (canRequest ? await localNotifications.requestPermission() : permission) === 'granted';
+  }
+
   async function displayAlert(notification: Notification): Promise<void> {
     const isOnScreen = notification.channelId && notification.channelId === useVisibleChannelStore.getState().channelId;
-    if (isOnScreen || (await localNotifications.getPermission()) !== 'granted') {
+    if (isOnScreen || !(await ensurePermission())) {
       return;
     }
     const {id, refId} = notification;

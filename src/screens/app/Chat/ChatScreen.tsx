@@ -1,6 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import SplitLayout from '../../../components/layout/SplitLayout';
 import TabScreenLayout from '../../../components/layout/TabScreenLayout';
+import FloatingButton from '../../../components/primitives/FloatingButton';
+import EmptyState from '../../../components/states/EmptyState';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
+import {CHAT_OFFLINE_NOTE} from '../../../utils/chatLabels';
+import ChannelList from './ChannelList';
+import ThreadPane from './ThreadPane';
+import {useStartConversation} from './useStartConversation';
 
 export default function ChatScreen(): ReactElement {
-  return <TabScreenLayout title="Chat">{null}</TabScreenLayout>;
+  const navigation = useNavigation();
+  const {selectedId, openDetail} = useDetailSelection(channelId => navigation.navigate('Thread', {channelId}));
+  const startConversation = useStartConversation(openDetail);
+  return (
+    <TabScreenLayout title="Chat" offlineNote={CHAT_OFFLINE_NOTE}>
+      <SplitLayout
+        detail={
+          selectedId ? (
+            <ThreadPane key={selectedId} channelId={selectedId} />
+          ) : (
+            <EmptyState icon="message-text-outline" title="Choose a conversation" message="Its messages appear here." />
+          )
+        }>
+        <ChannelList selectedId={selectedId} onOpenChannel={openDetail} onStartConversation={startConversation} />
+        <FloatingButton label="New conversation" needsConnection onPress={startConversation} />
+      </SplitLayout>
+    </TabScreenLayout>
+  );
 }

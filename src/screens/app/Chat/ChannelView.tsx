@@ -1,0 +1,31 @@
+import type {ReactElement, ReactNode} from 'react';
+import type {Channel} from '../../../api/generated';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryView from '../../../components/states/QueryView';
+import {useChannel} from '../../../hooks/queries/chat';
+
+const NOT_A_MEMBER_STATE = (
+  <EmptyState
+    icon="eye-off-outline"
+    tone="warning"
+    title="No longer available"
+    message="You are not a member of this conversation."
+  />
+);
+
+interface ChannelViewProps {
+  channelId: string;
+  children: (channel: Channel) => ReactNode;
+}
+
+/** Renders content that needs a channel, or the reason why the user cannot see it. */
+export default function ChannelView({channelId, children}: ChannelViewProps): ReactElement {
+  const {data, error, fetchStatus, refetch} = useChannel(channelId);
+  // A channel that is missing from the cached list may be new, so only a completed fetch rules it out.
+  const isUnconfirmed = data === null && (fetchStatus !== 'idle' || error !== null);
+  return (
+    <QueryView query={{data: isUnconfirmed ? undefined : data, error, refetch}}>
+      {channel => (channel ? children(channel) : NOT_A_MEMBER_STATE)}
+    </QueryView>
+  );
+}

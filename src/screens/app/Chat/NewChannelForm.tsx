@@ -1,0 +1,94 @@
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import type {Channel, UserReference} from '../../../api/generated';
+import ErrorNotice from '../../../components/forms/ErrorNotice';
+import FormTextField from '../../../components/forms/FormTextField';
+import SelectField from '../../../components/forms/SelectField';
+import UsersField from '../../../components/forms/UsersField';
+import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import Button from '../../../components/primitives/Button';
+import OptionPickerSheet from '../../../components/sheets/OptionPickerSheet';
+import {useCreateChannel} from '../../../hooks/queries/chat';
+import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {openSheet} from '../../../stores/useSheetStore';
+import {createRequiredRule} from '../../../utils/fieldRules';
+
+interface ChannelForm {
+  name: string;
+  workspaceId: string;
+  members: UserReference[];
+}
+
+interface NewChannelFormProps {
+  initialWorkspaceId: string;
+  onCreated: (channelId: string) => void;
+}
+
+export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChannelFormProps): ReactElement {
+  const user = useCurrentUser();
+  const workspaces = useJoinedWorkspaces();
+  const createChannel = useCreateChannel();
+  const {control, handleSubmit, formState} = useForm<ChannelForm>({
+    defaultValues: {name: '', workspaceId: initialWorkspaceId, members: []},
+  });
+  const workspaceField = useController({control, name: 'workspaceId'}).field;
+  const membersField = useController({control, name: 'members'}).field;
+  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+
+  function changeWorkspace(workspaceId: string): void {
+    if (workspaceId !== workspaceField.value) {
+      workspaceField.onChange(workspaceId);
+      membersField.onChange([]);
+    }
+  }
+
+  function openWorkspacePicker(): void {
+    const options = workspaces.map(({id, name}) => ({value: id, label: name}));
+    openSheet(
+      <OptionPickerSheet title="Workspace" options={options} value={workspaceField.value} onPick={changeWorkspace} />,
+    );
+  }
+
+  function enterChannel(channel: Channel): void {
+    markSaved();
+    onCreated(channel.id);
+  }
+
+  const submitForm = handleSubmit(({members, ...fields}) =>
+    createChannel.mutate({...fields, memberIds: members.map(member => member.id)}, {onSuccess: enterChannel}),
+  );
+
+  return (
+    <ScrollContent isForm>
+      <FormTextField
+        control={control}
+        name="name"
+        rule={createRequiredRule('Enter a name.')}
+        label="Name"
+        isRequired
+        icon="pound"
+        placeholder="Such as spring-launch"
+        autoCapitalize="none"
+      />
+      <SelectField
+        label="Workspace"
+        isRequired
+        icon="account-group-outline"
+        valueLabel={workspaces.find(workspace => workspace.id === workspaceField.value)?.name}
+        onPress={openWorkspacePicker}
+      />
+      <UsersField
+        label="Members"
+        hint="Only members can read a channel. You join automatically."
+        filter={{workspaceId: workspaceField.value}}
+        excludedIds={[user.id]}
+        value={membersField.value}
+        onChange={membersField.onChange}
+      />
+      <ErrorNotice error={createChannel.error} />
+      <Button label="Create channel" needsConnection isLoading={createChannel.isPending} onPress={submitForm} />
+    </ScrollContent>
+  );
+}

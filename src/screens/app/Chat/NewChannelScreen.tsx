@@ -1,0 +1,20 @@
+import type {ReactElement} from 'react';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
+import type {RootScreenProps} from '../../../types/navigation';
+import NewChannelForm from './NewChannelForm';
+
+export default function NewChannelScreen({navigation}: RootScreenProps<'NewChannel'>): ReactElement {
+  return (
+    <ScreenLayout title="New channel">
+      <CurrentWorkspaceView>
+        {workspace => (
+          <NewChannelForm
+            initialWorkspaceId={workspace.id}
+            onCreated={channelId => navigation.replace('Thread', {channelId})}
+          />
+        )}
+      </CurrentWorkspaceView>
+    </ScreenLayout>
+  );
+}

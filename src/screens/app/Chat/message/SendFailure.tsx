@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ERROR_MESSAGES} from '../../../../api/errorMessages';
+import type {Message} from '../../../../api/generated';
+import Button from '../../../../components/primitives/Button';
+import Icon from '../../../../components/primitives/Icon';
+import Text from '../../../../components/primitives/Text';
+import {useAppServices} from '../../../../hooks/useAppServices';
+import {useOutboxStore} from '../../../../stores/useOutboxStore';
+
+const FAILURE_MESSAGES = {...ERROR_MESSAGES, not_found: 'The conversation or the attachment is no longer available.'};
+
+interface SendFailureProps {
+  message: Message;
+}
+
+export default function SendFailure({message}: SendFailureProps): ReactElement {
+  const {outbox, chat} = useAppServices();
+  const {clientId} = message;
+  const errorCode = useOutboxStore(state => state.entries.find(entry => entry.clientId === clientId)?.errorCode);
+  return (
+    <View className="-mb-2">
+      {errorCode && (
+        <Text variant="caption" className="text-foreground/75">
+          {FAILURE_MESSAGES[errorCode]}
+        </Text>
+      )}
+      <View className="-mr-3 flex-row flex-wrap items-center">
+        <View className="grow flex-row items-center gap-1">
+          <Icon name="alert-circle" size={14} color="danger" />
+          <Text role="alert" variant="caption" className="font-semibold text-danger">
+            Not sent
+          </Text>
+        </View>
+        <Button variant="link" label="Discard" onPress={() => chat.discardMessage(message)} />
+        <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import type {Notification} from '../../../api/generated';
+import IconDisc from '../../../components/primitives/IconDisc';
+import ListRow from '../../../components/primitives/ListRow';
+import Text from '../../../components/primitives/Text';
+import {useAppServices} from '../../../hooks/useAppServices';
+import {useOpenTarget} from '../../../hooks/useOpenTarget';
+import {formatDayAndTime} from '../../../utils/dates';
+import {toTarget} from '../../../utils/links';
+import {describeNotification} from '../../../utils/notificationLabels';
+import {KIND_STYLES} from './kindStyles';
+
+interface NotificationRowProps {
+  notification: Notification;
+}
+
+export default function NotificationRow({notification}: NotificationRowProps): ReactElement {
+  const {notifications} = useAppServices();
+  const openTarget = useOpenTarget();
+  const {id, kind, read, refId, createdAt} = notification;
+  const {title, body} = describeNotification(notification);
+  const {icon, tone} = KIND_STYLES[kind];
+
+  function markRead(): void {
+    if (!read) {
+      notifications.markRead({notificationIds: [id]});
+    }
+  }
+
+  function openNotification(): void {
+    markRead();
+    openTarget(toTarget({...notification, id: refId}));
+  }
+
+  return (
+    <ListRow
+      title={title}
+      leading={<IconDisc icon={icon} tone={read ? 'neutral' : tone} />}
+      onPress={openNotification}
+      accessory={
+        !read && (
+          <Pressable
+            role="button"
+            aria-label={`Mark as read: ${title}`}
+            onPress={markRead}
+            className="min-h-12 w-12 items-center justify-center self-stretch active:opacity-60">
+            <View className="h-2.5 w-2.5 rounded-full bg-selection" />
+          </Pressable>
+        )
+      }>
+      <Text numberOfLines={2} className={read ? 'text-foreground-muted' : undefined}>
+        {body}
+      </Text>
+      <Text variant="caption">{formatDayAndTime(createdAt)}</Text>
+    </ListRow>
+  );
+}
