@@ -41,3 +41,10 @@ export function startEdit({id: messageId, channelId, body, mentionedUsers}: Mess
   const edit = {messageId, originalText: body, previousDraft: getNewMessageDraft(channelId)};
   updateDraft(channelId, {text: body, pickedUsers: mentionedUsers, replyTo: null, edit});
 }
+
+/** Ends the edit of a saved message, unless the user has already moved on to another draft. */
+export function finishEdit({id, channelId}: Message): void {
+  if (getDraft(channelId).edit?.messageId === id) {
+    finishDraft(channelId);
+  }
+}

@@ -48,7 +48,12 @@ export const CONVERSATIONS: DemoConversation[] = [
     members: ['amara', 'priya', 'tomas', 'jonas', 'mei', 'chloe', 'kwame', 'rafael'],
     unreadCounts: {amara: 4, priya: 4, jonas: 3},
     messages: [
-      ['amara', [3, '09:02'], 'The Lyon lease is signed. We open in six weeks.', {celebrate: ['tomas', 'mei', 'priya']}],
+      [
+        'amara',
+        [3, '09:02'],
+        'The Lyon lease is signed. We open in six weeks.',
+        {celebrate: ['tomas', 'mei', 'priya']},
+      ],
       ['tomas', [3, '09:10'], 'Great news. I will tell the carriers today.'],
       ['chloe', [3, '11:34'], 'Do we know yet when the fire inspection is?'],
       ['kwame', [3, '11:52'], 'Floor marking is finished in halls A and B.', {like: ['amara']}],

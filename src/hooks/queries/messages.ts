@@ -51,11 +51,16 @@ export function useLoadThreadPage(
   });
 }
 
-export function useEditMessage(): ServerMutation<Message, MessageChanges & {messageId: string}> {
+export function useEditMessage(
+  onSaved: (message: Message) => void,
+): ServerMutation<Message, MessageChanges & {messageId: string}> {
   const {chat} = useAppServices();
   return useMutation({
     mutationFn: ({messageId, ...changes}) => editMessage(messageId, changes),
-    onSuccess: chat.storeMessage,
+    onSuccess(message) {
+      chat.storeMessage(message);
+      onSaved(message);
+    },
   });
 }
 

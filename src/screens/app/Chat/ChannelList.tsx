@@ -43,7 +43,11 @@ export default function ChannelList({selectedId, onOpenChannel, onStartConversat
       header={<SearchField label="Find a conversation" onSearch={setQuery} />}
       emptyState={emptyState}
       renderItem={channel => (
-        <ChannelRow channel={channel} isSelected={channel.id === selectedId} onPress={() => onOpenChannel(channel.id)} />
+        <ChannelRow
+          channel={channel}
+          isSelected={channel.id === selectedId}
+          onPress={() => onOpenChannel(channel.id)}
+        />
       )}
     />
   );

@@ -1,4 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import type {Channel} from '../../../../api/generated';
 import MentionSuggestions from '../../../../components/mentions/MentionSuggestions';
@@ -14,6 +14,7 @@ import ComposerBanner from './ComposerBanner';
 import DraftBanner from './DraftBanner';
 import SendButton from './SendButton';
 import {useAttachmentChoice} from './useAttachmentChoice';
+import {useFocusOnReference} from './useFocusOnReference';
 import {useMentionInput} from './useMentionInput';
 import {useSubmitDraft} from './useSubmitDraft';
 
@@ -24,21 +25,14 @@ interface ComposerProps {
 
 export default function Composer({channel, onMessageQueued}: ComposerProps): ReactElement {
   const {colors} = useTheme();
-  const inputRef = useRef<TextInput>(null);
   const draft = useDraftStore(drafts => drafts[channel.id] ?? EMPTY_DRAFT);
+  const inputRef = useFocusOnReference(draft);
   const {suggestions, setCaretIndex, pickUser, getMentionedUsers} = useMentionInput(channel.id, draft);
   const {attachment, openAttachmentPicker, clearAttachment} = useAttachmentChoice(channel);
   const {submitDraft, isSubmitting} = useSubmitDraft(channel, () => {
     clearAttachment();
     onMessageQueued();
   });
-
-  const referencedMessageId = draft.edit?.messageId ?? draft.replyTo?.id;
-  useEffect(() => {
-    if (referencedMessageId) {
-      inputRef.current?.focus();
-    }
-  }, [referencedMessageId]);
 
   const isEditing = draft.edit !== null;
   const isConnectionMissing = useIsConnectionMissing(isEditing);

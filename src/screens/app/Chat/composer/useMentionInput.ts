@@ -28,7 +28,10 @@ export function useMentionInput(channelId: string, {text, pickedUsers}: Draft): 
     pickUser(user) {
       if (mentionQuery) {
         const stillTaggedUsers = findMentionedUsers(text, pickedUsers);
-        updateDraft(channelId, {text: insertMention(text, mentionQuery, user), pickedUsers: [...stillTaggedUsers, user]});
+        updateDraft(channelId, {
+          text: insertMention(text, mentionQuery, user),
+          pickedUsers: [...stillTaggedUsers, user],
+        });
         setCaretIndex(undefined);
       }
     },

@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import type {Channel, UserReference} from '../../../../api/generated';
 import {useEditMessage} from '../../../../hooks/queries/messages';
 import {useAppServices} from '../../../../hooks/useAppServices';
-import {finishDraft, getDraft} from '../../../../stores/useDraftStore';
+import {finishDraft, finishEdit, getDraft} from '../../../../stores/useDraftStore';
 import type {Attachment} from './useAttachmentChoice';
 
 interface DraftReferences {
@@ -17,14 +17,11 @@ interface DraftSubmission {
 }
 
 export function useSubmitDraft(channel: Channel, onMessageQueued: () => void): DraftSubmission {
-  const {chat, uploads, localFiles, nativeServices} = useAppServices();
-  const editMessage = useEditMessage(channel.id);
+  const {chat, uploads} = useAppServices();
+  const editMessage = useEditMessage(finishEdit);
 
   async function resolveDocumentId(attachment: Attachment): Promise<string> {
-    if (!('path' in attachment)) {
-      return attachment.id;
-    }
-    return uploads.enqueueUpload(attachment, {name: attachment.name});
+    return 'path' in attachment ? uploads.enqueueUpload(attachment, {name: attachment.name}) : attachment.id;
   }
 
   const enqueueMessage = useMutation({

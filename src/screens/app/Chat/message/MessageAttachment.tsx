@@ -17,7 +17,9 @@ export default function MessageAttachment({documentId, onLongPress}: AttachedDoc
   const {fields, sizeBytes} = upload.payload;
   return (
     <AttachmentCard name={fields.name} caption={formatFileSize(sizeBytes)}>
-      {fraction !== undefined && <ProgressBar className="mt-1" fraction={fraction} label={`Upload of ${fields.name}`} />}
+      {fraction !== undefined && (
+        <ProgressBar className="mt-1" fraction={fraction} label={`Upload of ${fields.name}`} />
+      )}
     </AttachmentCard>
   );
 }

@@ -46,7 +46,7 @@ function MessageRow({
   const startsDay = !previousMessage || !isSameDay(message.sentAt, previousMessage.sentAt);
   const startsGroup = startsDay || isFirstUnread || !isSameGroup(message, previousMessage);
   return (
-    <View>
+    <View testID={`message-${message.sequence}`}>
       {startsDay && <StatusChip label={formatDay(message.sentAt)} tone="neutral" className="mt-3 self-center" />}
       {isFirstUnread && UNREAD_MARKER}
       <View

@@ -1,0 +1,95 @@
+import {screen} from '@testing-library/react-native';
+import {renderThread, sendText, waitForSocket} from '../../../../test/chatApp';
+import {createChatTeam, postMessage} from '../../../../test/chatBackend';
+import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+
+test('the list shows a new message with its unread count', async () => {
+  const {manager, member, channel} = await createChatTeam();
+  await waitForSocket(await renderApp(member));
+  await pressTab('Chat');
+
+  await postMessage(manager, channel, 'Racking arrived');
+
+  expect(await screen.findByRole('button', {name: /^depot, 1 unread, Amara: Racking arrived/})).toBeOnTheScreen();
+});
+
+test('a manager creates a channel', async () => {
+  await renderApp((await createChatTeam()).manager);
+  await pressTab('Chat');
+  await pressButton('New conversation');
+  await pressButton('Channel');
+
+  await fillField('Name', 'launch');
+  await pressButton('Members');
+  await pressControl('checkbox', 'Jonas Weber');
+  await pressButton('Done (1)');
+  await pressButton('Create channel');
+
+  expect(await screen.findByRole('heading', {name: '# launch'})).toBeOnTheScreen();
+  expect(screen.getByText('2 members')).toBeOnTheScreen();
+});
+
+test('a member starts a direct message from the directory', async () => {
+  const {admin, member} = await createChatTeam();
+  await renderApp(member);
+  await pressTab('Chat');
+  await pressButton('New conversation');
+
+  await pressControl('radio', 'Priya Raman');
+  await sendText('Hello Priya');
+
+  await screen.findByLabelText(/^Message from you, sent/);
+  expect((await admin.get('/channels')).items).toMatchObject([{kind: 'direct', name: 'Jonas Weber', unreadCount: 1}]);
+});
+
+test('a manager renames a channel', async () => {
+  await renderThread((await createChatTeam()).manager);
+  await pressButton('Channel details');
+
+  await pressButton('Rename channel');
+  await fillField('Name', 'lyon');
+  await pressButton('Rename');
+
+  expect(await screen.findByText('lyon')).toBeOnTheScreen();
+});
+
+test('a manager adds a member', async () => {
+  await renderThread((await createChatTeam()).manager);
+  await pressButton('Channel details');
+
+  await pressButton('Add members');
+  await pressControl('checkbox', 'Priya Raman');
+  await pressButton('Add (1)');
+
+  expect(await screen.findByText('3 members')).toBeOnTheScreen();
+});
+
+test('a manager removes a member', async () => {
+  await renderThread((await createChatTeam()).manager);
+  await pressButton('Channel details');
+
+  await pressButton('Jonas Weber');
+  await pressButton('Remove from channel');
+  await pressButton(/^Remove$/);
+
+  expect(await screen.findByText('1 member')).toBeOnTheScreen();
+});
+
+test('leaving a channel returns to a list without it', async () => {
+  await renderThread((await createChatTeam()).member);
+  await pressButton('Channel details');
+
+  await pressButton('Leave channel');
+  await pressButton(/^Leave$/);
+
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+test('an open thread closes for someone who is removed from its channel', async () => {
+  const {manager, member, channel} = await createChatTeam();
+  await renderThread(member);
+
+  await manager.delete(`/channels/${channel.id}/members/${member.id}`);
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
