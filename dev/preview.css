@@ -56,3 +56,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* The browser renderer ignores thumbColor while a switch is on. */
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  background-color: white !important;
+}
