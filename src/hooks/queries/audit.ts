@@ -14,21 +14,17 @@ export function useAuditEntries(params: ExportAuditEntriesParams): PagedQuery<Au
   });
 }
 
-/** Downloads the matching entries and opens the system's save dialog. */
+/** Downloads the matching entries and opens the system's share sheet. */
 export function useExportAuditEntries(): ServerMutation<void, ExportAuditEntriesParams> {
-  const {transfers, localFiles, nativeServices} = useAppServices();
-  const {filePicker, fileStore, toast} = nativeServices;
-  return useServerMutation('admin', async params => {
-    const path = localFiles.createTemporaryPath('csv');
-    const name = `Audit log ${toPlainDate(new Date())}.csv`;
-    const urlPath = axios.getUri({url: '/admin/audit-entries/export', params});
-    await transfers.downloadToPath({urlPath, destinationPath: path});
-    try {
-      if (await filePicker.saveFile({path, name, mimeType: 'text/csv'})) {
-        toast.showMessage('Audit log saved');
-      }
-    } finally {
-      await fileStore.removePath(path);
-    }
-  });
+  const {offlineFiles} = useAppServices();
+  return useServerMutation(
+    'admin',
+    params =>
+      offlineFiles.shareDownload({
+        urlPath: axios.getUri({url: '/admin/audit-entries/export', params}),
+        name: `Audit log ${toPlainDate(new Date())}.csv`,
+        mimeType: 'text/csv',
+      }),
+    {isErrorHandled: true},
+  );
 }

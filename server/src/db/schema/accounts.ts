@@ -40,6 +40,8 @@ export const users = pgTable(
   table => [
     unique('users_email_unique').on(table.orgId, table.email),
     index('users_name_index').on(table.orgId, table.name, table.id),
+    index('users_role_index').on(table.orgId, table.role, table.name, table.id),
+    index('users_search_index').using('gin', sql`fold_text(name) gin_trgm_ops`, sql`fold_text(email) gin_trgm_ops`),
     check('users_erased_inactive', sql`not (active and deletion_status = 'erased')`),
   ],
 );
@@ -61,6 +63,7 @@ export const devices = pgTable(
   },
   table => [
     index('devices_user_index').on(table.userId),
+    index('devices_search_index').using('gin', sql`fold_text(model) gin_trgm_ops`),
     uniqueIndex('devices_active_installation_unique')
       .on(table.userId, table.installationId)
       .where(sql`status = 'active'`),

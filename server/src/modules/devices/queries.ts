@@ -1,4 +1,4 @@
-import {and, eq, getTableColumns, gte, or, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, gte, inArray, type SQL} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {containsText} from '../../db/queries.ts';
 import {devices, users} from '../../db/schema/accounts.ts';
@@ -22,13 +22,24 @@ async function selectDevices(
   return rows.map(row => ({...row, isCurrent: row.id === deviceId}));
 }
 
+/** A union, because an OR across two tables could use neither search index. */
+function matchesUserOrModel({db}: RequestContext, query: string): SQL {
+  const idsByUser = db
+    .select({id: devices.id})
+    .from(devices)
+    .innerJoin(users, eq(users.id, devices.userId))
+    .where(matchesNameOrEmail(query));
+  const idsByModel = db.select({id: devices.id}).from(devices).where(containsText(devices.model, query));
+  return inArray(devices.id, idsByUser.unionAll(idsByModel));
+}
+
 export async function listDevices(
   context: RequestContext,
   {query, userId, status, cursor, limit}: DeviceQuery,
 ): Promise<Page<Device>> {
   const sortKey = decodeCursor(nameCursorSchema, cursor);
   const condition = and(
-    query ? or(matchesNameOrEmail(query), containsText(devices.model, query)) : undefined,
+    query ? matchesUserOrModel(context, query) : undefined,
     userId ? eq(devices.userId, userId) : undefined,
     status && eq(devices.status, status),
     // The sort key spans two tables, so only this bound lets the scan of users_name_index start at the cursor.

@@ -17,7 +17,7 @@ export default function AuditExportSheet({filter}: AuditExportSheetProps): React
       needsConnection
       title="Export the audit log?"
       message={`You get a CSV file with ${scope}. The export is recorded in the log too.`}
-      confirmLabel="Save CSV file"
+      confirmLabel="Export CSV"
       onConfirm={() => exportEntries.mutateAsync(toAuditParams(filter))}
     />
   );

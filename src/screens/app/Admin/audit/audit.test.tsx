@@ -51,14 +51,14 @@ test('an end date before the first entry leaves none', async () => {
 
 test('the export holds the filtered entries', async () => {
   const {device} = await openAuditLog();
-  const {filePicker, fileStore} = device.nativeServices;
-  const saveFile = jest.spyOn(filePicker, 'saveFile').mockImplementation(({path}) => fileStore.readText(path));
+  const {shareSheet, fileStore} = device.nativeServices;
+  const shareFile = jest.spyOn(shareSheet, 'shareFile').mockImplementation(({path}) => fileStore.readText(path));
   await applyFilter('Action', 'Creation');
 
   await pressButton('Export log');
-  await pressButton('Save CSV file');
+  await pressButton('Export CSV');
 
-  await waitFor(() => expect(device.toastMessages).toContain('Audit log saved'));
-  const [, ...entryLines] = (await saveFile.mock.results[0].value).trim().split('\r\n');
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  const [, ...entryLines] = (await shareFile.mock.results[0].value).trim().split('\r\n');
   expect(entryLines).toEqual([expect.stringContaining(CREATION_SENTENCE)]);
 });

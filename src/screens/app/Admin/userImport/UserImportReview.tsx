@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {hasErrorCode} from '../../../../api/ApiError';
 import CsvErrorList from '../../../../components/forms/CsvErrorList';
 import Button from '../../../../components/primitives/Button';
 import IconDisc from '../../../../components/primitives/IconDisc';
@@ -48,6 +49,9 @@ export default function UserImportReview({file, onChangeFile}: UserImportReviewP
         />
       </RowGroup>
       <CsvErrorList error={previewQuery.error ?? importUsers.error} />
+      {previewQuery.isError && !hasErrorCode(previewQuery.error, 'validation_failed', 'file_too_large') && (
+        <Button label="Retry" icon="refresh" needsConnection onPress={previewQuery.refetch} />
+      )}
       {previewQuery.isPending && <RowsSkeleton />}
       {previewQuery.data && (
         <UserImportPreview
