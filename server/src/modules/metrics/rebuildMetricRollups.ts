@@ -1,7 +1,6 @@
 import {sql} from 'drizzle-orm';
 import type {Dependencies} from '../../context.ts';
 import {metricPoints, metricRollups, metrics} from '../../db/schema/metrics.ts';
-import {createFieldError} from '../../http/ApiError.ts';
 import {publishMetricUpdates} from '../dashboards/audience.ts';
 import {executeWithRollups} from './rollups.ts';
 import {lockTimeZone} from './timeZones.ts';
@@ -10,10 +9,6 @@ import {lockTimeZone} from './timeZones.ts';
 export async function rebuildMetricRollups(transaction: Dependencies, orgId: string): Promise<void> {
   const {db} = transaction;
   const timeZone = await lockTimeZone(transaction, orgId);
-  const {rowCount} = await db.execute(sql`select from pg_timezone_names where lower(name) = lower(${timeZone})`);
-  if (rowCount === 0) {
-    throw createFieldError('timeZone', `"${timeZone}" is not in PostgreSQL's time zone database`);
-  }
   const isInOrganisation = sql`metric_id in (select id from ${metrics} where org_id = ${orgId})`;
   const startOfPlainDate = sql`(moved.plain_date::timestamp at time zone ${timeZone})`;
 

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import Text from '../primitives/Text';
+import type {Coordinates} from './paths';
+import {useMeasuredSize} from './useMeasuredSize';
+
+const ANCHOR_GAP = 10;
+
+interface ChartTooltipProps {
+  anchor: Coordinates;
+  chartWidth: number;
+  valueLabel: string;
+  dateLabel: string;
+}
+
+/** Stands above and beside `anchor`, on the side with more room, so that the finger does not cover it. */
+export default function ChartTooltip({anchor, chartWidth, valueLabel, dateLabel}: ChartTooltipProps): ReactElement {
+  const {height, onLayout} = useMeasuredSize();
+  const isOnLeft = anchor.x > chartWidth / 2;
+  const inset = (isOnLeft ? chartWidth - anchor.x : anchor.x) + ANCHOR_GAP;
+  return (
+    <View
+      onLayout={onLayout}
+      className="absolute rounded-lg bg-tooltip px-2.5 py-1"
+      style={{
+        [isOnLeft ? 'right' : 'left']: inset,
+        top: Math.max(0, anchor.y - height - 2),
+        maxWidth: chartWidth - inset,
+        pointerEvents: 'none',
+      }}>
+      <Text className="font-bold text-on-brand">{valueLabel}</Text>
+      <Text variant="caption" className="text-on-brand-muted">
+        {dateLabel}
+      </Text>
+    </View>
+  );
+}

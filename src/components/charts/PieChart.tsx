@@ -1,0 +1,75 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
+import Svg, {Path} from 'react-native-svg';
+import {formatPercentage, formatValue} from '../../utils/metricValues';
+import Text from '../primitives/Text';
+import {addSliceAngles, createSlicePath, getPointAngle} from './paths';
+import {useSeriesColor} from './useSeriesColor';
+
+export interface PieItem {
+  label: string;
+  value: number;
+}
+
+interface PieChartProps {
+  items: PieItem[];
+  unit: string;
+  diameter: number;
+}
+
+/** A tap on a slice shows its value. A negative value has no slice, so the legend gives it in place of a share. */
+export default function PieChart({items, unit, diameter}: PieChartProps): ReactElement {
+  const getColor = useSeriesColor();
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const slices = addSliceAngles(items);
+  const selectedSlice = slices.find(slice => slice.label === selectedLabel);
+
+  const tapGesture = useTapGesture({
+    testID: 'pie-tap',
+    runOnJS: true,
+    onActivate: point => {
+      const angle = getPointAngle(point, diameter / 2);
+      const tappedSlice = slices.find(slice => angle < slice.end);
+      setSelectedLabel(tappedSlice === selectedSlice ? undefined : tappedSlice?.label);
+    },
+  });
+
+  return (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3">
+      <GestureDetector gesture={tapGesture} touchAction="pan-y">
+        <View aria-hidden collapsable={false}>
+          <Svg width={diameter} height={diameter}>
+            {slices.map((slice, index) => (
+              <Path
+                key={index}
+                d={createSlicePath(slice, diameter / 2)}
+                fill={getColor(index)}
+                fillOpacity={selectedSlice && slice !== selectedSlice ? 0.3 : 1}
+              />
+            ))}
+          </Svg>
+        </View>
+      </GestureDetector>
+      <View className="min-w-40 flex-1 gap-2">
+        {slices.map((slice, index) => {
+          const valueLabel = formatValue(slice.value, unit);
+          const shareLabel = formatPercentage(slice.end - slice.start);
+          return (
+            <View
+              key={index}
+              accessible
+              aria-label={`${slice.label}, ${valueLabel}${slice.value > 0 ? `, ${shareLabel}` : ''}`}
+              className="flex-row items-center gap-2">
+              <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: getColor(index)}} />
+              <Text numberOfLines={2} className={slice === selectedSlice ? 'flex-1 font-bold' : 'flex-1'}>
+                {slice.label}
+              </Text>
+              <Text className="shrink font-bold">{slice === selectedSlice || slice.value <= 0 ? valueLabel : shareLabel}</Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

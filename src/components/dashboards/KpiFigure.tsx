@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {WidgetSeries} from '../../api/generated';
+import {formatCompactValue, getUnitWord} from '../../utils/metricValues';
+import Sparkline from '../charts/Sparkline';
+import {useSeriesColor} from '../charts/useSeriesColor';
+import Text from '../primitives/Text';
+import type {WidgetSettings} from './arrangeWidgets';
+import ChangeChip from './ChangeChip';
+
+interface KpiFigureProps {
+  widget: WidgetSettings;
+  series: WidgetSeries;
+  value: number;
+}
+
+export default function KpiFigure({widget, series, value}: KpiFigureProps): ReactElement {
+  const getColor = useSeriesColor();
+  const unitWord = getUnitWord(widget.unit);
+  const isUnitInTitle = widget.title.toLowerCase().split(' ').includes(unitWord.toLowerCase());
+  return (
+    <View className="grow justify-between gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+        <Text variant="screenTitle">
+          {formatCompactValue(value, widget.unit)}
+          {unitWord !== '' && !isUnitInTitle && <Text variant="caption">{` ${unitWord}`}</Text>}
+        </Text>
+        <ChangeChip widget={widget} series={series} />
+      </View>
+      <Sparkline values={series.points.map(point => point.value)} color={getColor(widget.sortIndex)} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+import type {WidgetSeries} from '../../api/generated';
+import {createBucketAxis} from '../../utils/metricDates';
+import PieChart, {type PieItem} from '../charts/PieChart';
+import TimeChart from '../charts/TimeChart';
+import {useSeriesColor} from '../charts/useSeriesColor';
+import type {WidgetSettings} from './arrangeWidgets';
+
+const MAX_SLICE_COUNT = 8;
+const MAX_PIE_DIAMETER = 220;
+
+export const NO_LABEL = 'No label';
+
+interface WidgetChartProps {
+  widget: WidgetSettings;
+  series: WidgetSeries;
+  height: number;
+}
+
+/** Merges the smallest labels, so that each slice has a colour of its own. */
+function toPieItems({points, omittedValue}: WidgetSeries): PieItem[] {
+  const items = points.map(({label, value}) => ({label: label ?? NO_LABEL, value}));
+  if (items.length <= MAX_SLICE_COUNT) {
+    return items;
+  }
+  const otherValue = items.slice(MAX_SLICE_COUNT - 1).reduce((total, item) => total + item.value, omittedValue ?? 0);
+  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: 'All others', value: otherValue}];
+}
+
+/** A KPI is drawn as a line. */
+export default function WidgetChart({widget, series, height}: WidgetChartProps): ReactElement {
+  const getColor = useSeriesColor();
+  if (widget.type === 'pie') {
+    return <PieChart items={toPieItems(series)} unit={widget.unit} diameter={Math.min(height, MAX_PIE_DIAMETER)} />;
+  }
+  const bucketAxis = createBucketAxis(series);
+  return (
+    <TimeChart
+      // A selected index would mean another date in another period.
+      key={`${series.from} ${series.bucketInterval}`}
+      type={widget.type === 'bar' ? 'bar' : 'line'}
+      title={widget.title}
+      points={series.points.map(({date, value}) => ({bucketIndex: bucketAxis.getBucketIndex(date), value}))}
+      bucketAxis={bucketAxis}
+      unit={widget.unit}
+      color={getColor(widget.sortIndex)}
+      height={height}
+    />
+  );
+}

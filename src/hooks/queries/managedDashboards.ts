@@ -1,0 +1,68 @@
+import {useInfiniteQuery, useQuery, useQueryClient, useMutation, type UseQueryResult} from '@tanstack/react-query';
+import {
+  createDashboard, createWidget, deleteDashboard, deleteWidget, getAdminDashboard, listAdminDashboards, previewWidgetSeries,
+  updateDashboard, updateWidget,
+  type Dashboard, type DashboardSummary, type NewDashboard, type NewWidget, type PreviewWidgetSeriesParams, type Widget, type WidgetSeries,
+} from '../../api/generated';
+import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
+import {createPagedQueryOptions, type PagedQuery} from './paging';
+import {useServerMutation, type ServerMutation} from './useServerMutation';
+
+export function useManagedDashboards(): PagedQuery<DashboardSummary> {
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(['dashboard', 'managed'], cursor => listAdminDashboards({cursor})),
+    ...ADMIN_QUERY_OPTIONS,
+  });
+}
+
+export function useManagedDashboard(dashboardId: string): UseQueryResult<Dashboard> {
+  return useQuery({
+    ...ADMIN_QUERY_OPTIONS,
+    queryKey: ['dashboard', 'managed', dashboardId],
+    queryFn: () => getAdminDashboard(dashboardId),
+  });
+}
+
+/** Creates a dashboard when there is no `dashboardId`. */
+export function useSaveDashboard(dashboardId: string | undefined): ServerMutation<Dashboard, NewDashboard> {
+  return useServerMutation(
+    'dashboard',
+    fields => (dashboardId ? updateDashboard(dashboardId, fields) : createDashboard(fields)),
+    {successMessage: dashboardId ? 'Dashboard saved' : 'Dashboard created', isErrorHandled: true},
+  );
+}
+
+export function useReorderWidgets(dashboardId: string): ServerMutation<Dashboard, string[]> {
+  return useServerMutation('dashboard', widgetIds => updateDashboard(dashboardId, {widgetIds}));
+}
+
+/** Does not wait for the refetch, so that the dashboard's screen closes before it would report it as missing. */
+export function useDeleteDashboard(dashboardId: string): ServerMutation<void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteDashboard(dashboardId),
+    onSuccess: () => void queryClient.invalidateQueries({queryKey: ['dashboard']}),
+    meta: {successMessage: 'Dashboard deleted', isErrorHandled: true},
+  });
+}
+
+/** Creates a widget when there is no `widgetId`. */
+export function useSaveWidget(dashboardId: string, widgetId: string | undefined): ServerMutation<Widget, NewWidget> {
+  return useServerMutation(
+    'dashboard',
+    fields => (widgetId ? updateWidget(widgetId, fields) : createWidget(dashboardId, fields)),
+    {successMessage: widgetId ? 'Widget saved' : 'Widget added', isErrorHandled: true},
+  );
+}
+
+export function useDeleteWidget(): ServerMutation<void, string> {
+  return useServerMutation('dashboard', deleteWidget, {successMessage: 'Widget deleted', isErrorHandled: true});
+}
+
+export function useWidgetPreview(params: PreviewWidgetSeriesParams): UseQueryResult<WidgetSeries> {
+  return useQuery({
+    ...ADMIN_QUERY_OPTIONS,
+    queryKey: ['metric', params.metricKey, 'preview', params],
+    queryFn: () => previewWidgetSeries(params),
+  });
+}

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import DashboardRow from '../../../../components/dashboards/DashboardRow';
+import NoDashboardsState from '../../../../components/dashboards/NoDashboardsState';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../../components/layout/SplitLayout';
+import FloatingButton from '../../../../components/primitives/FloatingButton';
+import EmptyState from '../../../../components/states/EmptyState';
+import QueryList from '../../../../components/states/QueryList';
+import {useManagedDashboards} from '../../../../hooks/queries/managedDashboards';
+import {useDetailSelection} from '../../../../hooks/useDetailSelection';
+import type {RootScreenProps} from '../../../../types/navigation';
+import AdminDashboardDetail from './AdminDashboardDetail';
+
+export default function AdminDashboardsScreen({navigation}: RootScreenProps<'AdminDashboards'>): ReactElement {
+  const dashboardsQuery = useManagedDashboards();
+  const {selectedId, openDetail, clearSelection} = useDetailSelection(dashboardId => navigation.navigate('AdminDashboard', {dashboardId}));
+  return (
+    <ScreenLayout title="Manage dashboards">
+      <SplitLayout
+        detail={
+          selectedId ? (
+            <AdminDashboardDetail key={selectedId} dashboardId={selectedId} onDeleted={clearSelection} />
+          ) : (
+            <EmptyState icon="chart-box-outline" title="Choose a dashboard" message="Its audience and widgets appear here." />
+          )
+        }>
+        <QueryList
+          query={dashboardsQuery}
+          emptyState={<NoDashboardsState />}
+          renderItem={dashboard => (
+            <DashboardRow dashboard={dashboard} isSelected={dashboard.id === selectedId} onPress={() => openDetail(dashboard.id)} />
+          )}
+        />
+        <FloatingButton label="New dashboard" needsConnection onPress={() => navigation.navigate('DashboardEditor', {})} />
+      </SplitLayout>
+    </ScreenLayout>
+  );
+}

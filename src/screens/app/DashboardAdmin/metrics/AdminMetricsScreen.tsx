@@ -1,0 +1,66 @@
+import {useState, type ReactElement} from 'react';
+import type {Metric} from '../../../../api/generated';
+import SearchField from '../../../../components/forms/SearchField';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../../components/layout/SplitLayout';
+import IconDisc from '../../../../components/primitives/IconDisc';
+import ListRow from '../../../../components/primitives/ListRow';
+import EmptyState from '../../../../components/states/EmptyState';
+import QueryList from '../../../../components/states/QueryList';
+import {useMetrics} from '../../../../hooks/queries/metrics';
+import {useIsTablet} from '../../../../hooks/useIsTablet';
+import type {RootScreenProps} from '../../../../types/navigation';
+import {formatDayAndTime} from '../../../../utils/dates';
+import {joinCaption} from '../../../../utils/text';
+import {formatMetricName} from '../builtInMetrics';
+import AddValuesButtons from './AddValuesButtons';
+import MetricDetail from './MetricDetail';
+
+export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminMetrics'>): ReactElement {
+  const isTablet = useIsTablet();
+  const [query, setQuery] = useState('');
+  const [selectedMetric, setSelectedMetric] = useState<Metric>();
+  const metricsQuery = useMetrics(query);
+  return (
+    <ScreenLayout title="Metrics">
+      <SplitLayout
+        detail={
+          selectedMetric ? (
+            <MetricDetail key={selectedMetric.id} metric={selectedMetric} onDeleted={() => setSelectedMetric(undefined)} />
+          ) : (
+            <EmptyState icon="chart-timeline-variant" title="Choose a metric" message="Its values appear here." />
+          )
+        }>
+        <QueryList
+          query={metricsQuery}
+          header={
+            <>
+              <AddValuesButtons />
+              <SearchField label="Search metrics" onSearch={setQuery} />
+            </>
+          }
+          emptyState={
+            <EmptyState
+              icon={query ? 'magnify' : 'chart-timeline-variant'}
+              title={query ? 'No matches' : 'No metrics yet'}
+              message={query ? 'Try another word.' : 'Add a value, import a spreadsheet, or let another system send values with an API key.'}
+            />
+          }
+          renderItem={metric => (
+            <ListRow
+              title={formatMetricName(metric.key)}
+              caption={joinCaption(
+                metric.isBuiltIn && 'Built in',
+                metric.newestPointAt ? `Newest: ${formatDayAndTime(metric.newestPointAt)}` : 'No values',
+              )}
+              leading={<IconDisc icon={metric.isBuiltIn ? 'autorenew' : 'chart-timeline-variant'} tone={metric.isBuiltIn ? 'success' : 'accent'} />}
+              hasChevron
+              isSelected={isTablet && metric.id === selectedMetric?.id}
+              onPress={() => (isTablet ? setSelectedMetric(metric) : navigation.navigate('AdminMetric', {metric}))}
+            />
+          )}
+        />
+      </SplitLayout>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import ErrorNotice from '../../../../components/forms/ErrorNotice';
+import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import ScrollContent from '../../../../components/layout/ScrollContent';
+import Button from '../../../../components/primitives/Button';
+import {useDeleteWidget, useSaveWidget} from '../../../../hooks/queries/managedDashboards';
+import type {RootScreenProps} from '../../../../types/navigation';
+import {confirmDeletion} from '../confirmDeletion';
+import WidgetFields from './WidgetFields';
+import {toWidgetForm, toWidgetSettings} from './widgetForm';
+
+export default function WidgetEditorScreen({navigation, route}: RootScreenProps<'WidgetEditor'>): ReactElement {
+  const {dashboardId, widget} = route.params;
+  const saveWidget = useSaveWidget(dashboardId, widget?.id);
+  const deleteWidget = useDeleteWidget();
+  const form = useForm({defaultValues: toWidgetForm(widget)});
+  const markSaved = useUnsavedChangesGuard(form.formState.isDirty);
+
+  function leaveEditor(): void {
+    markSaved();
+    navigation.goBack();
+  }
+
+  function confirmWidgetDeletion(widgetId: string): void {
+    confirmDeletion({
+      title: 'Delete this widget?',
+      message: 'It disappears for everyone, also from Home. The metric keeps its values.',
+      onConfirm: () => deleteWidget.mutateAsync(widgetId).then(leaveEditor),
+    });
+  }
+
+  return (
+    <ScreenLayout title={widget ? 'Edit widget' : 'New widget'}>
+      <ScrollContent isForm>
+        <WidgetFields form={form} />
+        <ErrorNotice error={saveWidget.error} messages={{conflict: 'A dashboard can hold at most 60 widgets.'}} />
+        <Button
+          label={widget ? 'Save widget' : 'Add widget'}
+          needsConnection
+          isLoading={saveWidget.isPending}
+          onPress={form.handleSubmit(fields => saveWidget.mutate(toWidgetSettings(fields), {onSuccess: leaveEditor}))}
+        />
+        {widget && <Button variant="dangerSubtle" label="Delete widget" needsConnection onPress={() => confirmWidgetDeletion(widget.id)} />}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}

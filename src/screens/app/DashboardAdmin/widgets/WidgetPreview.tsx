@@ -1,0 +1,29 @@
+import {useState, type ReactElement} from 'react';
+import {useWatch, type Control} from 'react-hook-form';
+import {View} from 'react-native';
+import WidgetCard from '../../../../components/dashboards/WidgetCard';
+import {RANGE_SEGMENTS} from '../../../../components/dashboards/widgetLabels';
+import FieldFrame from '../../../../components/forms/FieldFrame';
+import SegmentedControl from '../../../../components/primitives/SegmentedControl';
+import {useWidgetPreview} from '../../../../hooks/queries/managedDashboards';
+import {DEFAULT_RANGE} from '../../../../services/dashboards/dashboardQueries';
+import {toWidgetSettings, type WidgetForm} from './widgetForm';
+
+interface WidgetPreviewProps {
+  control: Control<WidgetForm>;
+}
+
+export default function WidgetPreview({control}: WidgetPreviewProps): ReactElement {
+  const [range, setRange] = useState(DEFAULT_RANGE);
+  const widget = useWatch({control, compute: toWidgetSettings});
+  const {metricKey, type, aggregation} = widget;
+  const previewQuery = useWidgetPreview({metricKey, type, aggregation, range});
+  return (
+    <FieldFrame label="Preview">
+      <View className="gap-3">
+        <WidgetCard widget={widget} query={previewQuery} />
+        <SegmentedControl segments={RANGE_SEGMENTS} value={range} onChange={setRange} />
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,63 @@
+import {useMemo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {RangeName, Widget, WidgetSeries} from '../../../api/generated';
+import {NO_LABEL} from '../../../components/dashboards/WidgetChart';
+import {RANGE_SEGMENTS} from '../../../components/dashboards/widgetLabels';
+import SectionTitle from '../../../components/primitives/SectionTitle';
+import SegmentedControl from '../../../components/primitives/SegmentedControl';
+import Text from '../../../components/primitives/Text';
+import {getVisibleData} from '../../../components/states/queryData';
+import QueryList from '../../../components/states/QueryList';
+import {useWidgetSeries} from '../../../hooks/queries/dashboards';
+import {createBucketAxis} from '../../../utils/metricDates';
+import {formatValue} from '../../../utils/metricValues';
+import WidgetSummaryCard from './WidgetSummaryCard';
+
+interface TableRow {
+  id: string;
+  label: string;
+  value: number;
+}
+
+interface WidgetDetailProps {
+  widget: Widget;
+  range: RangeName;
+  onRangeChange: (range: RangeName) => void;
+}
+
+/** A pie's largest label comes first, and a time series' newest bucket. */
+function toTableRows(series: WidgetSeries, isPie: boolean): TableRow[] {
+  if (isPie) {
+    const rows = series.points.map(({label, value}, index) => ({id: String(index), label: label ?? NO_LABEL, value}));
+    return series.omittedValue === null ? rows : [...rows, {id: 'omitted', label: 'All others', value: series.omittedValue}];
+  }
+  const {formatBucket, getBucketIndex} = createBucketAxis(series);
+  return series.points.map(({date, value}) => ({id: date, label: formatBucket(getBucketIndex(date)), value})).reverse();
+}
+
+export default function WidgetDetail({widget, range, onRangeChange}: WidgetDetailProps): ReactElement {
+  const seriesQuery = useWidgetSeries(widget, range);
+  const series = getVisibleData(seriesQuery);
+  const isPie = widget.type === 'pie';
+  const rows = useMemo(() => (series ? toTableRows(series, isPie) : []), [series, isPie]);
+  return (
+    <QueryList
+      // The card in the header shows the loading, error and empty states.
+      query={{data: rows, error: null, refetch: seriesQuery.refetch}}
+      emptyState={null}
+      header={
+        <>
+          <SegmentedControl segments={RANGE_SEGMENTS} value={range} onChange={onRangeChange} />
+          <WidgetSummaryCard widget={widget} query={seriesQuery} />
+          {rows.length > 0 && <SectionTitle>{`By ${isPie ? 'label' : series?.bucketInterval}`}</SectionTitle>}
+        </>
+      }
+      renderItem={({label, value}) => (
+        <View accessible role="row" className="min-h-12 flex-row items-center justify-between gap-3 px-3.5 py-2">
+          <Text className="shrink">{label}</Text>
+          <Text className="shrink text-right font-bold">{formatValue(value, widget.unit)}</Text>
+        </View>
+      )}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Widget, WidgetSeries} from '../../../api/generated';
+import ChangeChip from '../../../components/dashboards/ChangeChip';
+import SeriesFallback from '../../../components/dashboards/SeriesFallback';
+import TargetProgress from '../../../components/dashboards/TargetProgress';
+import WidgetCaption from '../../../components/dashboards/WidgetCaption';
+import WidgetChart from '../../../components/dashboards/WidgetChart';
+import {AGGREGATION_LABELS} from '../../../components/dashboards/widgetLabels';
+import Card from '../../../components/primitives/Card';
+import Text from '../../../components/primitives/Text';
+import {getVisibleData, type QueryState} from '../../../components/states/queryData';
+import {formatValue} from '../../../utils/metricValues';
+
+const CHART_HEIGHT = 280;
+
+interface WidgetSummaryCardProps {
+  widget: Widget;
+  query: QueryState<WidgetSeries>;
+}
+
+export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProps): ReactElement {
+  const series = getVisibleData(query);
+  return (
+    <Card className="gap-3">
+      {series && series.currentValue !== null ? (
+        <>
+          <View>
+            <Text variant="caption">{AGGREGATION_LABELS[widget.aggregation]}</Text>
+            <View className="flex-row flex-wrap items-center gap-x-3">
+              <Text className="font-bold text-2xl">{formatValue(series.currentValue, widget.unit)}</Text>
+              <ChangeChip widget={widget} series={series} />
+            </View>
+            {series.previousValue !== null && (
+              <Text variant="caption">{`Previous period: ${formatValue(series.previousValue, widget.unit)}`}</Text>
+            )}
+          </View>
+          {widget.type === 'kpi' && <TargetProgress widget={widget} value={series.currentValue} />}
+          {series.points.length > 0 && <WidgetChart widget={widget} series={series} height={CHART_HEIGHT} />}
+        </>
+      ) : (
+        <SeriesFallback query={query} shape={widget.type === 'pie' ? 'pie' : 'timeChart'} height={CHART_HEIGHT} />
+      )}
+      <WidgetCaption newestPointAt={series?.newestPointAt} />
+    </Card>
+  );
+}
