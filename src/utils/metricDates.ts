@@ -13,8 +13,18 @@ import {toDate} from './dates';
 
 const INTERVALS = {
   day: {addBuckets: addDays, countBuckets: differenceInCalendarDays, pattern: 'd MMM yyyy', axisPattern: 'd MMM'},
-  month: {addBuckets: addMonths, countBuckets: differenceInCalendarMonths, pattern: 'MMMM yyyy', axisPattern: 'MMM yyyy'},
-  quarter: {addBuckets: addQuarters, countBuckets: differenceInCalendarQuarters, pattern: 'QQQ yyyy', axisPattern: 'QQQ yyyy'},
+  month: {
+    addBuckets: addMonths,
+    countBuckets: differenceInCalendarMonths,
+    pattern: 'MMMM yyyy',
+    axisPattern: 'MMM yyyy',
+  },
+  quarter: {
+    addBuckets: addQuarters,
+    countBuckets: differenceInCalendarQuarters,
+    pattern: 'QQQ yyyy',
+    axisPattern: 'QQQ yyyy',
+  },
   year: {addBuckets: addYears, countBuckets: differenceInCalendarYears, pattern: 'yyyy', axisPattern: 'yyyy'},
 };
 
@@ -26,7 +36,11 @@ export interface BucketAxis {
   formatAxisLabel(bucketIndex: number): string;
 }
 
-export function createBucketAxis({from, to, bucketInterval}: Pick<WidgetSeries, 'from' | 'to' | 'bucketInterval'>): BucketAxis {
+export function createBucketAxis({
+  from,
+  to,
+  bucketInterval,
+}: Pick<WidgetSeries, 'from' | 'to' | 'bucketInterval'>): BucketAxis {
   const {addBuckets, countBuckets, pattern, axisPattern} = INTERVALS[bucketInterval];
   const startDate = toDate(from);
   const isFirstBucketPartial = countBuckets(startDate, addDays(startDate, -1)) === 0;

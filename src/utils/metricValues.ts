@@ -41,7 +41,8 @@ export function getUnitWord(unit: string): string {
 /** "€22,180.50", "94.17%" or "1,200 pallets". */
 export function formatValue(value: number, unit: string): string {
   const magnitude = Math.abs(value);
-  const digits = magnitude < 1 ? formatDigits(magnitude, 4) : formatDigits(Number(magnitude.toFixed(magnitude < 10 ? 4 : 2)));
+  const digits =
+    magnitude < 1 ? formatDigits(magnitude, 4) : formatDigits(Number(magnitude.toFixed(magnitude < 10 ? 4 : 2)));
   const isMoney = CURRENCY_SYMBOLS.has(unit) || PREFIX_UNIT.test(unit);
   const paddedDigits = isMoney && /\.\d$/.test(digits) ? `${digits}0` : digits;
   return `${addSymbols(value, paddedDigits, unit)} ${getUnitWord(unit)}`.trim();
@@ -56,7 +57,9 @@ export function formatExactValue(value: number): string {
 export function formatCompactValue(value: number, unit: string): string {
   const magnitude = Math.abs(value);
   const hasFourDigits = magnitude >= 999.5 && magnitude < MIN_COMPACT_VALUE;
-  const digits = hasFourDigits ? formatDigits(Math.round(magnitude)) : abbreviateDigits(magnitude, COMPACT_SIGNIFICANT_DIGITS);
+  const digits = hasFourDigits
+    ? formatDigits(Math.round(magnitude))
+    : abbreviateDigits(magnitude, COMPACT_SIGNIFICANT_DIGITS);
   return addSymbols(value, digits, unit);
 }
 
@@ -68,7 +71,9 @@ export function formatTick(value: number, unit: string): string {
 /** "42%", or "0.4%" below one percent. The sign is left out. */
 export function formatPercentage(fraction: number): string {
   const percent = Math.abs(fraction) * 100;
-  return percent > 0 && percent < 0.05 ? '<0.1%' : formatCompactValue(Number(percent.toFixed(percent < 1 ? 1 : 0)), '%');
+  return percent > 0 && percent < 0.05
+    ? '<0.1%'
+    : formatCompactValue(Number(percent.toFixed(percent < 1 ? 1 : 0)), '%');
 }
 
 /** Reads a typed number. Either mark is the decimal mark, because the keypad offers only the locale's. */

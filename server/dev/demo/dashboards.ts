@@ -9,6 +9,7 @@ import {
   OPEN_TASKS_KEY,
   OVERDUE_TASKS_KEY,
 } from '../../src/modules/metrics/builtInKeys.ts';
+import {refreshBuiltInMetrics} from '../../src/modules/metrics/builtInMetrics.ts';
 import {writePoints, type Point} from '../../src/modules/metrics/writePoints.ts';
 import {createDailyPoints, listPastDays} from './metrics.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
@@ -68,6 +69,8 @@ const PROJECT_PROGRESS = [
   {metricKey: 'projects.depot_roll_out', ageDays: 1, values: [1, 2, 2, 3, 4, 5, 5, 6, 7]},
   {metricKey: 'projects.electric_fleet', ageDays: 3, values: [2, 4, 7, 9, 12, 14, 17]},
   {metricKey: 'projects.safety_training', ageDays: 5, values: [12, 31, 48, 63, 79, 86]},
+  {metricKey: OPEN_TASKS_KEY, ageDays: 4, values: [19, 23, 21, 24, 20, 22]},
+  {metricKey: OVERDUE_TASKS_KEY, ageDays: 4, values: [2, 4, 5, 3, 4, 3]},
 ];
 
 function createProjectPoints(now: DateTime): Point[] {
@@ -84,7 +87,7 @@ async function seedDashboard(
   newDashboard: NewDashboard,
   demoWidgets: DemoWidget[],
 ): Promise<void> {
-  const context = createContext('priya');
+  const context = createContext('priya', {days: 40});
   const dashboard = await createDashboard(context, newDashboard);
   const pinnedIdsByUser = new Map<DemoUsername, string[]>();
   for (const {pinnedBy = [], ...fields} of demoWidgets) {
@@ -97,13 +100,14 @@ async function seedDashboard(
 }
 
 export async function seedDashboards(demo: DemoOrganisation): Promise<void> {
-  const context = demo.createContext('priya');
-  const now = DateTime.fromJSDate(context.clock.now(), {zone: context.organisation.timeZone});
-  const dailyPoints = listPastDays(now, HISTORY_DAY_COUNT).flatMap(day => createDailyPoints(day));
-  await writePoints(context, demo.orgId, [...dailyPoints, ...createProjectPoints(now)]);
-
   const workspaceId = demo.workspaces.operations.id;
   await seedDashboard(demo, {title: 'Financial summary', minimumRole: 'manager'}, FINANCE_WIDGETS);
   await seedDashboard(demo, {title: 'Operations overview', minimumRole: 'member', workspaceId}, OPERATIONS_WIDGETS);
   await seedDashboard(demo, {title: 'Project milestones', minimumRole: 'member'}, PROJECT_WIDGETS);
+
+  const context = demo.createContext('priya');
+  const now = DateTime.fromJSDate(context.clock.now(), {zone: context.organisation.timeZone});
+  const dailyPoints = listPastDays(now, HISTORY_DAY_COUNT).flatMap(day => createDailyPoints(day));
+  await writePoints(context, demo.orgId, [...dailyPoints, ...createProjectPoints(now)]);
+  await refreshBuiltInMetrics(context, demo.orgId);
 }

@@ -34,7 +34,14 @@ export default function ChartAxes({layout, bucketAxis, fontSize}: ChartAxesProps
     <G>
       {ticks.map(({label, y}) => (
         <G key={label}>
-          <Line x1={left} x2={right} y1={y} y2={y} stroke={colors.divider} strokeDasharray={y === baselineY ? undefined : [3, 3]} />
+          <Line
+            x1={left}
+            x2={right}
+            y1={y}
+            y2={y}
+            stroke={colors.divider}
+            strokeDasharray={y === baselineY ? undefined : [3, 3]}
+          />
           <SvgText {...textProps} x={left - 6} y={y + fontSize / 3} textAnchor="end">
             {label}
           </SvgText>
@@ -43,7 +50,11 @@ export default function ChartAxes({layout, bucketAxis, fontSize}: ChartAxesProps
       {selectLabelIndexes(bucketAxis.bucketCount, maxLabelCount).map(bucketIndex => {
         const label = bucketAxis.formatAxisLabel(bucketIndex);
         return (
-          <SvgText key={bucketIndex} {...textProps} {...alignLabel(layout.getBucketX(bucketIndex), label)} y={bottom + fontSize + 8}>
+          <SvgText
+            key={bucketIndex}
+            {...textProps}
+            {...alignLabel(layout.getBucketX(bucketIndex), label)}
+            y={bottom + fontSize + 8}>
             {label}
           </SvgText>
         );

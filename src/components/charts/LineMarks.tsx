@@ -18,13 +18,27 @@ export default function LineMarks({layout, color, selectedPoint}: MarksProps): R
   return (
     <G>
       <Path d={createAreaPath(points, baselineY)} fill={color} fillOpacity={0.14} />
-      <Path d={createLinePath(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round" />
+      <Path
+        d={createLinePath(points)}
+        fill="none"
+        stroke={color}
+        strokeWidth={2}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
       {points.length <= MAX_DOTTED_POINT_COUNT &&
         points.map(({bucketIndex, x, y}) => <Circle key={bucketIndex} cx={x} cy={y} r={3} fill={color} />)}
       {selectedPoint && (
         <G>
           <Line x1={selectedPoint.x} x2={selectedPoint.x} y1={selectedPoint.y} y2={bottom} stroke={color} />
-          <Circle cx={selectedPoint.x} cy={selectedPoint.y} r={5} fill={color} stroke={colors['on-brand']} strokeWidth={2} />
+          <Circle
+            cx={selectedPoint.x}
+            cy={selectedPoint.y}
+            r={5}
+            fill={color}
+            stroke={colors['on-brand']}
+            strokeWidth={2}
+          />
         </G>
       )}
     </G>

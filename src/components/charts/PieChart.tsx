@@ -65,7 +65,9 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
               <Text numberOfLines={2} className={slice === selectedSlice ? 'flex-1 font-bold' : 'flex-1'}>
                 {slice.label}
               </Text>
-              <Text className="shrink font-bold">{slice === selectedSlice || slice.value <= 0 ? valueLabel : shareLabel}</Text>
+              <Text className="shrink font-bold">
+                {slice === selectedSlice || slice.value <= 0 ? valueLabel : shareLabel}
+              </Text>
             </View>
           );
         })}

@@ -47,7 +47,8 @@ export default function TimeChart({title, bucketAxis, color, ...plotOptions}: Ti
     testID: 'chart-tap',
     runOnJS: true,
     maxDistance: TOUCH_SLOP,
-    onActivate: ({x}) => setSelectedBucketIndex(findBucketIndex(x) === selectedBucketIndex ? undefined : findBucketIndex(x)),
+    onActivate: ({x}) =>
+      setSelectedBucketIndex(findBucketIndex(x) === selectedBucketIndex ? undefined : findBucketIndex(x)),
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);
 
@@ -77,7 +78,9 @@ export default function TimeChart({title, bucketAxis, color, ...plotOptions}: Ti
             <Marks layout={layout} color={color} selectedPoint={selectedPoint} />
           </Svg>
         )}
-        {selectedPoint && <ChartTooltip anchor={selectedPoint} chartWidth={width} valueLabel={valueLabel} dateLabel={dateLabel} />}
+        {selectedPoint && (
+          <ChartTooltip anchor={selectedPoint} chartWidth={width} valueLabel={valueLabel} dateLabel={dateLabel} />
+        )}
       </View>
     </GestureDetector>
   );

@@ -45,7 +45,11 @@ export function computePlotLayout({type, points, bucketCount, unit, width, heigh
   const bottom = height - fontSize - 2 * LABEL_GAP;
   const values = points.map(point => point.value);
   const stepCount = Math.min(5, Math.floor(bottom / TICK_SPACING));
-  const {domain, ticks} = createValueAxis(getValueExtent(values, type), stepCount, values.every(Number.isInteger) ? 1 : 0);
+  const {domain, ticks} = createValueAxis(
+    getValueExtent(values, type),
+    stepCount,
+    values.every(Number.isInteger) ? 1 : 0,
+  );
   const scaleValue = createLinearScale(domain, [bottom, EDGE_PADDING]);
   const labelledTicks = ticks.map(tick => ({label: formatTick(tick, unit), y: scaleValue(tick)}));
 

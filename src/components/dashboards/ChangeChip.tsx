@@ -11,7 +11,10 @@ interface ChangeChipProps {
 }
 
 /** The change since the previous period: a percentage, or the amount where that period was zero. */
-export default function ChangeChip({widget, series: {currentValue, previousValue}}: ChangeChipProps): ReactElement | null {
+export default function ChangeChip({
+  widget,
+  series: {currentValue, previousValue},
+}: ChangeChipProps): ReactElement | null {
   if (currentValue === null || previousValue === null) {
     return null;
   }
@@ -20,7 +23,8 @@ export default function ChangeChip({widget, series: {currentValue, previousValue
     return <StatusChip label="No change" tone="neutral" className="px-2" />;
   }
   const isIncrease = change > 0;
-  const label = previousValue === 0 ? formatCompactValue(Math.abs(change), widget.unit) : formatPercentage(change / previousValue);
+  const label =
+    previousValue === 0 ? formatCompactValue(Math.abs(change), widget.unit) : formatPercentage(change / previousValue);
   return (
     <View accessible aria-label={`${isIncrease ? 'Up' : 'Down'} ${label} on the previous period`}>
       <StatusChip

@@ -16,12 +16,19 @@ export default function MoveButtons({widget, widgetIds, onReorder, isDisabled}: 
 
   function moveWidget(offset: number): void {
     onReorder(moveId(widgetIds, widget.id, offset));
-    AccessibilityInfo.announceForAccessibility(`${widget.title}, position ${index + offset + 1} of ${widgetIds.length}`);
+    AccessibilityInfo.announceForAccessibility(
+      `${widget.title}, position ${index + offset + 1} of ${widgetIds.length}`,
+    );
   }
 
   return (
     <>
-      <IconButton icon="arrow-up" label={`Move ${widget.title} up`} isDisabled={isDisabled || index === 0} onPress={() => moveWidget(-1)} />
+      <IconButton
+        icon="arrow-up"
+        label={`Move ${widget.title} up`}
+        isDisabled={isDisabled || index === 0}
+        onPress={() => moveWidget(-1)}
+      />
       <IconButton
         icon="arrow-down"
         label={`Move ${widget.title} down`}

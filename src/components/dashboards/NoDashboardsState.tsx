@@ -15,7 +15,11 @@ export default function NoDashboardsState(): ReactElement {
     <EmptyState
       icon="chart-box-outline"
       title="No dashboards yet"
-      message={canAdminister ? "Show your company's figures as live numbers and charts." : 'Dashboards that an administrator shares with you appear here.'}
+      message={
+        canAdminister
+          ? "Show your company's figures as live numbers and charts."
+          : 'Dashboards that an administrator shares with you appear here.'
+      }
       action={canAdminister ? createAction : undefined}
     />
   );

@@ -76,7 +76,10 @@ export default function WidgetCard({widget, query, onPress, accessory}: WidgetCa
       </View>
       <View className="gap-1.5">
         {renderContent()}
-        <WidgetCaption newestPointAt={series?.newestPointAt} unitWord={shape === 'timeChart' ? getUnitWord(widget.unit) : ''} />
+        <WidgetCaption
+          newestPointAt={series?.newestPointAt}
+          unitWord={shape === 'timeChart' ? getUnitWord(widget.unit) : ''}
+        />
       </View>
     </Card>
   );

@@ -25,7 +25,11 @@ export function groupIntoRows(widgets: Widget[], maxTileCount: number): Widget[]
   const rows: Widget[][] = [];
   for (const widget of widgets) {
     const lastRow = rows.at(-1);
-    if (lastRow && lastRow.length < maxTileCount && [...lastRow, widget].every(item => getWidgetShape(item) === 'tile')) {
+    if (
+      lastRow &&
+      lastRow.length < maxTileCount &&
+      [...lastRow, widget].every(item => getWidgetShape(item) === 'tile')
+    ) {
       lastRow.push(widget);
     } else {
       rows.push([widget]);

@@ -1,6 +1,18 @@
 import {queryOptions, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
-import {listDashboards, type Dashboard, type DashboardSummary, type RangeName, type Widget, type WidgetSeries} from '../../api/generated';
-import {createDashboardQueryOptions, createSeriesQueryOptions, DEFAULT_RANGE, pinnedWidgetsQueryOptions} from '../../services/dashboards/dashboardQueries';
+import {
+  listDashboards,
+  type Dashboard,
+  type DashboardSummary,
+  type RangeName,
+  type Widget,
+  type WidgetSeries,
+} from '../../api/generated';
+import {
+  createDashboardQueryOptions,
+  createSeriesQueryOptions,
+  DEFAULT_RANGE,
+  pinnedWidgetsQueryOptions,
+} from '../../services/dashboards/dashboardQueries';
 import {LAYOUT_KIND, type LayoutPayload} from '../../services/dashboards/dashboardsService';
 import type {OutboxEntry} from '../../stores/useOutboxStore';
 import {applyLayout, replacePinnedWidgets} from '../../utils/dashboardLayout';
@@ -35,7 +47,10 @@ export function useDashboard(dashboardId = ''): UseQueryResult<Dashboard> {
 /** Includes unsent changes. */
 export function usePinnedWidgets(): UseQueryResult<Widget[]> {
   const unsentPayloads = useOutboxEntries(LAYOUT_KIND).map(entry => entry.payload);
-  return useQuery({...pinnedWidgetsQueryOptions, select: widgets => unsentPayloads.reduce(replacePinnedWidgets, widgets)});
+  return useQuery({
+    ...pinnedWidgetsQueryOptions,
+    select: widgets => unsentPayloads.reduce(replacePinnedWidgets, widgets),
+  });
 }
 
 export function useWidgetSeries(widget: Widget, range: RangeName): UseQueryResult<WidgetSeries> {

@@ -1,8 +1,21 @@
 import {useInfiniteQuery, useQuery, useQueryClient, useMutation, type UseQueryResult} from '@tanstack/react-query';
 import {
-  createDashboard, createWidget, deleteDashboard, deleteWidget, getAdminDashboard, listAdminDashboards, previewWidgetSeries,
-  updateDashboard, updateWidget,
-  type Dashboard, type DashboardSummary, type NewDashboard, type NewWidget, type PreviewWidgetSeriesParams, type Widget, type WidgetSeries,
+  createDashboard,
+  createWidget,
+  deleteDashboard,
+  deleteWidget,
+  getAdminDashboard,
+  listAdminDashboards,
+  previewWidgetSeries,
+  updateDashboard,
+  updateWidget,
+  type Dashboard,
+  type DashboardSummary,
+  type NewDashboard,
+  type NewWidget,
+  type PreviewWidgetSeriesParams,
+  type Widget,
+  type WidgetSeries,
 } from '../../api/generated';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
 import {createPagedQueryOptions, type PagedQuery} from './paging';

@@ -1,7 +1,20 @@
 import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
-  createApiKey, deleteMetric, deleteMetricPoint, ingestMetricPoints, listApiKeys, listMetricPoints, listMetrics, revokeApiKey,
-  type ApiKey, type CreatedApiKey, type ImportMetricPointsBody, type Metric, type MetricImportResult, type MetricPoint, type NewMetricPoint,
+  createApiKey,
+  deleteMetric,
+  deleteMetricPoint,
+  ingestMetricPoints,
+  listApiKeys,
+  listMetricPoints,
+  listMetrics,
+  revokeApiKey,
+  type ApiKey,
+  type CreatedApiKey,
+  type ImportMetricPointsBody,
+  type Metric,
+  type MetricImportResult,
+  type MetricPoint,
+  type NewMetricPoint,
 } from '../../api/generated';
 import {useAppServices} from '../useAppServices';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
@@ -30,7 +43,10 @@ export function useMetricPoints(metric: Metric): PagedQuery<MetricPoint & {id: s
 }
 
 export function useAddMetricPoint(): ServerMutation<void, NewMetricPoint> {
-  return useServerMutation('metric', point => ingestMetricPoints({points: [point]}), {successMessage: 'Value saved', isErrorHandled: true});
+  return useServerMutation('metric', point => ingestMetricPoints({points: [point]}), {
+    successMessage: 'Value saved',
+    isErrorHandled: true,
+  });
 }
 
 export function useDeleteMetricPoint(metricId: string): ServerMutation<void, MetricPoint> {
@@ -41,7 +57,10 @@ export function useDeleteMetricPoint(metricId: string): ServerMutation<void, Met
 }
 
 export function useDeleteMetric(metricId: string): ServerMutation<void> {
-  return useServerMutation('metric', () => deleteMetric(metricId), {successMessage: 'Metric deleted', isErrorHandled: true});
+  return useServerMutation('metric', () => deleteMetric(metricId), {
+    successMessage: 'Metric deleted',
+    isErrorHandled: true,
+  });
 }
 
 export function useMetricImportPreview(filePath: string, fields: ImportFields): UseQueryResult<MetricImportResult> {
@@ -51,7 +70,8 @@ export function useMetricImportPreview(filePath: string, fields: ImportFields): 
     // An invalidation would upload the file again.
     staleTime: 'static',
     queryKey: ['admin', 'metricImport', filePath, fields],
-    queryFn: () => transfers.uploadFromPath<MetricImportResult>({urlPath: IMPORT_PATH, filePath, fields: {...fields, dryRun: true}}),
+    queryFn: () =>
+      transfers.uploadFromPath<MetricImportResult>({urlPath: IMPORT_PATH, filePath, fields: {...fields, dryRun: true}}),
   });
 }
 

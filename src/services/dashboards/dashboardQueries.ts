@@ -27,6 +27,9 @@ export function createDashboardQueryOptions(dashboardId: string): FetchOptions<D
 }
 
 /** The key holds the range's name instead of its dates, so that the cached series is found on a later day. */
-export function createSeriesQueryOptions({id, metricKey, type, aggregation}: Widget, range: RangeName): FetchOptions<WidgetSeries> {
+export function createSeriesQueryOptions(
+  {id, metricKey, type, aggregation}: Widget,
+  range: RangeName,
+): FetchOptions<WidgetSeries> {
   return {queryKey: ['metric', metricKey, id, type, aggregation, range], queryFn: () => getWidgetSeries(id, {range})};
 }

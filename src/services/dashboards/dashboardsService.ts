@@ -49,8 +49,12 @@ export function createDashboardsService(coreServices: CoreServices): DashboardsS
 
   /** Each entry holds the whole layout. One that may be in transit stays, so that it cannot overtake its successor. */
   function discardSupersededEntries(queueKey: string): void {
-    const earlierEntries = useOutboxStore.getState().entries.filter(entry => entry.queueKey === queueKey).slice(0, -1);
-    const entryInTransit = useConnectionStore.getState().isOnline && earlierEntries.find(({status}) => status === 'pending');
+    const earlierEntries = useOutboxStore
+      .getState()
+      .entries.filter(entry => entry.queueKey === queueKey)
+      .slice(0, -1);
+    const entryInTransit =
+      useConnectionStore.getState().isOnline && earlierEntries.find(({status}) => status === 'pending');
     earlierEntries.filter(entry => entry !== entryInTransit).forEach(entry => outbox.discardEntry(entry.clientId));
   }
 
@@ -60,7 +64,11 @@ export function createDashboardsService(coreServices: CoreServices): DashboardsS
       const {id: dashboardId, title, layout} = changedDashboard;
       const pinnedWidgets = listVisibleWidgets(changedDashboard).filter(({id}) => layout.pinnedWidgetIds.includes(id));
       const queueKey = `layout:${dashboardId}`;
-      outbox.enqueueEntry(LAYOUT_KIND, {queueKey, title: `Customise ${title}`, payload: {dashboardId, layout, pinnedWidgets}});
+      outbox.enqueueEntry(LAYOUT_KIND, {
+        queueKey,
+        title: `Customise ${title}`,
+        payload: {dashboardId, layout, pinnedWidgets},
+      });
       discardSupersededEntries(queueKey);
     },
     start() {

@@ -1,7 +1,12 @@
 import {QueriesObserver, QueryObserver, type QueryClient} from '@tanstack/react-query';
 import type {Widget} from '../../api/generated';
 import type {Unsubscribe} from '../../types/nativeServices';
-import {createDashboardQueryOptions, createSeriesQueryOptions, DEFAULT_RANGE, pinnedWidgetsQueryOptions} from './dashboardQueries';
+import {
+  createDashboardQueryOptions,
+  createSeriesQueryOptions,
+  DEFAULT_RANGE,
+  pinnedWidgetsQueryOptions,
+} from './dashboardQueries';
 
 /** Keeps the queries of pinned widgets active without a screen, so that they are refetched, stored and never evicted. */
 export function observePinnedWidgets(queryClient: QueryClient): Unsubscribe {

@@ -14,7 +14,9 @@ export function subscribeToMetricUpdates({queryClient, realtime}: CoreServices):
 
   function flushChanges(): void {
     const queryKeys = [...changedKeys].map(metricKey => ['metric', metricKey]);
-    const activeQueries = queryKeys.flatMap(queryKey => queryClient.getQueryCache().findAll({queryKey, type: 'active'}));
+    const activeQueries = queryKeys.flatMap(queryKey =>
+      queryClient.getQueryCache().findAll({queryKey, type: 'active'}),
+    );
     const delayMs = Math.max(COALESCING_DELAY_MS, activeQueries.length * DELAY_PER_QUERY_MS);
     changedKeys.clear();
     flushTimer = queryKeys.length > 0 ? setTimeout(flushChanges, delayMs) : undefined;

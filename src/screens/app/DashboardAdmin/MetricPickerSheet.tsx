@@ -19,7 +19,9 @@ export interface MetricPickerSheetProps {
 
 /** Offers the task metrics before they have points, and the typed text as a new metric. */
 function listOptions(storedKeys: string[], query: string, includesBuiltIn: boolean): {id: string; caption?: string}[] {
-  const taskKeys = [...TASK_METRICS.keys()].filter(key => normalizeForSearch(formatMetricName(key)).includes(normalizeForSearch(query)));
+  const taskKeys = [...TASK_METRICS.keys()].filter(key =>
+    normalizeForSearch(formatMetricName(key)).includes(normalizeForSearch(query)),
+  );
   const options = [...new Set([...taskKeys, ...storedKeys])]
     .filter(key => includesBuiltIn || !findBuiltInMetric(key))
     .map(key => ({id: key, caption: findBuiltInMetric(key) && 'Built in'}));
@@ -27,7 +29,11 @@ function listOptions(storedKeys: string[], query: string, includesBuiltIn: boole
   return isNewKey ? [{id: query, caption: 'New metric'}, ...options] : options;
 }
 
-export default function MetricPickerSheet({metricKey, includesBuiltIn = false, onPick}: MetricPickerSheetProps): ReactElement {
+export default function MetricPickerSheet({
+  metricKey,
+  includesBuiltIn = false,
+  onPick,
+}: MetricPickerSheetProps): ReactElement {
   const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
   const metricsQuery = useMetrics(query);
@@ -39,7 +45,13 @@ export default function MetricPickerSheet({metricKey, includesBuiltIn = false, o
       </View>
       <QueryList
         query={{...metricsQuery, data: storedKeys && listOptions(storedKeys, query, includesBuiltIn)}}
-        emptyState={<EmptyState icon="chart-timeline-variant" title="Name a new metric" message="Type a name above, such as revenue." />}
+        emptyState={
+          <EmptyState
+            icon="chart-timeline-variant"
+            title="Name a new metric"
+            message="Type a name above, such as revenue."
+          />
+        }
         renderItem={({id, caption}) => (
           <ChoiceRow
             role="radio"

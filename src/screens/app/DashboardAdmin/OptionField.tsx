@@ -9,12 +9,19 @@ interface OptionFieldProps<Value extends string> extends Omit<SelectFieldProps, 
   onChange: (value: Value) => void;
 }
 
-export default function OptionField<Value extends string>({options, value, onChange, ...fieldProps}: OptionFieldProps<Value>): ReactElement {
+export default function OptionField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: OptionFieldProps<Value>): ReactElement {
   return (
     <SelectField
       {...fieldProps}
       valueLabel={options.find(option => option.value === value)?.label}
-      onPress={() => openSheet(<OptionPickerSheet title={fieldProps.label} options={options} value={value} onPick={onChange} />)}
+      onPress={() =>
+        openSheet(<OptionPickerSheet title={fieldProps.label} options={options} value={value} onPick={onChange} />)
+      }
     />
   );
 }

@@ -12,7 +12,10 @@ import UnsavedLayoutNotice from './UnsavedLayoutNotice';
 export default function CustomiseDashboardScreen({route}: RootScreenProps<'CustomiseDashboard'>): ReactElement {
   const dashboardQuery = useDashboard(route.params.dashboardId);
   return (
-    <ScreenLayout title="Customise" subtitle={getVisibleData(dashboardQuery)?.title} offlineNote="Changes reach your other devices when you reconnect">
+    <ScreenLayout
+      title="Customise"
+      subtitle={getVisibleData(dashboardQuery)?.title}
+      offlineNote="Changes reach your other devices when you reconnect">
       <QueryView query={dashboardQuery}>
         {dashboard => (
           <ScrollContent isForm>

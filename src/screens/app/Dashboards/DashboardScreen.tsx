@@ -15,7 +15,12 @@ export default function DashboardScreen({navigation, route}: RootScreenProps<'Da
       offlineNote={view.offlineNote}
       actions={
         Boolean(dashboard?.widgets.length) && (
-          <IconButton icon="tune-variant" label="Customise" color="on-brand" onPress={() => navigation.navigate('CustomiseDashboard', route.params)} />
+          <IconButton
+            icon="tune-variant"
+            label="Customise"
+            color="on-brand"
+            onPress={() => navigation.navigate('CustomiseDashboard', route.params)}
+          />
         )
       }>
       <DashboardDetail view={view} />

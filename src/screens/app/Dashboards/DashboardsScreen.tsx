@@ -30,14 +30,20 @@ export default function DashboardsScreen(): ReactElement {
         <DashboardRow
           dashboard={dashboard}
           isSelected={dashboard.id === selectedId}
-          onPress={() => (isSplit ? setPressedId(dashboard.id) : navigation.navigate('Dashboard', {dashboardId: dashboard.id}))}
+          onPress={() =>
+            isSplit ? setPressedId(dashboard.id) : navigation.navigate('Dashboard', {dashboardId: dashboard.id})
+          }
         />
       )}
     />
   );
   return (
     <TabScreenLayout title="Dashboards" offlineNote={view.offlineNote}>
-      {selectedId ? <SplitLayout detail={<DashboardDetail key={selectedId} view={view} hasTitle />}>{list}</SplitLayout> : list}
+      {selectedId ? (
+        <SplitLayout detail={<DashboardDetail key={selectedId} view={view} hasTitle />}>{list}</SplitLayout>
+      ) : (
+        list
+      )}
     </TabScreenLayout>
   );
 }

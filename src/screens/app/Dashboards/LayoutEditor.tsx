@@ -61,7 +61,12 @@ export default function LayoutEditor({dashboard}: LayoutEditorProps): ReactEleme
       {visibleWidgets.length > 0 && <RowGroup caption="On your dashboard">{visibleWidgets.map(renderRow)}</RowGroup>}
       {hiddenWidgets.length > 0 && <RowGroup caption="More widgets">{hiddenWidgets.map(renderRow)}</RowGroup>}
       {(widgetOrder.length > 0 || hiddenWidgets.length > 0) && (
-        <Button variant="link" icon="restore" label="Restore the original layout" onPress={() => changeLayout({widgetOrder: [], hidden: []})} />
+        <Button
+          variant="link"
+          icon="restore"
+          label="Restore the original layout"
+          onPress={() => changeLayout({widgetOrder: [], hidden: []})}
+        />
       )}
     </>
   );

@@ -22,12 +22,20 @@ export default function NoWidgetsState({dashboard}: NoWidgetsStateProps): ReactE
       />
     );
   }
-  const addAction = {label: 'Add a widget', needsConnection: true, onPress: () => navigation.navigate('WidgetEditor', params)};
+  const addAction = {
+    label: 'Add a widget',
+    needsConnection: true,
+    onPress: () => navigation.navigate('WidgetEditor', params),
+  };
   return (
     <EmptyState
       icon="chart-box-plus-outline"
       title="No widgets yet"
-      message={canAdminister ? 'Each widget shows one metric as a number or a chart.' : 'They appear here when an administrator adds them.'}
+      message={
+        canAdminister
+          ? 'Each widget shows one metric as a number or a chart.'
+          : 'They appear here when an administrator adds them.'
+      }
       action={canAdminister ? addAction : undefined}
     />
   );

@@ -18,7 +18,11 @@ export default function UnsavedLayoutNotice({dashboardId}: UnsavedLayoutNoticePr
   }
   return (
     <View>
-      <Notice tone="danger" icon="alert-circle-outline" message={`Your layout was not saved. ${ERROR_MESSAGES[entry.errorCode]}`} />
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        message={`Your layout was not saved. ${ERROR_MESSAGES[entry.errorCode]}`}
+      />
       <View className="flex-row justify-end">
         <Button variant="link" label="Discard" onPress={() => outbox.discardEntry(entry.clientId)} />
         <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(entry.clientId)} />

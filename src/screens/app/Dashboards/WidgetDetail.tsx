@@ -29,7 +29,9 @@ interface WidgetDetailProps {
 function toTableRows(series: WidgetSeries, isPie: boolean): TableRow[] {
   if (isPie) {
     const rows = series.points.map(({label, value}, index) => ({id: String(index), label: label ?? NO_LABEL, value}));
-    return series.omittedValue === null ? rows : [...rows, {id: 'omitted', label: 'All others', value: series.omittedValue}];
+    return series.omittedValue === null
+      ? rows
+      : [...rows, {id: 'omitted', label: 'All others', value: series.omittedValue}];
   }
   const {formatBucket, getBucketIndex} = createBucketAxis(series);
   return series.points.map(({date, value}) => ({id: date, label: formatBucket(getBucketIndex(date)), value})).reverse();

@@ -25,7 +25,12 @@ export default function WidgetScreen({route: {params}}: RootScreenProps<'Widget'
           widget ? (
             <WidgetDetail widget={widget} range={range} onRangeChange={setRange} />
           ) : (
-            <EmptyState icon="eye-off-outline" tone="warning" title="No longer available" message="An administrator deleted this widget." />
+            <EmptyState
+              icon="eye-off-outline"
+              tone="warning"
+              title="No longer available"
+              message="An administrator deleted this widget."
+            />
           )
         }
       </QueryView>

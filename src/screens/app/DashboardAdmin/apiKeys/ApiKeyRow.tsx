@@ -14,7 +14,9 @@ interface ApiKeyRowProps {
   apiKey: ApiKey;
 }
 
-export default function ApiKeyRow({apiKey: {id, name, secretSuffix, lastUsedAt, revokedAt}}: ApiKeyRowProps): ReactElement {
+export default function ApiKeyRow({
+  apiKey: {id, name, secretSuffix, lastUsedAt, revokedAt},
+}: ApiKeyRowProps): ReactElement {
   const revokeApiKey = useRevokeApiKey();
 
   function confirmRevocation(): void {
@@ -34,10 +36,15 @@ export default function ApiKeyRow({apiKey: {id, name, secretSuffix, lastUsedAt, 
   return (
     <ListRow
       title={name}
-      caption={joinCaption(`Ends in ${secretSuffix}`, lastUsedAt ? `Used ${formatAge(lastUsedAt, Date.now())}` : 'Never used')}
+      caption={joinCaption(
+        `Ends in ${secretSuffix}`,
+        lastUsedAt ? `Used ${formatAge(lastUsedAt, Date.now())}` : 'Never used',
+      )}
       leading={<IconDisc icon="key-outline" tone={revokedAt ? 'neutral' : 'warning'} />}
       trailing={revokedAt !== null && <StatusChip label="Revoked" tone="neutral" />}
-      accessory={revokedAt === null && <Button variant="link" label="Revoke" needsConnection onPress={confirmRevocation} />}
+      accessory={
+        revokedAt === null && <Button variant="link" label="Revoke" needsConnection onPress={confirmRevocation} />
+      }
     />
   );
 }

@@ -32,7 +32,9 @@ export default function NewSecretCard({apiKey, onDone}: NewSecretCardProps): Rea
           {apiKey.secret}
         </Text>
         <Button icon="content-copy" label="Copy key" onPress={copySecret} />
-        <Text selectable variant="caption">{`The other system sends its values to ${getServerUrl()}/metrics/points with this key.`}</Text>
+        <Text
+          selectable
+          variant="caption">{`The other system sends its values to ${getServerUrl()}/metrics/points with this key.`}</Text>
       </Card>
       <Button variant="secondary" label="Done" onPress={onDone} />
     </ScrollContent>

@@ -13,7 +13,9 @@ import AdminDashboardDetail from './AdminDashboardDetail';
 
 export default function AdminDashboardsScreen({navigation}: RootScreenProps<'AdminDashboards'>): ReactElement {
   const dashboardsQuery = useManagedDashboards();
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(dashboardId => navigation.navigate('AdminDashboard', {dashboardId}));
+  const {selectedId, openDetail, clearSelection} = useDetailSelection(dashboardId =>
+    navigation.navigate('AdminDashboard', {dashboardId}),
+  );
   return (
     <ScreenLayout title="Manage dashboards">
       <SplitLayout
@@ -21,17 +23,29 @@ export default function AdminDashboardsScreen({navigation}: RootScreenProps<'Adm
           selectedId ? (
             <AdminDashboardDetail key={selectedId} dashboardId={selectedId} onDeleted={clearSelection} />
           ) : (
-            <EmptyState icon="chart-box-outline" title="Choose a dashboard" message="Its audience and widgets appear here." />
+            <EmptyState
+              icon="chart-box-outline"
+              title="Choose a dashboard"
+              message="Its audience and widgets appear here."
+            />
           )
         }>
         <QueryList
           query={dashboardsQuery}
           emptyState={<NoDashboardsState />}
           renderItem={dashboard => (
-            <DashboardRow dashboard={dashboard} isSelected={dashboard.id === selectedId} onPress={() => openDetail(dashboard.id)} />
+            <DashboardRow
+              dashboard={dashboard}
+              isSelected={dashboard.id === selectedId}
+              onPress={() => openDetail(dashboard.id)}
+            />
           )}
         />
-        <FloatingButton label="New dashboard" needsConnection onPress={() => navigation.navigate('DashboardEditor', {})} />
+        <FloatingButton
+          label="New dashboard"
+          needsConnection
+          onPress={() => navigation.navigate('DashboardEditor', {})}
+        />
       </SplitLayout>
     </ScreenLayout>
   );

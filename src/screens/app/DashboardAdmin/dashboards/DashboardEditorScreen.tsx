@@ -37,12 +37,26 @@ export default function DashboardEditorScreen({navigation, route}: RootScreenPro
   return (
     <ScreenLayout title={dashboardId ? 'Title and audience' : 'New dashboard'}>
       <ScrollContent isForm>
-        <FormTextField control={control} name="title" rule={createRequiredRule('Enter a title.')} label="Title" isRequired icon="chart-box-outline" placeholder="Such as Sales" />
+        <FormTextField
+          control={control}
+          name="title"
+          rule={createRequiredRule('Enter a title.')}
+          label="Title"
+          isRequired
+          icon="chart-box-outline"
+          placeholder="Such as Sales"
+        />
         <Controller
           control={control}
           name="minimumRole"
           render={({field}) => (
-            <OptionField label="Who can see it" icon="account-eye-outline" options={ROLE_OPTIONS} value={field.value} onChange={field.onChange} />
+            <OptionField
+              label="Who can see it"
+              icon="account-eye-outline"
+              options={ROLE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
           )}
         />
         <Controller

@@ -24,7 +24,11 @@ interface ImportColumnsProps {
 
 /** The columns that are imported. Each can be exchanged for one that is not in use. */
 export default function ImportColumns({preview, onChange}: ImportColumnsProps): ReactElement {
-  const selection = {dateColumn: preview.dateColumn, valueColumn: preview.valueColumn, labelColumn: preview.labelColumn ?? ''};
+  const selection = {
+    dateColumn: preview.dateColumn,
+    valueColumn: preview.valueColumn,
+    labelColumn: preview.labelColumn ?? '',
+  };
   return (
     <RowGroup caption="Columns">
       {COLUMN_FIELDS.slice(0, preview.columnNames.length).map(({field, title, icon}) => {
@@ -33,7 +37,12 @@ export default function ImportColumns({preview, onChange}: ImportColumnsProps): 
           .map(name => ({value: name, label: name}));
         const options = field === 'labelColumn' ? [NO_COLUMN_OPTION, ...columnOptions] : columnOptions;
         const picker = (
-          <OptionPickerSheet title={title} options={options} value={selection[field]} onPick={name => onChange({...selection, [field]: name})} />
+          <OptionPickerSheet
+            title={title}
+            options={options}
+            value={selection[field]}
+            onPick={name => onChange({...selection, [field]: name})}
+          />
         );
         return (
           <ListRow

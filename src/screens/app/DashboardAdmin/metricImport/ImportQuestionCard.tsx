@@ -27,7 +27,10 @@ interface ImportQuestionCardProps {
   onChoose: (value: string) => void;
 }
 
-function describeOption({field}: ImportQuestion, {value, example}: ImportQuestionOptionsItem): {title: string; caption: string} {
+function describeOption(
+  {field}: ImportQuestion,
+  {value, example}: ImportQuestionOptionsItem,
+): {title: string; caption: string} {
   const formatLabel = FORMAT_LABELS[value] ?? value;
   if (field === 'dateOrder') {
     return {title: formatLabel, caption: `It means ${formatPointTime({date: example.slice(0, 10), time: null})}`};
@@ -51,7 +54,13 @@ export default function ImportQuestionCard({question, onChoose}: ImportQuestionC
       )}
       <RowGroup>
         {options.map(option => (
-          <ListRow key={option.value} {...describeOption(question, option)} hasChevron needsConnection onPress={() => onChoose(option.value)} />
+          <ListRow
+            key={option.value}
+            {...describeOption(question, option)}
+            hasChevron
+            needsConnection
+            onPress={() => onChoose(option.value)}
+          />
         ))}
       </RowGroup>
     </View>

@@ -36,12 +36,18 @@ export default function MetricImportReview({filePath, metricKey, onImported}: Me
     if (!preview) {
       return <QueryFallback query={previewQuery} skeleton={<RowsSkeleton />} />;
     }
-    const skippedNote = skippedCount > 0 ? `${formatCount(skippedCount, 'row')} without a value of ${skippedCount === 1 ? 'its' : 'their'} own will be skipped. ` : '';
+    const skippedNote =
+      skippedCount > 0
+        ? `${formatCount(skippedCount, 'row')} without a value of ${skippedCount === 1 ? 'its' : 'their'} own will be skipped. `
+        : '';
     return (
       <>
         <ImportColumns preview={preview} onChange={addChoices} />
         {importedCount > 0 && (
-          <RowGroup caption={importedCount > preview.rows.length ? 'The first rows, as they were read' : 'The rows as they were read'}>
+          <RowGroup
+            caption={
+              importedCount > preview.rows.length ? 'The first rows, as they were read' : 'The rows as they were read'
+            }>
             {preview.rows.map(row => (
               <PointRow key={row.rowNumber} point={row} note={`Row ${row.rowNumber}`} />
             ))}
@@ -63,7 +69,9 @@ export default function MetricImportReview({filePath, metricKey, onImported}: Me
   return (
     <>
       {renderResult()}
-      {Object.keys(choices).length > 0 && <Button variant="link" icon="restore" label="Undo my choices" onPress={() => setChoices({})} />}
+      {Object.keys(choices).length > 0 && (
+        <Button variant="link" icon="restore" label="Undo my choices" onPress={() => setChoices({})} />
+      )}
     </>
   );
 }

@@ -31,7 +31,12 @@ export default function MetricImportScreen({navigation, route}: RootScreenProps<
               />
             </RowGroup>
             <MetricField metricKey={metricKey} onPick={setPickedKey} />
-            <MetricImportReview key={file.path} filePath={file.path} metricKey={metricKey} onImported={navigation.goBack} />
+            <MetricImportReview
+              key={file.path}
+              filePath={file.path}
+              metricKey={metricKey}
+              onImported={navigation.goBack}
+            />
           </>
         ) : (
           <EmptyState

@@ -11,8 +11,21 @@ export default function AddValuesButtons({metricKey}: AddValuesButtonsProps): Re
   const navigation = useNavigation();
   return (
     <View className="flex-row gap-3">
-      <Button className="flex-1" icon="plus" label="Add a value" needsConnection onPress={() => navigation.navigate('NewMetricPoint', {metricKey})} />
-      <Button className="flex-1" variant="secondary" icon="file-upload-outline" label="Import CSV" needsConnection onPress={() => navigation.navigate('MetricImport', {metricKey})} />
+      <Button
+        className="flex-1"
+        icon="plus"
+        label="Add a value"
+        needsConnection
+        onPress={() => navigation.navigate('NewMetricPoint', {metricKey})}
+      />
+      <Button
+        className="flex-1"
+        variant="secondary"
+        icon="file-upload-outline"
+        label="Import CSV"
+        needsConnection
+        onPress={() => navigation.navigate('MetricImport', {metricKey})}
+      />
     </View>
   );
 }

@@ -26,7 +26,11 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
       <SplitLayout
         detail={
           selectedMetric ? (
-            <MetricDetail key={selectedMetric.id} metric={selectedMetric} onDeleted={() => setSelectedMetric(undefined)} />
+            <MetricDetail
+              key={selectedMetric.id}
+              metric={selectedMetric}
+              onDeleted={() => setSelectedMetric(undefined)}
+            />
           ) : (
             <EmptyState icon="chart-timeline-variant" title="Choose a metric" message="Its values appear here." />
           )
@@ -43,7 +47,11 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
             <EmptyState
               icon={query ? 'magnify' : 'chart-timeline-variant'}
               title={query ? 'No matches' : 'No metrics yet'}
-              message={query ? 'Try another word.' : 'Add a value, import a spreadsheet, or let another system send values with an API key.'}
+              message={
+                query
+                  ? 'Try another word.'
+                  : 'Add a value, import a spreadsheet, or let another system send values with an API key.'
+              }
             />
           }
           renderItem={metric => (
@@ -53,7 +61,12 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
                 metric.isBuiltIn && 'Built in',
                 metric.newestPointAt ? `Newest: ${formatDayAndTime(metric.newestPointAt)}` : 'No values',
               )}
-              leading={<IconDisc icon={metric.isBuiltIn ? 'autorenew' : 'chart-timeline-variant'} tone={metric.isBuiltIn ? 'success' : 'accent'} />}
+              leading={
+                <IconDisc
+                  icon={metric.isBuiltIn ? 'autorenew' : 'chart-timeline-variant'}
+                  tone={metric.isBuiltIn ? 'success' : 'accent'}
+                />
+              }
               hasChevron
               isSelected={isTablet && metric.id === selectedMetric?.id}
               onPress={() => (isTablet ? setSelectedMetric(metric) : navigation.navigate('AdminMetric', {metric}))}

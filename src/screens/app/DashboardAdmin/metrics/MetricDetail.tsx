@@ -44,7 +44,9 @@ export default function MetricDetail({metric, onDeleted}: MetricDetailProps): Re
   }
 
   function renderDeleteButton(label: string, onPress: () => void): ReactElement | null {
-    return metric.isBuiltIn ? null : <IconButton icon="trash-can-outline" label={label} isDisabled={!isOnline} onPress={onPress} />;
+    return metric.isBuiltIn ? null : (
+      <IconButton icon="trash-can-outline" label={label} isDisabled={!isOnline} onPress={onPress} />
+    );
   }
 
   return (
@@ -55,7 +57,9 @@ export default function MetricDetail({metric, onDeleted}: MetricDetailProps): Re
           <RowGroup>
             <ListRow
               title={formatMetricName(metric.key)}
-              caption={metric.isBuiltIn ? 'Portico keeps this up to date' : "Times are in your organisation's time zone"}
+              caption={
+                metric.isBuiltIn ? 'Portico keeps this up to date' : "Times are in your organisation's time zone"
+              }
               leading={<IconDisc icon="chart-timeline-variant" />}
               accessory={renderDeleteButton('Delete metric', confirmMetricDeletion)}
             />
@@ -63,11 +67,15 @@ export default function MetricDetail({metric, onDeleted}: MetricDetailProps): Re
           {!metric.isBuiltIn && <AddValuesButtons metricKey={metric.key} />}
         </>
       }
-      emptyState={<EmptyState icon="chart-timeline-variant" title="No values" message="New values appear here, newest first." />}
+      emptyState={
+        <EmptyState icon="chart-timeline-variant" title="No values" message="New values appear here, newest first." />
+      }
       renderItem={point => (
         <PointRow
           point={point}
-          accessory={renderDeleteButton(`Delete the value of ${joinCaption(formatPointTime(point), point.label)}`, () => confirmPointDeletion(point))}
+          accessory={renderDeleteButton(`Delete the value of ${joinCaption(formatPointTime(point), point.label)}`, () =>
+            confirmPointDeletion(point),
+          )}
         />
       )}
     />

@@ -29,13 +29,24 @@ interface PointForm {
 
 /** `ts` has no offset, so the server reads it in the organisation's time zone. */
 function toNewPoint({metricKey, valueText, date, time, label}: PointForm): NewMetricPoint {
-  return {metricKey, label, value: Number(parseTypedNumber(valueText)), ts: time ? `${date}T${formatTime(time)}` : date};
+  return {
+    metricKey,
+    label,
+    value: Number(parseTypedNumber(valueText)),
+    ts: time ? `${date}T${formatTime(time)}` : date,
+  };
 }
 
 export default function NewMetricPointScreen({navigation, route}: RootScreenProps<'NewMetricPoint'>): ReactElement {
   const addPoint = useAddMetricPoint();
   const {control, handleSubmit, formState} = useForm<PointForm>({
-    defaultValues: {metricKey: route.params.metricKey ?? '', valueText: '', date: toPlainDate(new Date()), time: null, label: ''},
+    defaultValues: {
+      metricKey: route.params.metricKey ?? '',
+      valueText: '',
+      date: toPlainDate(new Date()),
+      time: null,
+      label: '',
+    },
   });
   const markSaved = useUnsavedChangesGuard(formState.isDirty);
 
@@ -51,14 +62,31 @@ export default function NewMetricPointScreen({navigation, route}: RootScreenProp
           control={control}
           name="metricKey"
           rules={METRIC_FIELD_RULES}
-          render={({field, fieldState}) => <MetricField metricKey={field.value} errorMessage={fieldState.error?.message} onPick={field.onChange} />}
+          render={({field, fieldState}) => (
+            <MetricField metricKey={field.value} errorMessage={fieldState.error?.message} onPick={field.onChange} />
+          )}
         />
-        <FormTextField control={control} name="valueText" rule={validateTypedNumber} label="Value" isRequired icon="numeric" keyboardType={SIGNED_NUMBER_KEYBOARD} hint="It replaces a value with the same date, time and label." />
+        <FormTextField
+          control={control}
+          name="valueText"
+          rule={validateTypedNumber}
+          label="Value"
+          isRequired
+          icon="numeric"
+          keyboardType={SIGNED_NUMBER_KEYBOARD}
+          hint="It replaces a value with the same date, time and label."
+        />
         <Controller
           control={control}
           name="date"
           render={({field}) => (
-            <DateTimeField mode="date" label="Date" isRequired value={toDate(field.value)} onChange={date => field.onChange(toPlainDate(date))} />
+            <DateTimeField
+              mode="date"
+              label="Date"
+              isRequired
+              value={toDate(field.value)}
+              onChange={date => field.onChange(toPlainDate(date))}
+            />
           )}
         />
         <Controller
@@ -76,7 +104,14 @@ export default function NewMetricPointScreen({navigation, route}: RootScreenProp
             />
           )}
         />
-        <FormTextField control={control} name="label" label="Label" icon="tag-outline" hint="Such as a region or a category. A pie has one slice per label." maxLength={MAX_NAME_LENGTH} />
+        <FormTextField
+          control={control}
+          name="label"
+          label="Label"
+          icon="tag-outline"
+          hint="Such as a region or a category. A pie has one slice per label."
+          maxLength={MAX_NAME_LENGTH}
+        />
         <ErrorNotice error={addPoint.error} />
         <Button
           label="Save value"

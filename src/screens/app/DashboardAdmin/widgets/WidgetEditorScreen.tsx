@@ -42,7 +42,14 @@ export default function WidgetEditorScreen({navigation, route}: RootScreenProps<
           isLoading={saveWidget.isPending}
           onPress={form.handleSubmit(fields => saveWidget.mutate(toWidgetSettings(fields), {onSuccess: leaveEditor}))}
         />
-        {widget && <Button variant="dangerSubtle" label="Delete widget" needsConnection onPress={() => confirmWidgetDeletion(widget.id)} />}
+        {widget && (
+          <Button
+            variant="dangerSubtle"
+            label="Delete widget"
+            needsConnection
+            onPress={() => confirmWidgetDeletion(widget.id)}
+          />
+        )}
       </ScrollContent>
     </ScreenLayout>
   );

@@ -28,7 +28,11 @@ interface WidgetFieldsProps {
 }
 
 export default function WidgetFields({form: {control, getValues, setValue}}: WidgetFieldsProps): ReactElement {
-  const {field: metricField, fieldState: metricState} = useController({control, name: 'metricKey', rules: METRIC_FIELD_RULES});
+  const {field: metricField, fieldState: metricState} = useController({
+    control,
+    name: 'metricKey',
+    rules: METRIC_FIELD_RULES,
+  });
   const {field: typeField} = useController({control, name: 'type'});
 
   function pickMetric(metricKey: string): void {
@@ -47,20 +51,46 @@ export default function WidgetFields({form: {control, getValues, setValue}}: Wid
 
   return (
     <>
-      <MetricField metricKey={metricField.value} includesBuiltIn errorMessage={metricState.error?.message} onPick={pickMetric} />
+      <MetricField
+        metricKey={metricField.value}
+        includesBuiltIn
+        errorMessage={metricState.error?.message}
+        onPick={pickMetric}
+      />
       <FieldFrame label="Show as">
         <SegmentedControl segments={TYPE_SEGMENTS} value={typeField.value} onChange={typeField.onChange} />
       </FieldFrame>
       {metricField.value !== '' && <WidgetPreview control={control} />}
-      <FormTextField control={control} name="title" rule={createRequiredRule('Enter a title.')} label="Title" isRequired icon="format-title" />
+      <FormTextField
+        control={control}
+        name="title"
+        rule={createRequiredRule('Enter a title.')}
+        label="Title"
+        isRequired
+        icon="format-title"
+      />
       <Controller
         control={control}
         name="aggregation"
         render={({field}) => (
-          <OptionField label="Combine values as" icon="sigma" options={AGGREGATION_OPTIONS} value={field.value} onChange={field.onChange} />
+          <OptionField
+            label="Combine values as"
+            icon="sigma"
+            options={AGGREGATION_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
-      <FormTextField control={control} name="unit" label="Unit" icon="ruler" placeholder="Such as €, % or pallets" autoCapitalize="none" maxLength={MAX_UNIT_LENGTH} />
+      <FormTextField
+        control={control}
+        name="unit"
+        label="Unit"
+        icon="ruler"
+        placeholder="Such as €, % or pallets"
+        autoCapitalize="none"
+        maxLength={MAX_UNIT_LENGTH}
+      />
       {typeField.value === 'kpi' && (
         <FormTextField
           control={control}
@@ -77,7 +107,12 @@ export default function WidgetFields({form: {control, getValues, setValue}}: Wid
         name="isLowerBetter"
         render={({field}) => (
           <RowGroup>
-            <SwitchRow title="Lower is better" caption="A fall is good news, as with costs or delays" value={field.value} onChange={field.onChange} />
+            <SwitchRow
+              title="Lower is better"
+              caption="A fall is good news, as with costs or delays"
+              value={field.value}
+              onChange={field.onChange}
+            />
           </RowGroup>
         )}
       />

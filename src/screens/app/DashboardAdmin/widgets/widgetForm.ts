@@ -21,7 +21,11 @@ export function toWidgetForm({targetValue, ...settings}: WidgetSettings = NEW_WI
 
 export function toWidgetSettings({targetText, ...settings}: WidgetForm): WidgetSettings {
   const targetValue = parseTypedNumber(targetText) ?? 0;
-  return {...settings, unit: settings.unit.trim(), targetValue: settings.type === 'kpi' && targetValue > 0 ? targetValue : null};
+  return {
+    ...settings,
+    unit: settings.unit.trim(),
+    targetValue: settings.type === 'kpi' && targetValue > 0 ? targetValue : null,
+  };
 }
 
 export const validateTarget: TextRule = text => {
