@@ -11,6 +11,8 @@ import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
 import type {MetricPoint, WidgetSeries} from '../api/generated';
 import {toDate} from './dates';
 
+const MAX_DAY_COUNT_WITHOUT_YEAR = 330;
+
 const INTERVALS = {
   day: {addBuckets: addDays, countBuckets: differenceInCalendarDays, pattern: 'd MMM yyyy', axisPattern: 'd MMM'},
   month: {
@@ -44,14 +46,17 @@ export function createBucketAxis({
   const {addBuckets, countBuckets, pattern, axisPattern} = INTERVALS[bucketInterval];
   const startDate = toDate(from);
   const isFirstBucketPartial = countBuckets(startDate, addDays(startDate, -1)) === 0;
+  const bucketCount = countBuckets(toDate(to), startDate) + 1;
+  const needsYear = bucketInterval === 'day' && bucketCount > MAX_DAY_COUNT_WITHOUT_YEAR;
   return {
-    bucketCount: countBuckets(toDate(to), startDate) + 1,
+    bucketCount,
     getBucketIndex: date => countBuckets(toDate(date), startDate),
     formatBucket(bucketIndex) {
       const label = format(addBuckets(startDate, bucketIndex), pattern);
       return bucketIndex === 0 && isFirstBucketPartial ? `${label}, from ${format(startDate, 'd MMM')}` : label;
     },
-    formatAxisLabel: bucketIndex => format(addBuckets(startDate, bucketIndex), axisPattern),
+    formatAxisLabel: bucketIndex =>
+      format(addBuckets(startDate, bucketIndex), needsYear ? INTERVALS.month.axisPattern : axisPattern),
   };
 }
 

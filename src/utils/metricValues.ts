@@ -27,10 +27,14 @@ function abbreviateDigits(value: number, significantDigits = MAX_SIGNIFICANT_DIG
   return formatDigits(roundedValue / divisor, significantDigits) + suffix;
 }
 
-/** Adds the sign, and the unit if it is a currency or a percentage. */
+/** Adds the sign, and the unit if it is a currency or a percentage. Money never has just one decimal. */
 function addSymbols(value: number, digits: string, unit: string): string {
   const symbol = CURRENCY_SYMBOLS.get(unit) ?? unit;
-  return `${value < 0 ? '−' : ''}${PREFIX_UNIT.test(symbol) ? symbol : ''}${digits}${unit === '%' ? unit : ''}`;
+  const sign = value < 0 ? '−' : '';
+  if (PREFIX_UNIT.test(symbol)) {
+    return sign + symbol + (/\.\d$/.test(digits) ? `${digits}0` : digits);
+  }
+  return sign + digits + (unit === '%' ? unit : '');
 }
 
 /** Returns a unit such as "pallets", which does not fit beside every figure, or else an empty string. */
@@ -43,9 +47,7 @@ export function formatValue(value: number, unit: string): string {
   const magnitude = Math.abs(value);
   const digits =
     magnitude < 1 ? formatDigits(magnitude, 4) : formatDigits(Number(magnitude.toFixed(magnitude < 10 ? 4 : 2)));
-  const isMoney = CURRENCY_SYMBOLS.has(unit) || PREFIX_UNIT.test(unit);
-  const paddedDigits = isMoney && /\.\d$/.test(digits) ? `${digits}0` : digits;
-  return `${addSymbols(value, paddedDigits, unit)} ${getUnitWord(unit)}`.trim();
+  return `${addSymbols(value, digits, unit)} ${getUnitWord(unit)}`.trim();
 }
 
 /** A stored value, without rounding. */

@@ -14,7 +14,7 @@ import {writePoints, type Point} from '../../src/modules/metrics/writePoints.ts'
 import {createDailyPoints, listPastDays} from './metrics.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
-const HISTORY_DAY_COUNT = 480;
+const HISTORY_DAY_COUNT = 730;
 
 type DemoWidget = Pick<NewWidget, 'title' | 'type' | 'metricKey'> & Partial<NewWidget> & {pinnedBy?: DemoUsername[]};
 

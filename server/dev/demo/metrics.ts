@@ -40,8 +40,10 @@ export function listPastDays(now: DateTime, dayCount: number): DateTime[] {
 export function createDailyPoints(day: DateTime, deviation = 0): Point[] {
   const dayNumber = Math.round(day.toMillis() / 86_400_000);
   return DEMO_SERIES.map(({metricKey, label = '', baseValue, variation, fractionDigits = 0}, index) => {
-    const trend = 0.8 * Math.sin(dayNumber / 23 + index) + 0.4 * Math.sin(dayNumber / 4 + index * 2);
-    const value = baseValue * (1 + variation * (trend + deviation + 0.7 * computeNoise(dayNumber + index * 1000)));
+    // The labels of one metric rise and fall together.
+    const phase = DEMO_SERIES.findIndex(series => series.metricKey === metricKey);
+    const trend = Math.sin(dayNumber / 67 + phase) + 0.5 * Math.sin(dayNumber / 7 + phase * 2);
+    const value = baseValue * (1 + variation * (trend + deviation + 0.4 * computeNoise(dayNumber + index * 1000)));
     return {
       metricKey,
       label,

@@ -7,7 +7,7 @@ import {CHARACTER_WIDTH_RATIO, type PlotLayout} from './plotLayout';
 import {selectLabelIndexes} from './scale';
 
 // The width that one date label needs with its spacing, relative to the font size.
-const DATE_LABEL_SPACING_RATIO = 7.5;
+const DATE_LABEL_SPACING_RATIO = 7;
 
 interface ChartAxesProps {
   layout: PlotLayout;

@@ -16,10 +16,12 @@ interface KpiFigureProps {
 
 export default function KpiFigure({widget, series, value}: KpiFigureProps): ReactElement {
   const getColor = useSeriesColor();
+  // Neighbouring tiles alternate between the blue and the violet of the series colours.
+  const colorIndex = widget.sortIndex % 2 === 0 ? 0 : 3;
   const unitWord = getUnitWord(widget.unit);
   const isUnitInTitle = widget.title.toLowerCase().split(' ').includes(unitWord.toLowerCase());
   return (
-    <View className="grow justify-between gap-1">
+    <View className="grow justify-between gap-1 pb-0.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-1">
         <Text variant="screenTitle">
           {formatCompactValue(value, widget.unit)}
@@ -27,7 +29,7 @@ export default function KpiFigure({widget, series, value}: KpiFigureProps): Reac
         </Text>
         <ChangeChip widget={widget} series={series} />
       </View>
-      <Sparkline values={series.points.map(point => point.value)} color={getColor(widget.sortIndex)} />
+      <Sparkline values={series.points.map(point => point.value)} color={getColor(colorIndex)} />
     </View>
   );
 }

@@ -5,11 +5,10 @@ import PieChart, {type PieItem} from '../charts/PieChart';
 import TimeChart from '../charts/TimeChart';
 import {useSeriesColor} from '../charts/useSeriesColor';
 import type {WidgetSettings} from './arrangeWidgets';
+import {NO_LABEL, OTHER_LABELS} from './widgetLabels';
 
 const MAX_SLICE_COUNT = 8;
 const MAX_PIE_DIAMETER = 220;
-
-export const NO_LABEL = 'No label';
 
 interface WidgetChartProps {
   widget: WidgetSettings;
@@ -24,7 +23,7 @@ function toPieItems({points, omittedValue}: WidgetSeries): PieItem[] {
     return items;
   }
   const otherValue = items.slice(MAX_SLICE_COUNT - 1).reduce((total, item) => total + item.value, omittedValue ?? 0);
-  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: 'All others', value: otherValue}];
+  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: OTHER_LABELS, value: otherValue}];
 }
 
 /** A KPI is drawn as a line. */
@@ -43,7 +42,7 @@ export default function WidgetChart({widget, series, height}: WidgetChartProps):
       points={series.points.map(({date, value}) => ({bucketIndex: bucketAxis.getBucketIndex(date), value}))}
       bucketAxis={bucketAxis}
       unit={widget.unit}
-      color={getColor(widget.sortIndex)}
+      color={getColor(0)}
       height={height}
     />
   );

@@ -1,14 +1,9 @@
-import type {Aggregation, DashboardSummary, RangeName, Role, WidgetType} from '../../api/generated';
+import type {Aggregation, DashboardSummary, Role, WidgetType} from '../../api/generated';
 import {formatCount, joinCaption} from '../../utils/text';
 import type {IconName} from '../primitives/Icon';
 
-export const RANGE_SEGMENTS: {value: RangeName; label: string}[] = [
-  {value: '7d', label: '7 days'},
-  {value: '30d', label: '30 days'},
-  {value: '90d', label: '90 days'},
-  {value: '1y', label: '1 year'},
-  {value: 'all', label: 'All'},
-];
+export const NO_LABEL = 'No label';
+export const OTHER_LABELS = 'All others';
 
 export const WIDGET_TYPES: Record<WidgetType, {label: string; icon: IconName}> = {
   kpi: {label: 'Number', icon: 'numeric'},

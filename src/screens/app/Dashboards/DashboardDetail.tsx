@@ -2,10 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import WidgetGrid from '../../../components/dashboards/WidgetGrid';
-import {RANGE_SEGMENTS} from '../../../components/dashboards/widgetLabels';
+import RangeControl from '../../../components/dashboards/RangeControl';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
-import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import Text from '../../../components/primitives/Text';
 import QueryView from '../../../components/states/QueryView';
 import {listVisibleWidgets} from '../../../utils/dashboardLayout';
@@ -44,7 +43,7 @@ export default function DashboardDetail({view, hasTitle = false}: DashboardDetai
             <UnsavedLayoutNotice dashboardId={dashboard.id} />
             {widgets.length > 0 ? (
               <>
-                <SegmentedControl segments={RANGE_SEGMENTS} value={view.range} onChange={view.setRange} />
+                <RangeControl value={view.range} onChange={view.setRange} />
                 <WidgetGrid widgets={widgets} range={view.range} />
               </>
             ) : (

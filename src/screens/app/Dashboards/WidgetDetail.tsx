@@ -1,10 +1,9 @@
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {RangeName, Widget, WidgetSeries} from '../../../api/generated';
-import {NO_LABEL} from '../../../components/dashboards/WidgetChart';
-import {RANGE_SEGMENTS} from '../../../components/dashboards/widgetLabels';
+import {NO_LABEL, OTHER_LABELS} from '../../../components/dashboards/widgetLabels';
+import RangeControl from '../../../components/dashboards/RangeControl';
 import SectionTitle from '../../../components/primitives/SectionTitle';
-import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import Text from '../../../components/primitives/Text';
 import {getVisibleData} from '../../../components/states/queryData';
 import QueryList from '../../../components/states/QueryList';
@@ -31,7 +30,7 @@ function toTableRows(series: WidgetSeries, isPie: boolean): TableRow[] {
     const rows = series.points.map(({label, value}, index) => ({id: String(index), label: label ?? NO_LABEL, value}));
     return series.omittedValue === null
       ? rows
-      : [...rows, {id: 'omitted', label: 'All others', value: series.omittedValue}];
+      : [...rows, {id: 'omitted', label: OTHER_LABELS, value: series.omittedValue}];
   }
   const {formatBucket, getBucketIndex} = createBucketAxis(series);
   return series.points.map(({date, value}) => ({id: date, label: formatBucket(getBucketIndex(date)), value})).reverse();
@@ -49,7 +48,7 @@ export default function WidgetDetail({widget, range, onRangeChange}: WidgetDetai
       emptyState={null}
       header={
         <>
-          <SegmentedControl segments={RANGE_SEGMENTS} value={range} onChange={onRangeChange} />
+          <RangeControl value={range} onChange={onRangeChange} />
           <WidgetSummaryCard widget={widget} query={seriesQuery} />
           {rows.length > 0 && <SectionTitle>{`By ${isPie ? 'label' : series?.bucketInterval}`}</SectionTitle>}
         </>

@@ -37,9 +37,7 @@ export default function MetricImportReview({filePath, metricKey, onImported}: Me
       return <QueryFallback query={previewQuery} skeleton={<RowsSkeleton />} />;
     }
     const skippedNote =
-      skippedCount > 0
-        ? `${formatCount(skippedCount, 'row')} without a value of ${skippedCount === 1 ? 'its' : 'their'} own will be skipped. `
-        : '';
+      skippedCount > 0 ? `${formatCount(skippedCount, 'row')} will be skipped (no value, or a total). ` : '';
     return (
       <>
         <ImportColumns preview={preview} onChange={addChoices} />

@@ -2,9 +2,8 @@ import {useState, type ReactElement} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {View} from 'react-native';
 import WidgetCard from '../../../../components/dashboards/WidgetCard';
-import {RANGE_SEGMENTS} from '../../../../components/dashboards/widgetLabels';
+import RangeControl from '../../../../components/dashboards/RangeControl';
 import FieldFrame from '../../../../components/forms/FieldFrame';
-import SegmentedControl from '../../../../components/primitives/SegmentedControl';
 import {useWidgetPreview} from '../../../../hooks/queries/managedDashboards';
 import {DEFAULT_RANGE} from '../../../../services/dashboards/dashboardQueries';
 import {toWidgetSettings, type WidgetForm} from './widgetForm';
@@ -22,7 +21,7 @@ export default function WidgetPreview({control}: WidgetPreviewProps): ReactEleme
     <FieldFrame label="Preview">
       <View className="gap-3">
         <WidgetCard widget={widget} query={previewQuery} />
-        <SegmentedControl segments={RANGE_SEGMENTS} value={range} onChange={setRange} />
+        <RangeControl value={range} onChange={setRange} />
       </View>
     </FieldFrame>
   );

@@ -1,0 +1,119 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import WidgetCard from './WidgetCard';
+
+const WIDGET = {title: 'Revenue', type: 'line', unit: '€', targetValue: null, isLowerBetter: false, sortIndex: 0};
+const SERIES = {
+  from: '2026-03-01',
+  to: '2026-03-03',
+  bucketInterval: 'day',
+  points: [
+    {date: '2026-03-01', value: 300, label: 'Lyon'},
+    {date: '2026-03-02', value: 100, label: 'Porto'},
+    {date: '2026-03-03', value: -50, label: null},
+  ],
+  currentValue: 350,
+  previousValue: 280,
+  omittedValue: null,
+  newestPointAt: '2026-03-03T00:00:00Z',
+};
+
+function renderCard(widget, series) {
+  const query = {data: {...SERIES, ...series}, error: null};
+  render(<WidgetCard widget={{...WIDGET, ...widget}} query={query} />, {wrapper: GestureHandlerRootView});
+}
+
+function renderChart(type = 'line') {
+  renderCard({type});
+  const chart = screen.getByRole('adjustable');
+  fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 330, height: 160}}});
+  return chart;
+}
+
+function fireGesture(testId, positions) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), positions));
+}
+
+test.each(['line', 'bar'])("a tap on a %s chart shows the nearest point's tooltip", type => {
+  const chart = renderChart(type);
+
+  fireGesture('chart-tap', [{x: 170}]);
+
+  expect(chart).toHaveTextContent(/€100.*2 Mar 2026/);
+});
+
+test('a second tap on the point hides the tooltip', () => {
+  renderChart();
+  fireGesture('chart-tap', [{x: 170}]);
+
+  fireGesture('chart-tap', [{x: 175}]);
+
+  expect(screen.queryByText('2 Mar 2026')).toBeNull();
+});
+
+test('the tooltip follows a drag', () => {
+  renderChart();
+
+  fireGesture('chart-pan', [{x: 60}, {x: 70}, {x: 200}, {x: 320}, {x: 320}]);
+
+  expect(screen.getByText('3 Mar 2026')).toBeVisible();
+});
+
+test.each([
+  [[], '−€50, 3 Mar 2026'],
+  [['decrement'], '€100, 2 Mar 2026'],
+  [['decrement', 'decrement', 'decrement'], '€300, 1 Mar 2026'],
+  [['decrement', 'increment'], '−€50, 3 Mar 2026'],
+])('after the screen reader actions %j the chart announces "%s"', (actionNames, text) => {
+  const chart = renderChart();
+
+  actionNames.forEach(actionName => fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName}}));
+
+  expect(chart).toHaveAccessibilityValue({text});
+});
+
+test.each(['Lyon, €300, 75%', 'No label, −€50'])('a pie announces "%s"', label => {
+  renderCard({type: 'pie'});
+
+  expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test("a tap on a slice shows the slice's value", () => {
+  renderCard({type: 'pie'});
+
+  fireGesture('pie-tap', [{x: 30, y: 30}]);
+
+  expect(screen.getByText('€100')).toBeVisible();
+});
+
+test('a pie merges the labels past the seventh', () => {
+  const points = Array.from({length: 10}, (_, index) => ({label: `Depot ${index}`, value: 10}));
+
+  renderCard({type: 'pie'}, {points});
+
+  expect(screen.getByLabelText('All others, €30, 30%')).toBeVisible();
+});
+
+test.each([
+  [280, 'Up 25%'],
+  [700, 'Down 50%'],
+  [-350, 'Up 200%'],
+  [0, 'Up €350'],
+])('a KPI that went from %d to 350 is "%s"', (previousValue, expected) => {
+  renderCard({type: 'kpi'}, {previousValue});
+
+  expect(screen.getByLabelText(`${expected} on the previous period`)).toBeVisible();
+});
+
+test('a KPI with a target shows its progress', () => {
+  renderCard({type: 'kpi', targetValue: 500});
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 70});
+});
+
+test.each(['kpi', 'line', 'bar', 'pie'])('a %s without points has an empty state', type => {
+  renderCard({type}, {points: [], currentValue: null});
+
+  expect(screen.getByText('No data in this period')).toBeVisible();
+});

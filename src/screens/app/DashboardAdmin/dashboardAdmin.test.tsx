@@ -1,0 +1,171 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {openAdminScreen} from '../../../../test/admin';
+import {createTestDashboard} from '../../../../test/dashboards';
+import {fillField, pressButton, pressControl, pressTab} from '../../../../test/renderApp';
+
+async function openWithDashboard(rowTitle) {
+  const fixture = await openAdminScreen();
+  const dashboardFixture = await createTestDashboard(fixture.admin);
+  await pressButton(rowTitle);
+  return {...fixture, ...dashboardFixture};
+}
+
+async function pickOption(fieldLabel, optionName) {
+  await pressButton(`${fieldLabel}:`);
+  await pressControl('radio', optionName);
+}
+
+async function pickCsvFile(content) {
+  const {admin, device} = await openAdminScreen('Metrics');
+  device.setPickedFile('sales.csv', content);
+  await pressButton('Import CSV');
+  await pressButton('Choose a CSV file');
+  return admin;
+}
+
+async function fetchStoredPoints(admin) {
+  await screen.findByRole('button', {name: /^sales/});
+  const [metric] = (await admin.get('/admin/metrics')).items;
+  return (await admin.get(`/admin/metrics/${metric.id}/points`)).items;
+}
+
+test('a new dashboard gets the chosen audience', async () => {
+  await openAdminScreen('Dashboards');
+
+  await pressButton('New dashboard');
+  await fillField('Title', 'Sales');
+  await pickOption('Who can see it', 'Managers');
+  await pickOption('Limit to a workspace', 'Operations');
+  await pressButton('Create dashboard');
+
+  expect(await screen.findByText('Managers and administrators in Operations')).toBeVisible();
+});
+
+test('the preview follows the widget form', async () => {
+  await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await pressButton('Add a widget');
+
+  await pickOption('Metric', 'costs');
+  await pressTab('Number');
+  await fillField('Unit', 'USD');
+
+  expect(await screen.findByText('$45')).toBeVisible();
+});
+
+test('a built-in metric brings its own widget settings', async () => {
+  const {admin, dashboard} = await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await pressButton('Add a widget');
+
+  await pickOption('Metric', 'Overdue tasks');
+  await pressButton('Add widget');
+  await screen.findByRole('button', {name: 'Move Overdue tasks up'});
+
+  const {widgets} = await admin.get(`/dashboards/${dashboard.id}`);
+  expect(widgets.at(-1)).toMatchObject({metricKey: 'builtin.tasks.overdue', aggregation: 'last', isLowerBetter: true});
+});
+
+test('a target must be above zero', async () => {
+  await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await pressButton('Revenue');
+
+  await fillField('Target', '0');
+  await pressButton('Save widget');
+
+  expect(await screen.findByText('Enter a number above 0.')).toBeVisible();
+});
+
+test('deleting a dashboard returns to the list', async () => {
+  await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+
+  await pressButton('Delete dashboard');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No dashboards yet')).toBeVisible();
+});
+
+test('a typed value creates its metric', async () => {
+  const {admin} = await openAdminScreen('Metrics');
+
+  await pressButton('Add a value');
+  await pressButton('Metric:');
+  await fillField('Search, or name a new metric', 'sales');
+  await pressControl('radio', 'sales');
+  await fillField('Value', '-12,5');
+  await pressButton('Save value');
+
+  expect(await fetchStoredPoints(admin)).toMatchObject([{value: -12.5, time: null}]);
+});
+
+test('a wrong value can be deleted', async () => {
+  await openWithDashboard('Metrics');
+  await pressButton('revenue');
+
+  await pressButton('Delete the value of');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('heading', {name: 'No values'})).toBeVisible();
+});
+
+test('an import reports skipped rows before it saves', async () => {
+  const admin = await pickCsvFile('Day;Sales\n15.03.2026;1.234,5\n16.03.2026;\n');
+
+  expect(await screen.findByText(/^1 row will be skipped/)).toBeVisible();
+  expect((await admin.get('/admin/metrics')).items).toEqual([]);
+});
+
+test('an ambiguous file is imported as the user says', async () => {
+  const admin = await pickCsvFile('Day;Net;Gross\n02/03/2026;1.234;1.500\n');
+
+  await pressButton('Gross');
+  await pressButton('Month first');
+  await pressButton('With a decimal comma');
+  await pressButton('Import 1 value');
+  await screen.findByRole('button', {name: 'Import CSV'});
+
+  expect(await fetchStoredPoints(admin)).toMatchObject([{date: '2026-02-03', value: 1500}]);
+});
+
+test('an import explains a faulty row', async () => {
+  await pickCsvFile('date,value\n2026-03-15,5\n2026-03-16,five\n');
+
+  expect(await screen.findByText(/"five" is not a number/)).toBeVisible();
+});
+
+async function createApiKey() {
+  const {device} = await openAdminScreen('API keys');
+  await pressButton('New API key');
+  await fillField('Name', 'Accounting');
+  await pressButton('Create key');
+  return device;
+}
+
+test('a new API key can be copied', async () => {
+  const {nativeServices} = await createApiKey();
+  const copyText = jest.spyOn(nativeServices.clipboard, 'copyText');
+
+  await pressButton('Copy key');
+
+  expect(copyText).toHaveBeenCalledWith(screen.getByText(/^portico_/).props.children);
+});
+
+test('an API key can be revoked', async () => {
+  await createApiKey();
+  await pressButton('Done');
+
+  await pressButton('Revoke');
+  await pressButton('Revoke key');
+
+  expect(await screen.findByText('Revoked')).toBeVisible();
+});
+
+test('adding values needs a connection', async () => {
+  const {device} = await openAdminScreen('Metrics');
+
+  await device.setAirplaneMode(true);
+
+  await waitFor(() => expect(screen.getByRole('button', {name: 'Add a value'})).toBeDisabled());
+});
