@@ -39,6 +39,7 @@ test("a new organisation's administrator gets from the CLI to reading a PDF", as
   await pressButton(page, 'Create workspace');
   await pressButton(page, 'Upload a document');
   await pickFile(page, 'File', {name: 'Annual report.pdf', content});
+  await pressButton(page, 'Upload');
   await pressButton(page, /^Annual report\.pdf/);
   await pressButton(page, 'Open preview');
 

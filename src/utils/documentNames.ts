@@ -1,3 +1,5 @@
+import {createRequiredRule, type TextRule} from './fieldRules';
+
 /** Two names in a folder are the same when their keys are equal. */
 export function toNameKey(name: string): string {
   return name.trim().toLowerCase().normalize('NFC');
@@ -5,7 +7,7 @@ export function toNameKey(name: string): string {
 
 /** `extension` includes its dot, and is empty when the name has none. */
 export function splitDocumentName(name: string): {baseName: string; extension: string} {
-  const [, baseName = name, extension = ''] = /^(.+)(\.[a-z0-9]{1,10})$/i.exec(name) ?? [];
+  const [, baseName = name, extension = ''] = /^(.+)(\.\d?[a-z][a-z0-9]{0,9})$/i.exec(name) ?? [];
   return {baseName, extension};
 }
 
@@ -14,4 +16,21 @@ export function incrementNameSuffix(name: string): string {
   const {baseName, extension} = splitDocumentName(name);
   const [, stem = baseName, copyNumber = '1'] = /^(.+) \((\d{1,3})\)$/.exec(baseName) ?? [];
   return `${stem} (${Number(copyNumber) + 1})${extension}`;
+}
+
+/** The extension decides how a file is previewed and opened, so a typed name keeps that of `originalName`. */
+export function keepExtension(typedName: string, originalName: string): string {
+  const name = typedName.trim();
+  const {extension} = splitDocumentName(originalName);
+  return hasExtension(name, extension) ? name : name + extension;
+}
+
+export function hasExtension(name: string, extension: string): boolean {
+  const normalizeEnding = (text: string): string => text.toLowerCase().replace(/\.jpeg$/, '.jpg');
+  return normalizeEnding(name).endsWith(normalizeEnding(extension));
+}
+
+export function createDocumentNameRule(originalName: string): TextRule {
+  const validateName = createRequiredRule('Enter a name.');
+  return typedName => validateName(typedName) ?? validateName(keepExtension(typedName, originalName));
 }

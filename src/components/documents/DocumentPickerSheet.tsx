@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Document} from '../../api/generated';
-import {useDocuments} from '../../hooks/queries/documents';
+import {useDocumentSearch} from '../../hooks/queries/documents';
 import {useCurrentWorkspace} from '../../hooks/queries/workspaces';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
 import SearchField from '../forms/SearchField';
@@ -24,7 +24,7 @@ interface DocumentChoiceListProps {
 function DocumentChoiceList({workspaceId, onPick}: DocumentChoiceListProps): ReactElement {
   const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
-  const documentsQuery = useDocuments({workspaceId, query});
+  const documentsQuery = useDocumentSearch(workspaceId, query);
   return (
     <>
       <View className="px-3">

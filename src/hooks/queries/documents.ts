@@ -1,20 +1,104 @@
-import {useInfiniteQuery, useQuery, type UseQueryOptions, type UseQueryResult} from '@tanstack/react-query';
-import {getDocument, listDocuments, type Document, type DocumentSort} from '../../api/generated';
-import {createPagedQueryOptions, type PagedQuery, type PagedQueryOptions} from './paging';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  deleteDocument,
+  getDocument,
+  listDocumentActivity,
+  listDocuments,
+  listDocumentVersions,
+  listSharedDocuments,
+  restoreVersion,
+  updateDocument,
+  type Document,
+  type DocumentActivity,
+  type DocumentChanges,
+  type DocumentSort,
+  type DocumentVersion,
+} from '../../api/generated';
+import {toNameKey} from '../../utils/documentNames';
+import {normalizeForSearch} from '../../utils/text';
+import {useIsOnline} from '../useIsOnline';
+import {createPagedQueryOptions, type Page, type PagedQuery, type PagedQueryOptions} from './paging';
+import {useServerMutation, type ServerMutation} from './useServerMutation';
 
-export type DocumentFilter = {folderId: string} | {workspaceId: string; query: string};
+const LIST_QUERY_KEY = ['document', 'list'];
 
-export function getDocumentsQueryOptions(
-  filter: DocumentFilter,
+/** A paged query whose `data` may come from elsewhere. */
+export type DerivedList<Item> = Pick<PagedQuery<unknown>, 'error' | 'refetch' | 'hasNextPage' | 'fetchNextPage'> & {
+  data: Item[] | undefined;
+};
+
+/** Returns each document that a cached list holds, as the most recently fetched list has it. */
+function listCachedDocuments(queryClient: QueryClient): Document[] {
+  const documents = queryClient
+    .getQueryCache()
+    .findAll({queryKey: LIST_QUERY_KEY})
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap(({queryKey}) => queryClient.getQueryData<InfiniteData<Page<Document>>>(queryKey)?.pages ?? [])
+    .flatMap(page => page.items);
+  return [...new Map(documents.map(document => [document.id, document])).values()];
+}
+
+export function getFolderDocumentsQueryOptions(
+  folderId: string,
   sort: DocumentSort = 'newest',
 ): PagedQueryOptions<Document> {
-  return createPagedQueryOptions(['document', 'list', filter, sort], cursor =>
-    listDocuments({...filter, sort, cursor}),
+  return createPagedQueryOptions([...LIST_QUERY_KEY, {folderId, sort}], cursor =>
+    listDocuments({folderId, sort, cursor}),
   );
 }
 
-export function useDocuments(filter: DocumentFilter, sort?: DocumentSort): PagedQuery<Document> {
-  return useInfiniteQuery(getDocumentsQueryOptions(filter, sort));
+export function useFolderDocuments(folderId: string, sort: DocumentSort): PagedQuery<Document> {
+  return useInfiniteQuery(getFolderDocumentsQueryOptions(folderId, sort));
+}
+
+/** Offline, searches the documents in cached lists. */
+export function useDocumentSearch(workspaceId: string, query: string): DerivedList<Document> {
+  const queryClient = useQueryClient();
+  const searchQuery = useInfiniteQuery({
+    ...createPagedQueryOptions([...LIST_QUERY_KEY, {workspaceId, query}], cursor =>
+      listDocuments({workspaceId, query, cursor}),
+    ),
+    gcTime: 0,
+    meta: {isTransient: true},
+  });
+  if (useIsOnline() || searchQuery.data) {
+    return searchQuery;
+  }
+  const matches = listCachedDocuments(queryClient).filter(
+    document =>
+      document.workspaceId === workspaceId && normalizeForSearch(document.name).includes(normalizeForSearch(query)),
+  );
+  return {...searchQuery, data: matches};
+}
+
+export function useSharedDocuments(): PagedQuery<Document> {
+  return useInfiniteQuery(
+    createPagedQueryOptions([...LIST_QUERY_KEY, 'shared'], cursor => listSharedDocuments({cursor})),
+  );
+}
+
+/** `data` is the readable document that an upload of `name` would add a version to, or null. */
+export function useSameNameDocument(folderId: string, name: string): UseQueryResult<Document | null> {
+  const queryClient = useQueryClient();
+  const nameKey = toNameKey(name);
+  const isSameName = (document: Document): boolean =>
+    document.folderId === folderId && toNameKey(document.name) === nameKey;
+  return useQuery({
+    queryKey: ['document', 'same-name', folderId, nameKey],
+    queryFn: async () => (await listDocuments({folderId, name})).items[0] ?? null,
+    placeholderData: () => listCachedDocuments(queryClient).find(isSameName),
+    enabled: nameKey !== '',
+    gcTime: 0,
+    meta: {isTransient: true},
+  });
 }
 
 export function getDocumentQueryOptions(documentId: string): UseQueryOptions<Document> {
@@ -22,5 +106,47 @@ export function getDocumentQueryOptions(documentId: string): UseQueryOptions<Doc
 }
 
 export function useDocument(documentId: string): UseQueryResult<Document> {
-  return useQuery(getDocumentQueryOptions(documentId));
+  const queryClient = useQueryClient();
+  return useQuery({
+    ...getDocumentQueryOptions(documentId),
+    placeholderData: () => listCachedDocuments(queryClient).find(document => document.id === documentId),
+  });
+}
+
+export function useDocumentVersions(documentId: string, isEnabled: boolean): PagedQuery<DocumentVersion> {
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(['document', documentId, 'versions'], cursor =>
+      listDocumentVersions(documentId, {cursor}),
+    ),
+    enabled: isEnabled,
+  });
+}
+
+export function useDocumentActivity(documentId: string, isEnabled: boolean): PagedQuery<DocumentActivity> {
+  return useInfiniteQuery({
+    ...createPagedQueryOptions(['document', documentId, 'activity'], cursor =>
+      listDocumentActivity(documentId, {cursor}),
+    ),
+    enabled: isEnabled,
+    // Views and downloads publish no change event.
+    staleTime: 0,
+  });
+}
+
+export function useUpdateDocument(
+  documentId: string,
+  successMessage: string,
+): ServerMutation<Document, DocumentChanges> {
+  return useServerMutation('document', changes => updateDocument(documentId, changes), {
+    successMessage,
+    isErrorHandled: true,
+  });
+}
+
+export function useDeleteDocument(): ServerMutation<void, string> {
+  return useServerMutation('document', deleteDocument, {successMessage: 'Document deleted', isErrorHandled: true});
+}
+
+export function useRestoreVersion(): ServerMutation<Document, string> {
+  return useServerMutation('document', restoreVersion, {successMessage: 'Version restored', isErrorHandled: true});
 }

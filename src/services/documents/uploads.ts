@@ -13,7 +13,14 @@ import type {EncryptedFile} from '../storage/localFiles';
 const DIRECTORY_NAME = 'uploads';
 
 /** Without `folderId` the upload is an attachment, whose document id is the upload's `clientId`. */
-export type UploadFields = {name: string; folderId?: string; baseVersion?: number; isPrivate?: boolean};
+export interface UploadFields {
+  name: string;
+  folderId?: string;
+  /** Not sent. A refused upload is offered the folders of this workspace. */
+  workspaceId?: string;
+  baseVersion?: number;
+  isPrivate?: boolean;
+}
 
 export interface UploadPayload {
   fields: UploadFields;
@@ -66,11 +73,12 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
 
   outbox.registerHandler(UPLOAD_KIND, {
     async sendEntry({clientId, payload}, signal) {
+      const {workspaceId, ...fields} = payload.fields;
       const filePath = await localFiles.decryptFile(payload.file);
       try {
         await transfers.uploadFromPath<Document>({
           urlPath: '/documents',
-          fields: {...payload.fields, clientId},
+          fields: {...fields, clientId},
           filePath,
           signal,
           onProgress: fraction => useUploadProgressStore.setState({[clientId]: fraction}),

@@ -1,0 +1,57 @@
+import {skipToken, useQuery, type UseQueryOptions, type UseQueryResult} from '@tanstack/react-query';
+import {
+  createFolder,
+  deleteFolder,
+  getSubfolderDocumentCounts,
+  listFolders,
+  updateFolder,
+  type Folder,
+  type FolderChanges,
+  type NewFolder,
+  type SubfolderDocumentCounts,
+} from '../../api/generated';
+import {createFolderTree, type FolderTree} from '../../utils/folderTree';
+import {fetchAllPages} from './paging';
+import {useServerMutation, type ServerMutation} from './useServerMutation';
+
+export function getFolderTreeQueryOptions(
+  workspaceId: string | undefined,
+): UseQueryOptions<Folder[], Error, FolderTree> {
+  return {
+    queryKey: ['folder', 'list', workspaceId],
+    queryFn: workspaceId ? () => fetchAllPages(params => listFolders({...params, workspaceId})) : skipToken,
+    select: createFolderTree,
+  };
+}
+
+export function useFolderTree(workspaceId: string | undefined): UseQueryResult<FolderTree> {
+  return useQuery(getFolderTreeQueryOptions(workspaceId));
+}
+
+export function useSubfolderDocumentCounts(
+  folderId: string,
+  subfolderCount: number,
+): SubfolderDocumentCounts | undefined {
+  return useQuery({
+    // With `subfolderCount` in the key, a folder that is moved here gets its count.
+    queryKey: ['document', 'counts', folderId, subfolderCount],
+    queryFn: () => getSubfolderDocumentCounts(folderId),
+    enabled: subfolderCount > 0,
+    placeholderData: previousCounts => previousCounts,
+  }).data;
+}
+
+export function useCreateFolder(): ServerMutation<Folder, NewFolder> {
+  return useServerMutation('folder', createFolder, {successMessage: 'Folder created', isErrorHandled: true});
+}
+
+export function useUpdateFolder(folderId: string, successMessage: string): ServerMutation<Folder, FolderChanges> {
+  return useServerMutation('folder', changes => updateFolder(folderId, changes), {
+    successMessage,
+    isErrorHandled: true,
+  });
+}
+
+export function useDeleteFolder(): ServerMutation<void, string> {
+  return useServerMutation('folder', deleteFolder, {successMessage: 'Folder deleted', isErrorHandled: true});
+}

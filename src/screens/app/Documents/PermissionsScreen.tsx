@@ -1,0 +1,28 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import SegmentedControl from '../../../components/primitives/SegmentedControl';
+import {useDocument} from '../../../hooks/queries/documents';
+import type {RootScreenProps} from '../../../types/navigation';
+import EffectiveAccessList from './sharing/EffectiveAccessList';
+import GrantList from './sharing/GrantList';
+
+const VIEWS = [
+  {value: 'grants', label: 'Given to'},
+  {value: 'people', label: 'Who has access'},
+] as const;
+
+export default function PermissionsScreen({route}: RootScreenProps<'DocumentPermissions'>): ReactElement {
+  const {documentId} = route.params;
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('grants');
+  return (
+    <ScreenLayout title="Permissions" subtitle={useDocument(documentId).data?.name}>
+      <View className="w-full max-w-form flex-1 self-center">
+        <View className="px-3 pt-3">
+          <SegmentedControl segments={VIEWS} value={view} onChange={setView} />
+        </View>
+        {view === 'grants' ? <GrantList documentId={documentId} /> : <EffectiveAccessList documentId={documentId} />}
+      </View>
+    </ScreenLayout>
+  );
+}

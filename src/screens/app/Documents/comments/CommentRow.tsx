@@ -1,0 +1,71 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {ERROR_MESSAGES} from '../../../../api/errorMessages';
+import MentionText from '../../../../components/mentions/MentionText';
+import Avatar from '../../../../components/primitives/Avatar';
+import Button from '../../../../components/primitives/Button';
+import IconButton from '../../../../components/primitives/IconButton';
+import Text from '../../../../components/primitives/Text';
+import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
+import {useDeleteComment, type ListedComment} from '../../../../hooks/queries/documentComments';
+import {useAppServices} from '../../../../hooks/useAppServices';
+import {useCurrentUser} from '../../../../hooks/useCurrentUser';
+import {openSheet} from '../../../../stores/useSheetStore';
+import {formatDayAndTime} from '../../../../utils/dates';
+
+const STATUS_LABELS = {pending: 'Pending', failed: 'Not sent'};
+
+interface CommentRowProps {
+  comment: ListedComment;
+}
+
+export default function CommentRow({comment}: CommentRowProps): ReactElement {
+  const {id, clientId, authorName, body, outboxEntry} = comment;
+  const {outbox} = useAppServices();
+  const deleteComment = useDeleteComment(comment.documentId);
+  const canDelete = useCurrentUser().id === comment.authorId && body !== '';
+
+  function confirmDeletion(): void {
+    openSheet(
+      <ConfirmActionSheet
+        icon="comment-remove-outline"
+        isDestructive
+        needsConnection={!outboxEntry}
+        title="Delete this comment?"
+        message="Its text cannot be brought back."
+        confirmLabel="Delete"
+        onConfirm={() => (outboxEntry ? outbox.discardEntry(clientId) : deleteComment.mutateAsync(id))}
+      />,
+    );
+  }
+
+  return (
+    <View className="flex-row items-start pl-3.5">
+      <View className="flex-1 flex-row gap-3 py-3 pr-3.5">
+        <Avatar name={authorName} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Text variant="rowTitle">{authorName}</Text>
+            <Text variant="caption">
+              {outboxEntry ? STATUS_LABELS[outboxEntry.status] : formatDayAndTime(comment.createdAt)}
+            </Text>
+          </View>
+          {body === '' ? (
+            <Text className="text-foreground-muted">This comment was deleted.</Text>
+          ) : (
+            <MentionText text={body} mentionedUsers={comment.mentionedUsers} />
+          )}
+          {outboxEntry?.errorCode && (
+            <View className="flex-row items-center">
+              <Text variant="caption" className="flex-1 text-danger">
+                {ERROR_MESSAGES[outboxEntry.errorCode]}
+              </Text>
+              <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />
+            </View>
+          )}
+        </View>
+      </View>
+      {canDelete && <IconButton icon="trash-can-outline" label="Delete your comment" onPress={confirmDeletion} />}
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import type {Document} from '../../../../api/generated';
+import KeepOfflineCard from '../../../../components/previews/KeepOfflineCard';
+import PreviewCard from '../../../../components/previews/PreviewCard';
+import SegmentedControl from '../../../../components/primitives/SegmentedControl';
+import Text from '../../../../components/primitives/Text';
+import RowsSkeleton from '../../../../components/skeleton/RowsSkeleton';
+import QueryList from '../../../../components/states/QueryList';
+import QueryView from '../../../../components/states/QueryView';
+import {useDocument} from '../../../../hooks/queries/documents';
+import {openSheet} from '../../../../stores/useSheetStore';
+import type {DocumentSection} from '../../../../types/navigation/documents';
+import DocumentActionBar from '../actions/DocumentActionBar';
+import DocumentMenuButton from '../actions/DocumentMenuButton';
+import AddCommentRow from '../comments/AddCommentRow';
+import CommentSheet from '../comments/CommentSheet';
+import VersionUploads from '../upload/VersionUploads';
+import {useSectionEntries} from './useSectionEntries';
+
+const SECTIONS = [
+  {value: 'versions', label: 'Versions'},
+  {value: 'comments', label: 'Comments'},
+  {value: 'activity', label: 'Activity'},
+] as const;
+
+interface DetailOptions {
+  initialSection?: DocumentSection;
+  /** Set in a pane, which has no header to name the document. */
+  hasTitle?: boolean;
+  onDeleted: () => void;
+}
+
+function DocumentContent({
+  document,
+  initialSection = 'versions',
+  hasTitle,
+  onDeleted,
+}: DetailOptions & {document: Document}): ReactElement {
+  const [section, setSection] = useState(initialSection);
+
+  function startComment(): void {
+    setSection('comments');
+    openSheet(<CommentSheet document={document} />);
+  }
+
+  // One list serves all sections, so that switching between them does not load the preview again.
+  return (
+    <QueryList
+      query={useSectionEntries(document, section)}
+      getGroup={entry => entry.group}
+      renderItem={entry => entry.renderRow()}
+      skeleton={<RowsSkeleton rowCount={3} />}
+      emptyState={
+        section === 'comments' ? <Text className="p-4 text-center text-foreground-muted">No comments yet.</Text> : null
+      }
+      header={
+        <>
+          {hasTitle && (
+            <View className="-my-2 -mr-2 flex-row items-center">
+              <Text role="heading" variant="sectionTitle" numberOfLines={2} className="flex-1">
+                {document.name}
+              </Text>
+              <DocumentMenuButton document={document} onDeleted={onDeleted} />
+            </View>
+          )}
+          <PreviewCard document={document} />
+          <DocumentActionBar document={document} onComment={startComment} onDeleted={onDeleted} />
+          <VersionUploads document={document} />
+          <KeepOfflineCard document={document} />
+          {document.capabilities.canComment && (
+            <SegmentedControl segments={SECTIONS} value={section} onChange={setSection} />
+          )}
+          {section === 'comments' && <AddCommentRow documentId={document.id} onPress={startComment} />}
+        </>
+      }
+    />
+  );
+}
+
+interface DocumentDetailProps extends DetailOptions {
+  documentId: string;
+}
+
+export default function DocumentDetail({documentId, ...options}: DocumentDetailProps): ReactElement {
+  return (
+    <QueryView query={useDocument(documentId)}>
+      {document => <DocumentContent {...options} document={document} />}
+    </QueryView>
+  );
+}

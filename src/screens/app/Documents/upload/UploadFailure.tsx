@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {ERROR_MESSAGES, type ErrorMessages} from '../../../../api/errorMessages';
+import Button, {type ButtonProps} from '../../../../components/primitives/Button';
+import Text from '../../../../components/primitives/Text';
+import {useAppServices} from '../../../../hooks/useAppServices';
+import type {UploadPayload} from '../../../../services/documents/uploads';
+import type {OutboxEntry} from '../../../../stores/useOutboxStore';
+import {openSheet} from '../../../../stores/useSheetStore';
+import {NAME_TAKEN_MESSAGE} from './uploadLabels';
+import {useUploadEditor} from './useUploadEditor';
+import VersionConflictSheet from './VersionConflictSheet';
+
+const FAILURE_MESSAGES: ErrorMessages = {
+  ...ERROR_MESSAGES,
+  version_conflict: 'A document with this name changed before your upload arrived.',
+  not_found: 'Its folder is no longer available.',
+};
+
+interface UploadFailureProps {
+  entry: OutboxEntry<UploadPayload>;
+}
+
+/** Why an upload failed, and the action that can resolve it. */
+export default function UploadFailure({entry}: UploadFailureProps): ReactElement {
+  const {clientId, errorCode = 'internal_error', errorField, payload} = entry;
+  const {outbox} = useAppServices();
+  const editUpload = useUploadEditor(entry);
+  const isNameTaken = errorCode === 'forbidden' && errorField === 'name';
+
+  function getResolution(): ButtonProps | undefined {
+    switch (errorCode) {
+      case 'version_conflict':
+        return {label: 'Choose what to do', onPress: () => openSheet(<VersionConflictSheet entry={entry} />)};
+      case 'forbidden':
+      case 'not_found':
+      case 'validation_failed':
+        return editUpload && {label: 'Change name or folder', onPress: () => editUpload(payload.fields.name)};
+      case 'executable_refused':
+      case 'file_too_large':
+        return undefined;
+      default:
+        return {label: 'Retry', onPress: () => outbox.retryEntry(clientId)};
+    }
+  }
+
+  const resolution = getResolution();
+  return (
+    <>
+      <Text role="alert" variant="caption" className="text-danger">
+        {isNameTaken ? NAME_TAKEN_MESSAGE : FAILURE_MESSAGES[errorCode]}
+      </Text>
+      {resolution && <Button {...resolution} variant="link" className="-mb-2 -ml-4 self-start" />}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import {useState, type ReactElement} from 'react';
+import type {Workspace} from '../../../../api/generated';
+import ErrorNotice from '../../../../components/forms/ErrorNotice';
+import SelectField from '../../../../components/forms/SelectField';
+import TextField from '../../../../components/forms/TextField';
+import Notice from '../../../../components/primitives/Notice';
+import BottomSheet from '../../../../components/sheets/BottomSheet';
+import {useSheetAction} from '../../../../components/sheets/useSheetAction';
+import {useSameNameDocument} from '../../../../hooks/queries/documents';
+import {useFolderTree} from '../../../../hooks/queries/folders';
+import {useCurrentUser} from '../../../../hooks/useCurrentUser';
+import type {UploadFields} from '../../../../services/documents/uploads';
+import {openSheet} from '../../../../stores/useSheetStore';
+import {formatFileSize} from '../../../../utils/bytes';
+import {createDocumentNameRule, keepExtension} from '../../../../utils/documentNames';
+import {formatFolderPath} from '../../../../utils/folderTree';
+import {joinCaption} from '../../../../utils/text';
+import FolderPickerSheet from '../folders/FolderPickerSheet';
+import SheetButtons from '../SheetButtons';
+import PrivacySwitch from './PrivacySwitch';
+import {describeUpload, NAME_TAKEN_MESSAGE} from './uploadLabels';
+
+interface UploadSheetProps {
+  workspace: Workspace;
+  initialFields: UploadFields;
+  sizeBytes: number;
+  onSubmit: (fields: UploadFields) => unknown;
+}
+
+export default function UploadSheet({workspace, initialFields, sizeBytes, onSubmit}: UploadSheetProps): ReactElement {
+  const {canUploadPrivately} = useCurrentUser().capabilities;
+  const [typedName, setTypedName] = useState(initialFields.name);
+  const [chosenFolderId, setChosenFolderId] = useState(initialFields.folderId);
+  const [isPrivateChosen, setIsPrivateChosen] = useState(initialFields.isPrivate ?? false);
+  const submission = useSheetAction(onSubmit);
+
+  const tree = useFolderTree(workspace.id).data;
+  const folderId = tree?.findFolder(chosenFolderId)?.id ?? workspace.rootFolderId;
+  const name = keepExtension(typedName, initialFields.name);
+  const existingDocument = useSameNameDocument(folderId, name).data ?? undefined;
+  const isNameTaken = existingDocument?.capabilities.canEdit === false;
+  const nameError =
+    createDocumentNameRule(initialFields.name)(typedName) ?? (isNameTaken ? NAME_TAKEN_MESSAGE : undefined);
+  const canBePrivate = canUploadPrivately && !existingDocument;
+  const isPrivate = canBePrivate && isPrivateChosen;
+
+  function openFolderPicker(): void {
+    openSheet(
+      <FolderPickerSheet
+        title="Choose a folder"
+        purpose="upload"
+        workspaceId={workspace.id}
+        initialFolderId={folderId}
+        onPick={setChosenFolderId}
+      />,
+    );
+  }
+
+  function submitUpload(): void {
+    const baseVersion = existingDocument?.currentVersion ?? 0;
+    submission.mutate({name, folderId, workspaceId: workspace.id, baseVersion, isPrivate});
+  }
+
+  return (
+    <BottomSheet
+      title="Upload a document"
+      footer={
+        <SheetButtons
+          label={existingDocument && !isNameTaken ? 'Upload new version' : 'Upload'}
+          isDisabled={nameError !== undefined}
+          isLoading={submission.isPending || submission.isSuccess}
+          onPress={submitUpload}
+        />
+      }>
+      <TextField
+        label="Name"
+        isRequired
+        icon="file-outline"
+        returnKeyType="done"
+        value={typedName}
+        onChangeText={setTypedName}
+        hint={joinCaption(name !== typedName.trim() && `Saved as ${name}`, formatFileSize(sizeBytes))}
+        errorMessage={nameError}
+      />
+      <SelectField
+        label="Folder"
+        icon="folder-outline"
+        valueLabel={tree && formatFolderPath(tree.getPath(folderId))}
+        onPress={openFolderPicker}
+      />
+      {canBePrivate && <PrivacySwitch isPrivate={isPrivate} onChange={setIsPrivateChosen} />}
+      {!isNameTaken && (
+        <Notice
+          tone={existingDocument ? 'warning' : 'accent'}
+          icon={existingDocument ? 'history' : 'eye-outline'}
+          message={describeUpload(workspace, existingDocument, isPrivate)}
+        />
+      )}
+      <ErrorNotice
+        error={submission.error}
+        messages={{internal_error: 'The file could not be prepared. Check the free space on your device.'}}
+      />
+    </BottomSheet>
+  );
+}
