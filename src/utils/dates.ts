@@ -1,3 +1,4 @@
+import {addDays} from 'date-fns/addDays';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {isThisYear} from 'date-fns/isThisYear';
@@ -18,6 +19,14 @@ export function toPlainDate(value: DateValue): string {
   return format(toDate(value), 'yyyy-MM-dd');
 }
 
+export function addPlainDays(plainDate: string, dayCount: number): string {
+  return toPlainDate(addDays(toDate(plainDate), dayCount));
+}
+
+export function isPastDate(plainDate: string): boolean {
+  return plainDate < toPlainDate(new Date());
+}
+
 /** "Today", "5 Jan" or "5 Jan 2026". */
 export function formatDay(value: DateValue): string {
   const date = toDate(value);
@@ -25,6 +34,12 @@ export function formatDay(value: DateValue): string {
     RELATIVE_DAY_LABELS[differenceInCalendarDays(date, new Date())] ??
     format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy')
   );
+}
+
+/** "Friday 8 January" or "Friday 8 January 2026". */
+export function formatDayHeading(value: DateValue): string {
+  const date = toDate(value);
+  return format(date, isThisYear(date) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
 }
 
 export function formatFullDate(value: DateValue): string {

@@ -1,7 +1,9 @@
+import {max as getLatestDate} from 'date-fns/max';
 import {useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import {useNativeServices} from '../../hooks/useAppServices';
 import {useTheme} from '../../hooks/useTheme';
+import {useLockStore} from '../../stores/useLockStore';
 import {formatFullDate, formatTime} from '../../utils/dates';
 import SelectField, {type SelectFieldProps} from './SelectField';
 
@@ -21,28 +23,36 @@ export default function DateTimeField({
 }: DateTimeFieldProps): ReactElement {
   const {DateTimePicker} = useNativeServices();
   const {isDark} = useTheme();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const isLocked = useLockStore(state => state.isLocked);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Fixed while the picker is open, because Android's dialog resets when it receives another Date.
+  const [pickerDates, setPickerDates] = useState(() => ({value: new Date(), minimumDate}));
   const formatValue = mode === 'date' ? formatFullDate : formatTime;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    const initialValue = value ?? new Date();
+    setPickerDates({value: getLatestDate([initialValue, minimumDate ?? initialValue]), minimumDate});
+    setIsPickerOpen(true);
+  }
+
   return (
     <>
       <SelectField
         icon={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
         valueLabel={value ? formatValue(value) : undefined}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerVisible(true);
-        }}
+        onPress={openPicker}
         {...fieldProps}
       />
       <DateTimePicker
-        isVisible={isPickerVisible}
+        // The picker is a native modal, which would show above the lock screen.
+        isVisible={isPickerOpen && !isLocked}
         mode={mode}
-        value={value ?? new Date()}
-        minimumDate={minimumDate}
+        {...pickerDates}
         isDarkMode={isDark}
-        onCancel={() => setIsPickerVisible(false)}
+        onCancel={() => setIsPickerOpen(false)}
         onConfirm={pickedValue => {
-          setIsPickerVisible(false);
+          setIsPickerOpen(false);
           onChange(pickedValue);
         }}
       />

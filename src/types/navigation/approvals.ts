@@ -1,4 +1,7 @@
+export type OrderView = 'to_approve' | 'requested' | 'decided';
+
 export type ApprovalStackParams = {
-  Approvals: undefined;
+  Approvals: {view: OrderView} | undefined;
   PurchaseOrder: {orderId: string};
+  NewPurchaseOrder: undefined;
 };

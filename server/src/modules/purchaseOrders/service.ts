@@ -3,6 +3,7 @@ import type {RequestContext} from '../../context.ts';
 import {purchaseOrders, type PurchaseOrderRow} from '../../db/schema/purchaseOrders.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
+import {scheduleBuiltInMetrics} from '../metrics/builtInJobs.ts';
 import {assertEligibleApprover} from './approvers.ts';
 import {canDecideOrder, canReassignOrder} from './policy.ts';
 import {getOrder, lockVisibleOrder} from './queries.ts';
@@ -37,6 +38,7 @@ export async function decideOrder(
     await recordOrderAction(transaction, {...order, status}, status);
     await notifyAboutOrder(transaction, [order.requesterId], `order_${status}`, order);
   });
+  await scheduleBuiltInMetrics(context, context.user.orgId);
   return getOrder(context, orderId);
 }
 

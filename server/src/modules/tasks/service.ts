@@ -7,6 +7,7 @@ import {ApiError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
+import {scheduleBuiltInMetrics} from '../metrics/builtInJobs.ts';
 import {notifyUsers} from '../notifications/notifyUsers.ts';
 import {listWorkspaceMemberIds} from '../workspaces/membership.ts';
 import {listJoinedWorkspaceMemberIds} from '../workspaces/participants.ts';
@@ -22,10 +23,21 @@ function notifyAssignee(
   return notifyUsers(transaction, [task.assigneeId], {reason: 'task_assigned', refId: task.id, title: task.title});
 }
 
+async function applyTaskChange(
+  context: RequestContext,
+  clientId: string | undefined,
+  applyChange: (transaction: RequestContext) => Promise<void>,
+): Promise<{isReplay: boolean}> {
+  const result = await applyChangeOnce(context, clientId, applyChange);
+  // After the commit, so that an organisation's transactions do not wait for each other on the job's row.
+  await scheduleBuiltInMetrics(context, context.user.orgId);
+  return result;
+}
+
 export async function createTask(context: RequestContext, {clientId, ...fields}: NewTask): Promise<CreateResult<Task>> {
   const {user, clock} = context;
   const task = {...fields, id: clientId ?? randomUUID(), orgId: user.orgId, creatorId: user.id, createdAt: clock.now()};
-  const {isReplay} = await applyChangeOnce(context, clientId, async transaction => {
+  const {isReplay} = await applyTaskChange(context, clientId, async transaction => {
     const memberIds = await listJoinedWorkspaceMemberIds(transaction, task.workspaceId);
     await validateTask(transaction, memberIds, task);
     const {rowCount} = await transaction.db
@@ -46,7 +58,7 @@ export async function updateTask(
   taskId: string,
   {clientId, ...changes}: TaskChanges,
 ): Promise<Task> {
-  await applyChangeOnce(context, clientId, async transaction => {
+  await applyTaskChange(context, clientId, async transaction => {
     const previousTask = await lockVisibleTask(transaction, taskId);
     if (!getTaskCapabilities(context.user, previousTask).canEdit) {
       throw new ApiError('forbidden', `only the creator, the assignee or a manager can change task ${taskId}`);
@@ -72,7 +84,7 @@ export async function updateTask(
 }
 
 export async function deleteTask(context: RequestContext, taskId: string, clientId?: string): Promise<void> {
-  await applyChangeOnce(context, clientId, async transaction => {
+  await applyTaskChange(context, clientId, async transaction => {
     const task = await lockVisibleTask(transaction, taskId);
     if (!getTaskCapabilities(context.user, task).canDelete) {
       throw new ApiError('forbidden', `only the creator or a manager can delete task ${taskId}`);

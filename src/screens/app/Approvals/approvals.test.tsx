@@ -1,0 +1,148 @@
+import {screen} from '@testing-library/react-native';
+import {createTestTeam} from '../../../../test/backend';
+import {createTestOrder} from '../../../../test/planning';
+import {openFeature, waitForResponse} from '../../../../test/planningScreens';
+import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+
+/** Opens Approvals for `userKey`, with one order that the member raised for the manager. */
+async function openApprovals(userKey) {
+  const team = await createTestTeam();
+  const order = await createTestOrder(team);
+  const device = await renderApp(team[userKey]);
+  await openFeature('Approvals');
+  await screen.findByText('€12,480.00');
+  return {...team, device, orderPath: `/purchase-orders/${order.id}`};
+}
+
+/** The currency is that of the member's previous order. */
+async function fillOrderForm(amountText) {
+  await pressButton('New purchase order');
+  await fillField('Supplier', 'Kansai Scan');
+  await fillField('Description', 'Barcode scanners');
+  await fillField('Amount', amountText);
+  await pressButton('Approver');
+  await pressControl('radio', 'Priya Raman');
+}
+
+test('the More sheet counts the orders to approve', async () => {
+  const team = await createTestTeam();
+  await createTestOrder(team);
+  await renderApp(team.manager);
+
+  await pressTab('More');
+
+  expect(await screen.findByRole('button', {name: 'Approvals, 1 waiting'})).toBeOnTheScreen();
+});
+
+describe('deciding', () => {
+  test('a rejection with a blank comment is blocked', async () => {
+    const {device} = await openApprovals('manager');
+    await pressButton('Reject');
+    await fillField('Comment', '   ');
+
+    await pressButton('Reject');
+
+    expect(await screen.findByText('Say why you are rejecting this order.')).toBeOnTheScreen();
+    expect(device.network.requestLines.join()).not.toContain('/decision');
+  });
+
+  test('an order that was rejected with a comment offers no further action', async () => {
+    await openApprovals('manager');
+    await pressButton('€12,480.00');
+    await pressButton('Reject');
+    await fillField('Comment', 'Over budget');
+
+    await pressButton('Reject');
+
+    expect(await screen.findByText('Amara Diallo rejected it')).toBeVisible();
+    expect(screen.queryByRole('button', {name: /^(Approve|Reject|Reassign)/})).toBeNull();
+  });
+
+  test('an order is approved after a confirmation', async () => {
+    const {member, orderPath} = await openApprovals('manager');
+    await pressButton('Approve');
+    await screen.findByText('Approve PO-0001?');
+
+    await pressButton('Approve');
+
+    await waitForResponse(member, orderPath, {status: 'approved'});
+  });
+
+  test('a reassigned order leaves the list to approve', async () => {
+    await openApprovals('manager');
+    await pressButton('€12,480.00');
+
+    await pressButton('Reassign');
+    await pressControl('radio', 'Priya Raman');
+    await pressButton('Reassign order');
+
+    expect(await screen.findByText('Nothing to approve')).toBeVisible();
+  });
+
+  test('a decision needs a connection', async () => {
+    const {device} = await openApprovals('manager');
+
+    await device.setAirplaneMode(true);
+
+    expect(screen.getAllByRole('button', {name: /^(Approve|Reject)$/, disabled: true})).toHaveLength(2);
+    expect(screen.getAllByText('Needs connection')[0]).toBeVisible();
+  });
+
+  test('the requester sees the decision live', async () => {
+    const {manager, orderPath} = await openApprovals('member');
+
+    await manager.post(`${orderPath}/decision`, {status: 'approved'});
+
+    expect(await screen.findByText('Approved')).toBeVisible();
+  });
+});
+
+describe('raising', () => {
+  test('the confirmation shows how a decimal comma was read', async () => {
+    await openApprovals('member');
+    await fillOrderForm('1.250,5');
+
+    await pressButton('Send for approval');
+
+    expect(await screen.findByText('Request €1,250.50?')).toBeOnTheScreen();
+  });
+
+  test('an ambiguous amount is refused beside its field', async () => {
+    await openApprovals('member');
+    await fillOrderForm('1,250');
+
+    await pressButton('Send for approval');
+
+    expect(await screen.findByText(/^1,250 can be read two ways/)).toBeVisible();
+  });
+
+  test('the approver receives the order with its uploaded attachment', async () => {
+    const {admin, device} = await openApprovals('member');
+    await fillOrderForm('99,90');
+    device.setPickedFile('Offer.txt', 'Ten scanners');
+    await pressButton('Attachment');
+    await pressButton('File');
+    await screen.findByText('Offer.txt');
+
+    await pressButton('Send for approval');
+    await pressButton('Send order');
+
+    await waitForResponse(admin, `/purchase-orders?approverId=${admin.id}`, {
+      items: [{amount: '99.90', currency: 'EUR', attachmentName: 'Offer.txt'}],
+    });
+  });
+
+  test('sending again after a lost response raises one order', async () => {
+    const {member, device} = await openApprovals('member');
+    await fillOrderForm('500');
+    await pressButton('Send for approval');
+    device.network.interceptRequests(/^POST \/purchase-orders/, ({dropResponse}) => dropResponse());
+    await pressButton('Send order');
+    await screen.findByText(/^Portico cannot be reached/);
+
+    await pressButton('Send order');
+
+    await screen.findByText('€500.00');
+    expect((await member.get('/purchase-orders')).items).toMatchObject([{amount: '500.00'}, {amount: '12480.00'}]);
+  });
+});

@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import QueryView from '../../../../components/states/QueryView';
+import {useCurrencies, usePurchaseOrders} from '../../../../hooks/queries/purchaseOrders';
+import type {RootScreenProps} from '../../../../types/navigation';
+import OrderForm from './OrderForm';
+
+export default function NewOrderScreen({navigation}: RootScreenProps<'NewPurchaseOrder'>): ReactElement {
+  const currenciesQuery = useCurrencies();
+  const {data: ownOrders, isLoading} = usePurchaseOrders('requested');
+  return (
+    <ScreenLayout title="New purchase order">
+      <QueryView query={{...currenciesQuery, data: isLoading ? undefined : currenciesQuery.data}}>
+        {currencies => (
+          <OrderForm
+            currencies={currencies}
+            initialCurrencyCode={ownOrders?.[0]?.currency}
+            onCreated={() => navigation.popTo('Approvals', {view: 'requested'})}
+          />
+        )}
+      </QueryView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,90 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../components/layout/SplitLayout';
+import FloatingButton from '../../../components/primitives/FloatingButton';
+import IconButton from '../../../components/primitives/IconButton';
+import SegmentedControl from '../../../components/primitives/SegmentedControl';
+import EmptyState from '../../../components/states/EmptyState';
+import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
+import {useIsTablet} from '../../../hooks/useIsTablet';
+import type {RootScreenProps} from '../../../types/navigation';
+import {toPlainDate} from '../../../utils/dates';
+import TaskDetail from '../Tasks/TaskDetail';
+import AgendaView from './AgendaView';
+import type {CalendarTarget} from './calendarDays';
+import EventDetail from './EventDetail';
+import MonthView from './MonthView';
+
+const VIEW_SEGMENTS = [
+  {value: 'month', label: 'Month'},
+  {value: 'agenda', label: 'Agenda'},
+] as const;
+
+export default function CalendarScreen({navigation, route}: RootScreenProps<'Calendar'>): ReactElement {
+  const isTablet = useIsTablet();
+  const [view, setView] = useState<'month' | 'agenda'>('month');
+  const [selectedTarget, setSelectedTarget] = useState<CalendarTarget>();
+  const today = toPlainDate(new Date());
+  const selectedDate = route.params?.date ?? today;
+  const selectDate = (date: string): void => navigation.setParams({date});
+  const createEvent = (): void => navigation.navigate('NewEvent', {date: view === 'month' ? selectedDate : today});
+
+  function openTarget(target: CalendarTarget): void {
+    if (isTablet) {
+      setSelectedTarget(target);
+    } else if ('taskId' in target) {
+      navigation.navigate('Task', target);
+    } else {
+      navigation.navigate('Event', target);
+    }
+  }
+
+  function renderDetail(): ReactElement {
+    if (!selectedTarget) {
+      return <EmptyState icon="calendar-month-outline" title="Choose an event" message="Its details appear here." />;
+    }
+    const clearSelection = (): void => setSelectedTarget(undefined);
+    return 'taskId' in selectedTarget ? (
+      <TaskDetail key={selectedTarget.taskId} {...selectedTarget} onClose={clearSelection} />
+    ) : (
+      <EventDetail key={selectedTarget.eventId} {...selectedTarget} onClose={clearSelection} />
+    );
+  }
+
+  const viewProps = {
+    selectedTarget: isTablet ? selectedTarget : undefined,
+    onOpenTarget: openTarget,
+    onCreateEvent: createEvent,
+  };
+  return (
+    <ScreenLayout
+      title="Calendar"
+      actions={
+        view === 'month' && (
+          <IconButton
+            icon="calendar-today"
+            label="Go to today"
+            color="on-brand"
+            onPress={() => selectDate(toPlainDate(new Date()))}
+          />
+        )
+      }>
+      <CurrentWorkspaceView>
+        {() => (
+          <SplitLayout detail={renderDetail()}>
+            <View className="px-3 pt-3">
+              <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
+            </View>
+            {view === 'month' ? (
+              <MonthView selectedDate={selectedDate} onSelectDate={selectDate} {...viewProps} />
+            ) : (
+              <AgendaView {...viewProps} />
+            )}
+            <FloatingButton label="New event" onPress={createEvent} />
+          </SplitLayout>
+        )}
+      </CurrentWorkspaceView>
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,155 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {createTestTeam} from '../../../../test/backend';
+import {createTestEvent, createTestTask, getRelativeDate, getTimeInMonth} from '../../../../test/planning';
+import {openFeature, pickDateTime, waitForRemoval, waitForResponse} from '../../../../test/planningScreens';
+import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+import {formatDayHeading, toPlainDate} from '../../../utils/dates';
+
+const WEEKLY = {recurrence: {frequency: 'weekly', until: toPlainDate(getTimeInMonth(28))}};
+
+const getDayLabel = dayOfMonth => formatDayHeading(getTimeInMonth(dayOfMonth));
+
+/** Opens the manager's calendar on the 10th, which holds "Stand-up". */
+async function openCalendar(eventFields) {
+  const team = await createTestTeam();
+  const event = await createTestEvent(team, eventFields);
+  const device = await renderApp(team.manager);
+  await openFeature('Calendar');
+  await pressButton(getDayLabel(10));
+  await screen.findByRole('button', {name: /^Stand-up/});
+  return {...team, device, eventPath: `/events/${event.id}`};
+}
+
+async function listMarkedDays() {
+  const dayButtons = await screen.findAllByLabelText(/, \d+ items?$/);
+  return dayButtons.map(button => Number(/\d+/.exec(button.props.accessibilityLabel)));
+}
+
+test('a multi-day event marks each of its days', async () => {
+  await openCalendar({end: getTimeInMonth(12, 15)});
+
+  expect(await listMarkedDays()).toEqual([10, 11, 12]);
+});
+
+test('an all-day event from another time zone marks only its own date', async () => {
+  const [start, end] = [10, 11].map(day => `${toPlainDate(getTimeInMonth(day))}T00:00:00+14:00`);
+
+  await openCalendar({isAllDay: true, timeZone: 'Pacific/Kiritimati', start, end});
+
+  expect(await listMarkedDays()).toEqual([10]);
+});
+
+test('a due date in the agenda opens its task', async () => {
+  const team = await openCalendar();
+  await createTestTask(team, {assigneeId: team.manager.id, dueDate: getRelativeDate(2), description: 'Aisle 14'});
+
+  await pressTab('Agenda');
+  await pressButton('Count stock');
+
+  expect(await screen.findByText('Aisle 14')).toBeVisible();
+});
+
+test('an end before the start is refused beside the field', async () => {
+  await openCalendar();
+  await pressButton('Stand-up');
+  await pressButton('Edit');
+  await pickDateTime('End time', getTimeInMonth(10, 8));
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText('The event must end after it starts.')).toBeVisible();
+});
+
+test('moving the start keeps the duration', async () => {
+  const {member, eventPath} = await openCalendar();
+  await pressButton('Stand-up');
+  await pressButton('Edit');
+
+  await pickDateTime('Start date', getTimeInMonth(20));
+  await pressButton('Save changes');
+
+  const [start, end] = [9, 10].map(hour => getTimeInMonth(20, hour).toISOString());
+  await waitForResponse(member, eventPath, {start, end});
+});
+
+test('an event that was created offline can be made weekly before it is sent', async () => {
+  const {device} = await openCalendar();
+  await device.setAirplaneMode(true);
+  await pressButton(getDayLabel(12));
+  await pressButton('New event');
+  await fillField('Title', 'Stocktake');
+  await pressControl('switch', 'All day');
+  await pressButton('Create event');
+
+  await pressButton('Stocktake');
+  await pressButton('Edit');
+  await pressTab('Weekly');
+  await pressButton('Save changes');
+  await screen.findByRole('heading', {name: 'Event'});
+  await pressButton('Back');
+
+  expect(await listMarkedDays()).toEqual([10, 12, 19, 26]);
+});
+
+describe('an occurrence that is cancelled offline', () => {
+  async function cancelOccurrenceOffline() {
+    const calendar = await openCalendar(WEEKLY);
+    await calendar.device.setAirplaneMode(true);
+    await pressButton(getDayLabel(17));
+    await pressButton('Stand-up');
+    await pressButton('Cancel event');
+    await pressButton('Yes, cancel');
+    return calendar;
+  }
+
+  test('leaves the month at once', async () => {
+    await cancelOccurrenceOffline();
+
+    expect(await listMarkedDays()).toEqual([10, 24]);
+  });
+
+  test('is cancelled on the server after reconnecting', async () => {
+    const {device, member, eventPath} = await cancelOccurrenceOffline();
+
+    await device.setAirplaneMode(false);
+
+    await waitForResponse(member, eventPath, {isCancelled: false, cancelledDates: [toPlainDate(getTimeInMonth(17))]});
+  });
+});
+
+test('the whole series can be cancelled', async () => {
+  const {member, eventPath} = await openCalendar(WEEKLY);
+  await pressButton('Stand-up');
+
+  await pressButton('Cancel event');
+  await pressControl('radio', 'The whole series');
+  await pressButton('Yes, cancel');
+
+  await waitForResponse(member, eventPath, {isCancelled: true, cancelledDates: []});
+});
+
+test('a cancellation on another device appears live', async () => {
+  const {admin, eventPath} = await openCalendar();
+
+  await admin.delete(eventPath);
+
+  await waitForRemoval('Stand-up');
+});
+
+test('"Add to my calendar" shares an iCalendar file', async () => {
+  const {fileStore, shareSheet} = (await openCalendar()).device.nativeServices;
+  const sharedFiles = [];
+  jest.spyOn(shareSheet, 'shareFile').mockImplementation(async file => {
+    sharedFiles.push({...file, text: await fileStore.readText(file.path)});
+  });
+  await pressButton('Stand-up');
+
+  await pressButton('Add to my calendar');
+
+  const expectedFile = {
+    name: 'Stand-up.ics',
+    mimeType: 'text/calendar',
+    text: expect.stringContaining('SUMMARY:Stand-up'),
+  };
+  await waitFor(() => expect(sharedFiles).toMatchObject([expectedFile]));
+});

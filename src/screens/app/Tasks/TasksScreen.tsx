@@ -1,0 +1,85 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import ScreenLayout from '../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../components/layout/SplitLayout';
+import FloatingButton from '../../../components/primitives/FloatingButton';
+import IconButton from '../../../components/primitives/IconButton';
+import SegmentedControl from '../../../components/primitives/SegmentedControl';
+import ListFilterSheet from '../../../components/sheets/ListFilterSheet';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryList from '../../../components/states/QueryList';
+import TaskRow from '../../../components/tasks/TaskRow';
+import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
+import {useTasks} from '../../../hooks/queries/tasks';
+import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
+import {openSheet} from '../../../stores/useSheetStore';
+import type {RootScreenProps} from '../../../types/navigation';
+import NoTasksState from './NoTasksState';
+import TaskDetail from './TaskDetail';
+import {createFilterGroups, SCOPE_SEGMENTS, toTaskFilter, type TaskChoices} from './taskListOptions';
+
+export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'>): ReactElement {
+  const scope = route.params?.scope ?? 'assignee';
+  const workspaces = useJoinedWorkspaces();
+  const [choices, setChoices] = useState<TaskChoices>({});
+  const filter = toTaskFilter(scope, choices, useCurrentUser().id);
+  const tasksQuery = useTasks(filter);
+  const {selectedId, openDetail, clearSelection} = useDetailSelection(taskId => navigation.navigate('Task', {taskId}));
+  const isFiltered = Object.values(choices).some(Boolean);
+
+  function openFilterSheet(): void {
+    openSheet(
+      <ListFilterSheet
+        groups={createFilterGroups(workspaces)}
+        filter={choices}
+        defaultFilter={{}}
+        onApply={setChoices}
+      />,
+    );
+  }
+
+  const detail = selectedId ? (
+    <TaskDetail key={selectedId} taskId={selectedId} onClose={clearSelection} />
+  ) : (
+    <EmptyState icon="checkbox-marked-circle-outline" title="Choose a task" message="Its details appear here." />
+  );
+
+  return (
+    <ScreenLayout
+      title="Tasks"
+      actions={
+        <IconButton
+          icon="filter-variant"
+          label="Filter tasks"
+          color="on-brand"
+          hasDot={isFiltered}
+          onPress={openFilterSheet}
+        />
+      }>
+      <CurrentWorkspaceView>
+        {() => (
+          <SplitLayout detail={detail}>
+            <View className="px-3 pt-3">
+              <SegmentedControl
+                segments={SCOPE_SEGMENTS}
+                value={scope}
+                onChange={newScope => navigation.setParams({scope: newScope})}
+              />
+            </View>
+            <QueryList
+              key={JSON.stringify(filter)}
+              query={tasksQuery}
+              emptyState={<NoTasksState scope={scope} isFiltered={isFiltered} onClearFilter={() => setChoices({})} />}
+              renderItem={task => (
+                <TaskRow task={task} isSelected={task.id === selectedId} onPress={() => openDetail(task.id)} />
+              )}
+            />
+            <FloatingButton label="New task" onPress={() => navigation.navigate('NewTask')} />
+          </SplitLayout>
+        )}
+      </CurrentWorkspaceView>
+    </ScreenLayout>
+  );
+}
