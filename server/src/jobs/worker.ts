@@ -1,3 +1,4 @@
+import {setTimeout as waitFor} from 'node:timers/promises';
 import {Logger as WorkerLogger, parseCronItems, run, type Runner, type Task, type TaskList} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
@@ -9,6 +10,7 @@ import {createLivenessEvents, unlockAbandonedJobs} from './lockRecovery.ts';
 import {startPeriodicTask} from './periodicTask.ts';
 
 const POLLING_CONNECTION_COUNT = 2;
+const RECONNECT_DELAY_MS = 1000;
 const RECOVERY_INTERVAL_MS = 10_000;
 
 export interface Worker {
@@ -18,6 +20,19 @@ export interface Worker {
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => (level === 'error' ? logger.warn(message) : logger.debug(message)));
+}
+
+function pingDatabase(pool: Pool): Promise<boolean> {
+  return pool.query('select 1').then(
+    () => true,
+    () => false,
+  );
+}
+
+async function waitUntilDatabaseIsReachable(pool: Pool, shutdownSignal: AbortSignal): Promise<void> {
+  while (!shutdownSignal.aborted && !(await pingDatabase(pool))) {
+    await waitFor(RECONNECT_DELAY_MS);
+  }
 }
 
 async function runJob(
@@ -32,6 +47,9 @@ async function runJob(
     dependencies.logger.error({error, job: job.name}, 'job failed');
     // The queue logs and stores the message, so it must not be Drizzle's, which holds query parameters.
     throw new Error(describeError(error), {cause: error});
+  } finally {
+    // The queue does not await its write of the outcome, so a failure of that write would end the process.
+    await waitUntilDatabaseIsReachable(dependencies.pool, shutdownSignal);
   }
 }
 
@@ -73,6 +91,8 @@ export async function startWorker(dependencies: Dependencies, jobs: Job[]): Prom
     async stop() {
       stopRecovery();
       await Promise.all(runners.map(runner => runner.stop()));
+      // The ping queues behind the write of the last outcome, which `end` would leave without a connection.
+      await pingDatabase(queuePool);
       await queuePool.end();
     },
   };

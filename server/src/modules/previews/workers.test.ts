@@ -1,0 +1,139 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {utimes} from 'node:fs/promises';
+import path from 'node:path';
+import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
+import {anonymousClient, receiveMailedCode} from '../../../test/clients.ts';
+import {
+  listWorkDirectories,
+  stubHangingLibreOffice,
+  stubPath,
+  testWithLibreOffice,
+  uploadFile,
+} from '../../../test/previews/conversions.ts';
+import {createDocx} from '../../../test/previews/officeFixtures.ts';
+import {runDueJobs, startTestInstance, testServer} from '../../../test/testServer.ts';
+import {unlockAbandonedJobs} from '../../jobs/lockRecovery.ts';
+import {createLogger} from '../../logger.ts';
+import {createWorkDirectory, removeStaleDirectories} from './converter/directories.ts';
+import * as limits from './limits.ts';
+
+const RECOVERY_TIMEOUT_MS = 120_000;
+
+const docx = createDocx('Clause');
+
+afterEach(() => vi.restoreAllMocks());
+
+async function startWorkerInstance(logger = createLogger('silent')) {
+  const instance = await startTestInstance({settings: {WORKER_CONCURRENCY: '1'}, dependencies: {logger}});
+  onTestFinished(instance.stop);
+}
+
+/** Starts a server process, and kills it while its LibreOffice is converting a document. */
+async function killServerDuringConversion() {
+  const libreOffice = await stubHangingLibreOffice();
+  const upload = await uploadFile('lease.docx', docx);
+  const env = {...process.env, ...testServer.environment, PORT: '0', WORKER_CONCURRENCY: '1'};
+  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {env, stdio: 'ignore'});
+  onTestFinished(() => void serverProcess.kill('SIGKILL'));
+  const libreOfficeProcessId = await libreOffice.waitForProcessId();
+  serverProcess.kill('SIGKILL');
+  await once(serverProcess, 'exit');
+  libreOffice.restorePath();
+  return {...upload, libreOfficeProcessId};
+}
+
+async function countJobsLockedFor(duration) {
+  const {rowCount} = await testServer.dependencies.pool.query(
+    'select from graphile_worker.jobs where locked_at < now() - $1::interval',
+    [duration],
+  );
+  return rowCount;
+}
+
+test('a conversion that exceeds the timeout fails', async () => {
+  vi.spyOn(limits, 'FIRST_CONVERSION_TIMEOUT_MS', 'get').mockReturnValue(100);
+  vi.spyOn(limits, 'CONVERSION_TIMEOUT_MS', 'get').mockReturnValue(200);
+  await stubHangingLibreOffice();
+  const {fetchDocument} = await uploadFile('lease.docx', docx);
+
+  await runDueJobs();
+
+  expect((await fetchDocument()).previewStatus).toBe('failed');
+});
+
+test('slow files do not hold up a later file', async () => {
+  vi.spyOn(limits, 'FIRST_CONVERSION_TIMEOUT_MS', 'get').mockReturnValue(100);
+  await stubHangingLibreOffice();
+  const slowUpload = await uploadFile('first.docx', docx);
+  await uploadFile('second.docx', docx);
+  const laterUpload = await uploadFile('export.txt', 'x'.repeat(limits.MAX_TEXT_PREVIEW_SIZE_BYTES + 1));
+
+  await startWorkerInstance();
+
+  await expect.poll(laterUpload.fetchDocument).toMatchObject({previewStatus: 'ready'});
+  expect(await slowUpload.fetchDocument()).toMatchObject({previewStatus: 'pending'});
+});
+
+test('a slow file does not hold up e-mail', async () => {
+  const libreOffice = await stubHangingLibreOffice();
+  const {organisation, member} = await uploadFile('lease.docx', docx);
+  await startWorkerInstance();
+  const libreOfficeProcessId = await libreOffice.waitForProcessId();
+
+  await anonymousClient.post('/auth/password-reset', {domain: organisation.domain, email: member.email});
+  await receiveMailedCode(member.email);
+
+  expect(process.kill(libreOfficeProcessId, 0)).toBe(true);
+});
+
+test('the job of a live worker stays locked', async () => {
+  await stubHangingLibreOffice();
+  await uploadFile('lease.docx', docx);
+  await startWorkerInstance();
+  await expect.poll(() => countJobsLockedFor('5 seconds'), {interval: 250}).toBe(1);
+
+  await unlockAbandonedJobs(testServer.dependencies.pool);
+
+  expect(await countJobsLockedFor('5 seconds')).toBe(1);
+});
+
+test('the conversion of a killed server leaves nothing behind', {timeout: RECOVERY_TIMEOUT_MS}, async () => {
+  const {libreOfficeProcessId} = await killServerDuringConversion();
+
+  await expect.poll(listWorkDirectories).toEqual([]);
+  await vi.waitFor(() => expect(() => process.kill(libreOfficeProcessId, 0)).toThrow('ESRCH'), RECOVERY_TIMEOUT_MS);
+});
+
+testWithLibreOffice(
+  'a restarted server finishes the conversion of a killed one',
+  {timeout: RECOVERY_TIMEOUT_MS},
+  async () => {
+    const {fetchDocument} = await killServerDuringConversion();
+
+    await startWorkerInstance();
+
+    await expect
+      .poll(fetchDocument, {timeout: RECOVERY_TIMEOUT_MS, interval: 250})
+      .toMatchObject({previewStatus: 'ready'});
+  },
+);
+
+test('the sweep removes only work directories that are older than any conversion', async () => {
+  const [staleDirectory, activeDirectory] = [await createWorkDirectory(), await createWorkDirectory()];
+  const tenMinutesAgo = new Date(Date.now() - 10 * 60_000);
+  await utimes(staleDirectory, tenMinutesAgo, tenMinutesAgo);
+
+  await removeStaleDirectories();
+
+  expect(await listWorkDirectories()).toEqual([path.basename(activeDirectory)]);
+});
+
+test('a server without LibreOffice says so at start', async () => {
+  const logLines = [];
+  stubPath('');
+
+  await startWorkerInstance(createLogger('warn', {write: line => logLines.push(line)}));
+
+  expect(logLines.join('')).toContain('LibreOffice (soffice) is not on PATH');
+});
