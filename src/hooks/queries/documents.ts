@@ -22,6 +22,7 @@ import {
   type DocumentSort,
   type DocumentVersion,
 } from '../../api/generated';
+import {findOfflineItem} from '../../stores/useOfflineStore';
 import {toNameKey} from '../../utils/documentNames';
 import {normalizeForSearch} from '../../utils/text';
 import {useIsOnline} from '../useIsOnline';
@@ -102,7 +103,13 @@ export function useSameNameDocument(folderId: string, name: string): UseQueryRes
 }
 
 export function getDocumentQueryOptions(documentId: string): UseQueryOptions<Document> {
-  return {queryKey: ['document', documentId], queryFn: () => getDocument(documentId)};
+  return {
+    queryKey: ['document', documentId],
+    queryFn: () => getDocument(documentId),
+    // An offline copy opens without the server, also after its query was evicted.
+    initialData: () => findOfflineItem(documentId)?.document,
+    initialDataUpdatedAt: 0,
+  };
 }
 
 export function useDocument(documentId: string): UseQueryResult<Document> {
