@@ -12,7 +12,7 @@ import {getPointIdentity, removePoints, writePoints, type Point} from './writePo
 
 async function computeTaskSnapshots(db: Database, orgId: string, now: DateTime): Promise<Point[]> {
   const isOpen = and(eq(tasks.orgId, orgId), eq(tasks.isDone, false));
-  const isOverdue = and(isOpen, lt(tasks.sortDate, now.toFormat('yyyy-MM-dd')));
+  const isOverdue = and(isOpen, lt(tasks.dueDate, now.toFormat('yyyy-MM-dd')));
   return [
     {metricKey: OPEN_TASKS_KEY, ts: now.toJSDate(), label: '', value: await db.$count(tasks, isOpen)},
     {metricKey: OVERDUE_TASKS_KEY, ts: now.toJSDate(), label: '', value: await db.$count(tasks, isOverdue)},
