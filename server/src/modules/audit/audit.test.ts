@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import {expect, test} from 'vitest';
-import {createTestDocument, createTestTeam, createTestUser, findAuditEntries} from '../../../test/factories.ts';
+import {anonymousClient} from '../../../test/clients.ts';
+import {createDeviceDetails, createTestDocument, createTestTeam, createTestUser, findAuditEntries} from '../../../test/factories.ts';
 import {testServer} from '../../../test/testServer.ts';
 
 const {pool} = testServer.dependencies;
@@ -50,6 +51,18 @@ test('an entry names its actor, target and device', async () => {
   const [entry] = await listEntries(admin, {action: 'upload'});
 
   expect(entry).toMatchObject({description: 'Test manager uploaded “Budget.txt”', deviceModel: 'iPhone 16'});
+});
+
+test.each([
+  ['a known address', member => member.email, 'Test member failed to sign in: the password was not accepted'],
+  ['an unknown address', () => 'nobody@acme.example', 'Someone failed to sign in: the address has no active account'],
+])('a failed sign-in with %s is listed', async (_title, getEmail, expected) => {
+  const {admin, member, organisation} = await createTestTeam();
+  const credentials = {domain: organisation.domain, email: getEmail(member), password: 'incorrect'};
+
+  await anonymousClient.post('/auth/password', {...credentials, device: createDeviceDetails()});
+
+  expect(await listEntries(admin, {action: 'sign_in_failure'})).toMatchObject([{description: expected}]);
 });
 
 test('an entry names the user in its details', async () => {

@@ -3,7 +3,7 @@ import type {NamedAuditEntry, PhraseFormatter} from './nouns.ts';
 
 /** By `details.reason`, or else by `details.factor`. */
 const FAILURE_CAUSES: Record<string, string> = {
-  password: 'wrong password',
+  password: 'the password was not accepted',
   mfa: 'wrong verification code',
   request_expired: 'the single sign-on request had expired',
   invalid_response: "the identity provider's response was not valid",
@@ -16,8 +16,9 @@ const FAILURE_CAUSES: Record<string, string> = {
 
 const PROTOCOL_NAMES: Record<string, string> = {saml: 'SAML', oauth: 'OpenID Connect'};
 
-function formatFailure({details}: NamedAuditEntry): string {
-  const cause = FAILURE_CAUSES[String(details.reason ?? details.factor)];
+function formatFailure({actorId, details}: NamedAuditEntry): string {
+  const isUnknownAddress = details.factor === 'password' && !actorId;
+  const cause = FAILURE_CAUSES[isUnknownAddress ? 'unknown_user' : String(details.reason ?? details.factor)];
   return cause ? `failed to sign in: ${cause}` : 'failed to sign in';
 }
 

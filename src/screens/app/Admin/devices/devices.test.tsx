@@ -5,7 +5,7 @@ import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../.
 
 const REVOCATION_MESSAGE = 'Your administrator signed this device out, and its data was removed.';
 
-test('an administrator finds a device by its user and revokes it', async () => {
+test('an administrator revokes a device found by its user', async () => {
   const {member} = await openAdminScreen('Devices');
   await screen.findByText(/^Amara Diallo/);
   await fillField('Search by person or model', 'jonas');
