@@ -1,7 +1,13 @@
 import Papa from 'papaparse';
 import {expect, test} from 'vitest';
 import {anonymousClient} from '../../../test/clients.ts';
-import {createDeviceDetails, createTestDocument, createTestTeam, createTestUser, findAuditEntries} from '../../../test/factories.ts';
+import {
+  createDeviceDetails,
+  createTestDocument,
+  createTestTeam,
+  createTestUser,
+  findAuditEntries,
+} from '../../../test/factories.ts';
 import {testServer} from '../../../test/testServer.ts';
 
 const {pool} = testServer.dependencies;

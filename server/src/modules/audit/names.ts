@@ -1,4 +1,4 @@
-import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {ne, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import {devices, organisations, users} from '../../db/schema/accounts.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
@@ -43,9 +43,9 @@ function getDetail(key: string): SQL {
   return sql`(${auditEntries.details} ->> ${key})`;
 }
 
-function selectById(column: PgColumn, id: SQLWrapper): SQL<string | null> {
+function selectById(column: PgColumn, id: SQLWrapper, condition: SQL = sql`true`): SQL<string | null> {
   // Nested, because Drizzle drops the table name from columns at the top level of a selected expression.
-  const subquery = sql`select ${column} from ${column.table} where ${column.table}.id = ${id}`;
+  const subquery = sql`select ${column} from ${column.table} where ${column.table}.id = ${id} and ${condition}`;
   return sql`(${subquery})`;
 }
 
@@ -66,7 +66,7 @@ const relatedNameCases = [
 /** Entries hold only ids, so names are looked up on reading. A rename or an erasure therefore applies to old entries. */
 export const auditNameColumns = {
   actorName: selectById(users.name, auditEntries.actorId),
-  actorEmail: selectById(users.email, auditEntries.actorId),
+  actorEmail: selectById(users.email, auditEntries.actorId, ne(users.deletionStatus, 'erased')),
   deviceModel: selectById(devices.model, auditEntries.deviceId),
   targetName: sql<string | null>`case ${auditEntries.targetType} ${sql.join(targetNameCases, sql` `)} end`,
   relatedName: sql<string | null>`case ${sql.join(relatedNameCases, sql` `)} end`,

@@ -87,7 +87,7 @@ test("an erased user's audit entries remain without their name", async () => {
   await eraseOnRequest(admin, member);
 
   const {items} = (await admin.get('/admin/audit-entries', {actorId: member.id, action: 'sign_in'})).body;
-  expect(items).toMatchObject([{description: 'Deleted user signed in'}]);
+  expect(items).toMatchObject([{description: 'Deleted user signed in', actorEmail: null}]);
 });
 
 test('an erased user cannot be reactivated', async () => {

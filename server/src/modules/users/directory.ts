@@ -1,5 +1,6 @@
-import {and, eq, gte, inArray, or, type SQL} from 'drizzle-orm';
+import {and, eq, gte, inArray, or, sql, type SQL} from 'drizzle-orm';
 import type {Dependencies, RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {containsText, getFirstRow, isAnyId} from '../../db/queries.ts';
 import {organisations, users} from '../../db/schema/accounts.ts';
 import {workspaceMembers} from '../../db/schema/workspaces.ts';
@@ -45,13 +46,22 @@ export async function getCurrentUser({db}: Pick<Dependencies, 'db'>, userId: str
   };
 }
 
-export async function listActiveUsers(
-  context: RequestContext,
+const getFirstPageQuery = definePreparedQuery(db =>
+  db
+    .select(userColumns)
+    .from(users)
+    .where(and(eq(users.orgId, sql.placeholder('orgId')), eq(users.active, true)))
+    .orderBy(users.name, users.id)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_first_users'),
+);
+
+function selectActiveUsers(
+  {db, user}: RequestContext,
   {query, workspaceId, minimumRole, cursor, limit}: UserQuery,
-): Promise<Page<User>> {
-  const {db, user} = context;
-  if (workspaceId && user.role !== 'admin') {
-    await assertWorkspaceMember(context, workspaceId);
+): Promise<User[]> {
+  if (!query && !workspaceId && !minimumRole && cursor === undefined) {
+    return getFirstPageQuery(db).execute({orgId: user.orgId, limit: limit + 1});
   }
   const memberIds = workspaceId
     ? db
@@ -59,7 +69,7 @@ export async function listActiveUsers(
         .from(workspaceMembers)
         .where(eq(workspaceMembers.workspaceId, workspaceId))
     : undefined;
-  const rows = await db
+  return db
     .select(userColumns)
     .from(users)
     .where(
@@ -74,7 +84,13 @@ export async function listActiveUsers(
     )
     .orderBy(users.name, users.id)
     .limit(limit + 1);
-  return toPage(rows, limit, row => [row.name, row.id]);
+}
+
+export async function listActiveUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
+  if (query.workspaceId && context.user.role !== 'admin') {
+    await assertWorkspaceMember(context, query.workspaceId);
+  }
+  return toPage(await selectActiveUsers(context, query), query.limit, row => [row.name, row.id]);
 }
 
 /** Throws a `validation_failed` on `field` unless every id is an active user of the caller's organisation. */
