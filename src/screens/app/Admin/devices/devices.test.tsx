@@ -39,8 +39,9 @@ test('a device that is revoked while offline keeps no file, record, queued chang
   await pressButton('Back');
   await device.setAirplaneMode(true);
   device.setPickedFile('unsent.txt', 'Written on the train');
-  await pressButton('Upload');
+  await pressButton('Add a document or folder');
   await pressButton('File');
+  await pressButton('Upload');
   await screen.findByText('unsent.txt');
   await admin.post(`/admin/devices/${device.deviceId}/revoke`);
 
