@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
+import {shallow} from 'zustand/shallow';
 import type {PreviewMode} from '../services/offline/previewLoader';
 import type {PreviewState} from '../services/offline/previewSubscriptions';
 import {useConnectionStore} from '../stores/useConnectionStore';
@@ -12,7 +13,6 @@ interface PreviewFileResult extends PreviewState {
 /** Loads a ready preview into a temporary file, which exists for as long as a component that shows it is mounted. */
 export function usePreviewFile(version: VersionFile, mode: PreviewMode): PreviewFileResult {
   const {offlineFiles} = useAppServices();
-  const canReachServer = useConnectionStore(connection => connection.isOnline && !connection.isNetworkRefused);
   const [state, setState] = useState<PreviewState>({});
   const [attemptCount, setAttemptCount] = useState(0);
   const retryLoad = (): void => setAttemptCount(count => count + 1);
@@ -20,12 +20,17 @@ export function usePreviewFile(version: VersionFile, mode: PreviewMode): Preview
   const subscribeToPreview = useEffectEvent(() => offlineFiles.subscribeToPreview(version, mode, setState));
   useEffect(() => subscribeToPreview(), [version.id, mode, attemptCount]);
 
-  const retryFailedLoad = useEffectEvent(() => state.error && retryLoad());
-  useEffect(() => {
-    if (canReachServer) {
-      retryFailedLoad();
-    }
-  }, [canReachServer]);
+  // Back online, a failed load can succeed. Once offline, a stalled one can fall back to the offline copy.
+  const retryUnfinishedLoad = useEffectEvent(() => !state.file && retryLoad());
+  useEffect(
+    () =>
+      useConnectionStore.subscribe((connection, previousConnection) => {
+        if (!shallow(connection, previousConnection) && !connection.isNetworkRefused) {
+          retryUnfinishedLoad();
+        }
+      }),
+    [],
+  );
 
   return {...state, retryLoad};
 }

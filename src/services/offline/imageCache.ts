@@ -2,7 +2,7 @@ import type {EncryptedFile} from '../../types/encryptedFile';
 import type {LocalFiles} from '../storage/localFiles';
 
 const DIRECTORY_NAME = 'image-cache';
-const MAX_IMAGE_COUNT = 50;
+export const MAX_IMAGE_COUNT = 50;
 
 /** Keeps recent inline images, encrypted, until the app ends, so that scrolling a thread does not download them again. */
 export interface ImageCache {

@@ -15,23 +15,22 @@ export interface OfflineFilesService
     FileExports,
     PreviewSubscriptions,
     Pick<OfflineCopies, 'saveCopy' | 'removeCopy'>,
-    Pick<OfflineSync, 'syncCopies'> {
+    OfflineSync {
   getSizeBytes(): number;
   removeAllFiles(): Promise<void>;
 }
 
 export function createOfflineFilesService(coreServices: CoreServices): OfflineFilesService {
   const offlineCopies = createOfflineCopies(coreServices);
-  const offlineSync = createOfflineSync(coreServices, offlineCopies);
   const imageCache = createImageCache(coreServices.localFiles);
   const loadPreview = createPreviewLoader(coreServices, imageCache);
 
   return {
     ...createFileExports(coreServices),
+    ...createOfflineSync(coreServices, offlineCopies),
     ...createPreviewSubscriptions(coreServices.nativeServices.fileStore, loadPreview),
     saveCopy: offlineCopies.saveCopy,
     removeCopy: offlineCopies.removeCopy,
-    syncCopies: offlineSync.syncCopies,
     getSizeBytes: () => selectOfflineSizeBytes(useOfflineStore.getState()),
 
     async removeAllFiles() {
@@ -40,7 +39,6 @@ export function createOfflineFilesService(coreServices: CoreServices): OfflineFi
 
     async start(user) {
       await Promise.all([offlineCopies.start(user), imageCache.clearImages()]);
-      offlineSync.seedQueryCache();
     },
 
     stop: offlineCopies.stop,

@@ -8,8 +8,6 @@ import type {OfflineCopies} from './offlineCopies';
 export interface OfflineSync {
   /** Asks the server about every offline document. It notes newer versions and removes what is no longer readable. */
   syncCopies(): Promise<void>;
-  /** Puts each offline document into the query cache unless it is there, so that its screens open without the server. */
-  seedQueryCache(): void;
 }
 
 function isAccessWithdrawn(error: unknown): boolean {
@@ -62,15 +60,5 @@ export function createOfflineSync({realtime, queryClient}: CoreServices, offline
   realtime.onEvent('entity:change', handleEntityChange);
   queryClient.getQueryCache().subscribe(handleQueryEvent);
 
-  return {
-    syncCopies,
-    seedQueryCache() {
-      for (const {document} of listOfflineItems()) {
-        const queryKey = ['document', document.id];
-        if (!queryClient.getQueryData(queryKey)) {
-          queryClient.setQueryData(queryKey, document, {updatedAt: 0});
-        }
-      }
-    },
-  };
+  return {syncCopies};
 }
