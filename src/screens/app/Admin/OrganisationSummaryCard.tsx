@@ -6,6 +6,7 @@ import Card from '../../../components/primitives/Card';
 import IconDisc from '../../../components/primitives/IconDisc';
 import Text from '../../../components/primitives/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import CountRow from './CountRow';
 
 interface OrganisationSummaryCardProps {
@@ -15,10 +16,10 @@ interface OrganisationSummaryCardProps {
 export default function OrganisationSummaryCard({counts}: OrganisationSummaryCardProps): ReactElement {
   const navigation = useNavigation();
   const {name, domain} = useCurrentUser().organisation;
+  const isOnline = useIsOnline();
+  const settingsLink = {label: 'Organisation settings', onPress: () => navigation.navigate('OrganisationSettings')};
   return (
-    <Card
-      className="gap-3"
-      link={{label: 'Organisation settings', onPress: () => navigation.navigate('OrganisationSettings')}}>
+    <Card className="gap-3" link={isOnline ? settingsLink : undefined}>
       <View className="flex-row items-center gap-3">
         <IconDisc icon="domain" size={48} isSquare />
         <View className="flex-1">
