@@ -6,12 +6,12 @@ import type {Target} from '../utils/links';
 export function useOpenTarget(): (target: Target) => void {
   const navigation = useNavigation();
   return useCallback(
-    ({targetType, id, sequence}) => {
+    ({targetType, id, sequence, section}) => {
       switch (targetType) {
         case 'channel':
           return navigation.navigate('Thread', {channelId: id, aroundSequence: sequence});
         case 'document':
-          return navigation.navigate('Document', {documentId: id});
+          return navigation.navigate('Document', {documentId: id, section});
         case 'task':
           return navigation.navigate('Task', {taskId: id});
         case 'event':

@@ -36,7 +36,7 @@ test('a notification pressed while the app is locked opens only after unlocking'
   const {member, channel} = await createChatTeam();
   const device = await renderApp(member);
   await screen.findByRole('tab', {name: 'Home'});
-  await act(async () => useLockStore.setState({isLocked: true, failedAttemptCount: 3}));
+  await act(async () => useLockStore.setState({isLocked: true, remainingAttemptCount: 0}));
   await act(async () => device.pressNotification(`portico://channels/${channel.id}`));
   expect(screen.queryByText(/^(# depot|Conversation)$/, {includeHiddenElements: true})).toBeNull();
 

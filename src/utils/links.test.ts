@@ -3,7 +3,7 @@ import {formatLink, parseLink} from './links';
 const ID = '0b9f6c1e-52d4-4c7a-9a55-3f0e8d7c6b21';
 
 test.each(['channel', 'document', 'task', 'event', 'purchase_order', 'dashboard'])(
-  'a link to a %s survives formatting',
+  'a link with the target type %s survives formatting',
   targetType => {
     const link = {target: {targetType, id: ID}};
 
@@ -12,8 +12,8 @@ test.each(['channel', 'document', 'task', 'event', 'purchase_order', 'dashboard'
 );
 
 test('a link carries its parameters', () => {
-  expect(parseLink(`portico://channels/${ID}?sequence=42&notification=${ID}`)).toEqual({
-    target: {targetType: 'channel', id: ID, sequence: 42},
+  expect(parseLink(`portico://channels/${ID}?sequence=42&section=comments&notification=${ID}`)).toEqual({
+    target: {targetType: 'channel', id: ID, sequence: 42, section: 'comments'},
     notificationId: ID,
   });
 });

@@ -1,3 +1,5 @@
+import type {Notification} from '../api/generated';
+
 const PATHS_BY_TARGET_TYPE = {
   channel: 'channels',
   document: 'documents',
@@ -10,6 +12,7 @@ const PATHS_BY_TARGET_TYPE = {
 // React Native's URL class cannot parse a custom scheme.
 const LINK_PATTERN = /^portico:\/\/([a-z-]+)\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/?(\?[^#]*)?(?:#|$)/;
 const SEQUENCE_PARAMETER = /[?&]sequence=(\d{1,9})(?:&|$)/;
+const COMMENTS_PARAMETER = /[?&]section=comments(?:&|$)/;
 const NOTIFICATION_PARAMETER = /[?&]notification=([\da-f-]{36})(?:&|$)/;
 
 export type TargetType = keyof typeof PATHS_BY_TARGET_TYPE;
@@ -19,6 +22,8 @@ export interface Target {
   targetType: TargetType;
   id: string;
   sequence?: number;
+  /** The part of a document's screen to open at. */
+  section?: 'comments';
 }
 
 export interface Link {
@@ -41,9 +46,14 @@ export function toTarget({targetType, id, channelId, sequence}: TargetReference)
     : {targetType, id};
 }
 
-export function formatLink({target: {targetType, id, sequence}, notificationId}: Link): string {
-  const query = [sequence && `sequence=${sequence}`, notificationId && `notification=${notificationId}`]
-    .filter(Boolean)
+export function getNotificationTarget(notification: Notification): Target {
+  const target = toTarget({...notification, id: notification.refId});
+  return notification.reason === 'comment_mention' ? {...target, section: 'comments'} : target;
+}
+
+export function formatLink({target: {targetType, id, sequence, section}, notificationId}: Link): string {
+  const query = Object.entries({sequence, section, notification: notificationId})
+    .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
     .join('&');
   return `portico://${PATHS_BY_TARGET_TYPE[targetType]}/${id}${query && `?${query}`}`;
 }
@@ -57,5 +67,6 @@ export function parseLink(url: string): Link | undefined {
     return undefined;
   }
   const sequence = Number(SEQUENCE_PARAMETER.exec(query)?.[1]) || undefined;
-  return {target: {targetType, id, sequence}, notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1]};
+  const section = COMMENTS_PARAMETER.test(query) ? 'comments' : undefined;
+  return {target: {targetType, id, sequence, section}, notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1]};
 }

@@ -3,7 +3,7 @@ import type {Notification} from '../api/generated';
 const ACTIONS_BY_REASON: Record<Notification['reason'], string> = {
   message_mention: 'mentioned you',
   comment_mention: 'mentioned you in a comment',
-  document_shared: 'shared a document with you',
+  document_shared: 'shared a document',
   task_assigned: 'assigned you a task',
   task_completed: 'completed a task',
   event_invited: 'invited you to an event',

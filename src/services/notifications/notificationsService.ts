@@ -2,7 +2,7 @@ import {markNotificationsRead, type Notification, type NotificationSelection} fr
 import {useLockStore} from '../../stores/useLockStore';
 import {useVisibleChannelStore} from '../../stores/useVisibleChannelStore';
 import type {Unsubscribe} from '../../types/nativeServices';
-import {formatLink, toTarget} from '../../utils/links';
+import {formatLink, getNotificationTarget} from '../../utils/links';
 import {describeNotification} from '../../utils/notificationLabels';
 import {refreshQueries} from '../cache/refreshQueries';
 import type {CoreServices} from '../coreServices';
@@ -39,10 +39,10 @@ export function createNotificationsService(coreServices: CoreServices): Notifica
     if (isOnScreen || !(await ensurePermission())) {
       return;
     }
-    const {id, refId} = notification;
+    const {id} = notification;
     await localNotifications.displayNotification({
       id,
-      url: formatLink({target: toTarget({...notification, id: refId}), notificationId: id}),
+      url: formatLink({target: getNotificationTarget(notification), notificationId: id}),
       ...(useLockStore.getState().isLocked ? LOCKED_APP_TEXT : describeNotification(notification)),
     });
   }

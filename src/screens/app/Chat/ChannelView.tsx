@@ -20,9 +20,9 @@ interface ChannelViewProps {
 
 /** Renders content that needs a channel, or the reason why the user cannot see it. */
 export default function ChannelView({channelId, children}: ChannelViewProps): ReactElement {
-  const {data, error, fetchStatus, refetch} = useChannel(channelId);
+  const {data, error, isFetchedAfterMount, refetch} = useChannel(channelId);
   // A channel that is missing from the cached list may be new, so only a completed fetch rules it out.
-  const isUnconfirmed = data === null && (fetchStatus !== 'idle' || error !== null);
+  const isUnconfirmed = data === null && (!isFetchedAfterMount || error !== null);
   return (
     <QueryView query={{data: isUnconfirmed ? undefined : data, error, refetch}}>
       {channel => (channel ? children(channel) : NOT_A_MEMBER_STATE)}

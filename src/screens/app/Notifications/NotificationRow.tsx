@@ -7,7 +7,7 @@ import Text from '../../../components/primitives/Text';
 import {useAppServices} from '../../../hooks/useAppServices';
 import {useOpenTarget} from '../../../hooks/useOpenTarget';
 import {formatDayAndTime} from '../../../utils/dates';
-import {toTarget} from '../../../utils/links';
+import {getNotificationTarget} from '../../../utils/links';
 import {describeNotification} from '../../../utils/notificationLabels';
 import {KIND_STYLES} from './kindStyles';
 
@@ -18,7 +18,7 @@ interface NotificationRowProps {
 export default function NotificationRow({notification}: NotificationRowProps): ReactElement {
   const {notifications} = useAppServices();
   const openTarget = useOpenTarget();
-  const {id, kind, read, refId, createdAt} = notification;
+  const {id, kind, read, createdAt} = notification;
   const {title, body} = describeNotification(notification);
   const {icon, tone} = KIND_STYLES[kind];
 
@@ -30,7 +30,7 @@ export default function NotificationRow({notification}: NotificationRowProps): R
 
   function openNotification(): void {
     markRead();
-    openTarget(toTarget({...notification, id: refId}));
+    openTarget(getNotificationTarget(notification));
   }
 
   return (

@@ -5,7 +5,7 @@ import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {createDevice, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
 const MENTION_TITLE = 'Amara Diallo mentioned you';
-const SHARE_TITLE = 'Amara Diallo shared a document with you';
+const SHARE_TITLE = 'Amara Diallo shared a document';
 
 const postMention = ({manager, member, channel}) => postMessage(manager, channel, 'Your turn', {mentions: [member.id]});
 

@@ -35,7 +35,7 @@ export default function ReactionChips({message}: ReactionChipsProps): ReactEleme
               label={String(userIds.length)}
               icon={icon}
               tone={tone}
-              className={isActive ? 'border border-selection' : 'border border-transparent'}
+              className={isActive ? 'border border-selection' : 'border border-surface'}
             />
           </Pressable>
         );

@@ -83,7 +83,7 @@ export default function MessageList({
         onEndReached={onEndReached}
         onScroll={({nativeEvent}) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         contentContainerStyle={{paddingBottom: 10}}
       />
       {(hasNewer || isScrolledBack) && (
