@@ -23,7 +23,8 @@ const STYLED_COMPONENT_NAMES = {
   'react-native-safe-area-context': ['SafeAreaView'],
 };
 
-const css = execFileSync(process.execPath, [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css'], {
+const tailwindArguments = [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css', '--no-autoprefixer'];
+const css = execFileSync(process.execPath, tailwindArguments, {
   env: {...process.env, NATIVEWIND_OS: Platform.OS},
   stdio: 'pipe',
 });
