@@ -6,8 +6,19 @@ import Text from './Text';
 
 const SLIDE_DURATION_MS = 160;
 
+interface Segment<Value extends string> {
+  value: Value;
+  label: string;
+  /** The segment's share of the width. Defaults to 1. */
+  weight?: number;
+}
+
+function sumWeights(segments: readonly Segment<string>[]): number {
+  return segments.reduce((sum, {weight = 1}) => sum + weight, 0);
+}
+
 interface SegmentedControlProps<Value extends string> {
-  segments: readonly {value: Value; label: string}[];
+  segments: readonly Segment<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -17,8 +28,10 @@ export default function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const widthPercent = 100 / segments.length;
-  const leftPercent = widthPercent * segments.findIndex(segment => segment.value === value);
+  const selectedIndex = segments.findIndex(segment => segment.value === value);
+  const percentPerWeight = 100 / sumWeights(segments);
+  const widthPercent = percentPerWeight * (segments[selectedIndex]?.weight ?? 1);
+  const leftPercent = percentPerWeight * sumWeights(segments.slice(0, selectedIndex));
   const pillStyle = useAnimatedStyle(
     () => ({left: withTiming(`${leftPercent}%` as const, {duration: SLIDE_DURATION_MS})}),
     [leftPercent],
@@ -35,7 +48,8 @@ export default function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={segment.value === value}
             onPress={() => onChange(segment.value)}
-            className="min-h-12 flex-1 items-center justify-center px-1 py-2 active:opacity-70">
+            style={{flex: segment.weight ?? 1}}
+            className="min-h-12 items-center justify-center px-1 py-2 active:opacity-70">
             <Text
               variant="rowTitle"
               className={segment.value === value ? 'text-center text-on-brand' : 'text-center text-foreground-muted'}>
