@@ -21,10 +21,9 @@ const foreignClientIds = {
 async function selectForeignRows() {
   const tables = await pool.query(`select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`);
   const allRows = tables.rows.map(({name}) => `select record::text from ${name} as record`).join(' union all ');
-  const {rows} = await pool.query(`select record from (${allRows}) as records where record ~ $1 order by record`, [
-    foreignIds.join('|'),
-  ]);
-  return rows;
+  const records = (await pool.query(allRows)).rows.map(row => row.record);
+  const foreignIdPattern = new RegExp(foreignIds.join('|'));
+  return records.filter(record => foreignIdPattern.test(record)).sort();
 }
 
 /** The example with each of its ids replaced in turn, then with all of them replaced, then unchanged. */
