@@ -1,4 +1,4 @@
-import {createChatTeam, postMessages} from '../test/chatBackend';
+import {createChatTeam, postMessage, postMessages} from '../test/chatBackend';
 import {expect, fillField, pressButton, pressTab, test} from './fixtures';
 
 async function openThread(page) {
@@ -37,11 +37,27 @@ test('a tagged colleague gets a mention that opens the message', async ({openDev
   await expect(recipient.page.getByTestId('highlighted-message')).toContainText('Over to you @Amara Diallo');
 });
 
-test('scrolling up reaches the start of a long thread', async ({openDevice}) => {
-  const {member, channel} = await createChatTeam();
-  await postMessages(member, channel, 120);
-  const {page} = await openDevice(member);
+async function openLongThread(openDevice) {
+  const team = await createChatTeam();
+  await postMessages(team.member, team.channel, 120);
+  const {page} = await openDevice(team.member);
   await openThread(page);
+  await expect(getMessage(page, 'Message 120')).toBeInViewport();
+  return {...team, page};
+}
+
+test('a tall new message stays in view above a five-line draft', async ({openDevice}) => {
+  const {manager, channel, page} = await openLongThread(openDevice);
+  await postMessage(manager, channel, 'Line\n'.repeat(12));
+  await expect(page.getByTestId('message-121')).toBeInViewport({ratio: 0.99});
+
+  await fillField(page, 'Message', '1\n2\n3\n4\n5');
+
+  await expect(page.getByTestId('message-121')).toBeInViewport({ratio: 0.99});
+});
+
+test('scrolling up reaches the start of a long thread', async ({openDevice}) => {
+  const {page} = await openLongThread(openDevice);
   await getMessage(page, 'Message 120').hover();
 
   await expect

@@ -21,6 +21,14 @@ export function getLastSequence({messages}: Thread): number {
   return messages.at(-1)?.sequence ?? 0;
 }
 
+/** Returns undefined while the thread does not reach back to `readSequence`. */
+export function findFirstUnreadMessage(thread: Thread, readSequence: number, userId: string): Message | undefined {
+  if (getFirstSequence(thread) > readSequence + 1) {
+    return undefined;
+  }
+  return thread.messages.find(({sequence, authorId}) => sequence > readSequence && authorId !== userId);
+}
+
 /** Keeps the newer copy of each message. An unchanged message keeps its identity, so its row does not re-render. */
 export function mergeMessages(messages: Message[], receivedMessages: Message[]): Message[] {
   const messagesBySequence = new Map(messages.map(message => [message.sequence, message]));

@@ -20,6 +20,13 @@ const waitForEmptyOutbox = () => waitFor(() => expect(useOutboxStore.getState().
 let socketSpy;
 afterEach(() => socketSpy?.mockRestore());
 
+async function sendFile(device) {
+  device.setPickedFile('notes.txt', 'Two pallets are damaged');
+  await pressButton('Attach');
+  await pressButton('File');
+  await pressButton('Send');
+}
+
 async function renderFailedMessage() {
   const team = await createChatTeam();
   socketSpy = disableSocket();
@@ -186,10 +193,7 @@ test('a file attached offline is delivered after a restart', async () => {
   const {manager, member, channel} = await createChatTeam();
   const device = await renderThread(member);
   await device.setAirplaneMode(true);
-  device.setPickedFile('notes.txt', 'Two pallets are damaged');
-  await pressButton('Attach');
-  await pressButton('File');
-  await pressButton('Send');
+  await sendFile(device);
   await screen.findByText('Pending');
 
   await device.launchApp();
@@ -198,4 +202,19 @@ test('a file attached offline is delivered after a restart', async () => {
   await waitFor(async () => expect(await listServerMessages(manager, channel)).toHaveLength(1));
   const [{attachmentDocId}] = await listServerMessages(manager, channel);
   expect((await manager.get(`/documents/${attachmentDocId}`)).name).toBe('notes.txt');
+});
+
+test('a file is still sent when the user leaves the thread during its encryption', async () => {
+  const {manager, member, channel} = await createChatTeam();
+  const device = await renderThread(member);
+  const encryptionStart = new Promise(resolve =>
+    jest.spyOn(device.nativeServices.fileStore, 'createDirectory').mockImplementationOnce(() => new Promise(resolve)),
+  );
+  await sendFile(device);
+  const resumeEncryption = await encryptionStart;
+
+  await pressButton('Back');
+  resumeEncryption();
+
+  await waitFor(async () => expect(await listServerMessages(manager, channel)).toHaveLength(1));
 });

@@ -28,11 +28,8 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
   const draft = useDraftStore(drafts => drafts[channel.id] ?? EMPTY_DRAFT);
   const inputRef = useFocusOnReference(draft);
   const {suggestions, setCaretIndex, pickUser, getMentionedUsers} = useMentionInput(channel.id, draft);
-  const {attachment, openAttachmentPicker, clearAttachment} = useAttachmentChoice(channel);
-  const {submitDraft, isSubmitting} = useSubmitDraft(channel, () => {
-    clearAttachment();
-    onMessageQueued();
-  });
+  const {attachment, openAttachmentPicker, clearAttachment, releaseAttachment} = useAttachmentChoice(channel);
+  const {submitDraft, isSubmitting} = useSubmitDraft(channel, onMessageQueued);
 
   const isEditing = draft.edit !== null;
   const isConnectionMissing = useIsConnectionMissing(isEditing);
@@ -74,7 +71,7 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
           isEditing={isEditing}
           isLoading={isSubmitting}
           isDisabled={isEmpty || isConnectionMissing || lengthError !== undefined}
-          onPress={() => submitDraft({mentionedUsers: getMentionedUsers(), attachment})}
+          onPress={() => submitDraft({mentionedUsers: getMentionedUsers(), attachment: isEditing ? undefined : releaseAttachment()})}
         />
       </View>
     </View>

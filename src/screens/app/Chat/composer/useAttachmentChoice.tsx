@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {Channel, Document} from '../../../../api/generated';
 import DocumentPickerSheet from '../../../../components/documents/DocumentPickerSheet';
 import FileSourceSheet from '../../../../components/sheets/FileSourceSheet';
@@ -12,17 +12,29 @@ interface AttachmentChoice {
   attachment: Attachment | undefined;
   openAttachmentPicker(): void;
   clearAttachment(): void;
+  /** Clears the choice but keeps its temporary file, which the caller then owns. */
+  releaseAttachment(): Attachment | undefined;
 }
 
 export function useAttachmentChoice({workspaceId}: Channel): AttachmentChoice {
   const {fileStore} = useNativeServices();
   const [attachment, setAttachment] = useState<Attachment>();
+  const releasedAttachment = useRef<Attachment>(undefined);
 
-  useEffect(() => {
-    if (attachment && 'path' in attachment) {
-      return () => void fileStore.removePath(attachment.path);
-    }
-  }, [attachment, fileStore]);
+  useEffect(
+    () => () => {
+      if (attachment && 'path' in attachment && attachment !== releasedAttachment.current) {
+        void fileStore.removePath(attachment.path);
+      }
+    },
+    [attachment, fileStore],
+  );
+
+  function releaseAttachment(): Attachment | undefined {
+    releasedAttachment.current = attachment;
+    setAttachment(undefined);
+    return attachment;
+  }
 
   function openAttachmentPicker(): void {
     openSheet(
@@ -41,5 +53,5 @@ export function useAttachmentChoice({workspaceId}: Channel): AttachmentChoice {
     );
   }
 
-  return {attachment, openAttachmentPicker, clearAttachment: () => setAttachment(undefined)};
+  return {attachment, openAttachmentPicker, releaseAttachment, clearAttachment: () => setAttachment(undefined)};
 }

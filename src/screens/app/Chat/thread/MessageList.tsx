@@ -1,10 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useState, type ReactElement, type Ref} from 'react';
-import {View, type NativeScrollEvent} from 'react-native';
+import {useState, type ReactElement, type RefObject} from 'react';
+import {View} from 'react-native';
 import type {Message} from '../../../../api/generated';
 import {CARD_SHADOW_STYLE} from '../../../../components/primitives/Card';
 import IconButton from '../../../../components/primitives/IconButton';
 import MessageRow from './MessageRow';
+import {useEndAnchor} from './useEndAnchor';
 
 // As a fraction of the list's height. Within it, the list follows new messages.
 const AUTOSCROLL_THRESHOLD = 0.25;
@@ -20,17 +21,12 @@ export interface MessageListProps {
   hasNewer: boolean;
   header: ReactElement;
   footer: ReactElement | null;
-  listRef: Ref<FlashListRef<Message>>;
+  listRef: RefObject<FlashListRef<Message> | null>;
   onStartReached: () => void;
   onEndReached: () => void;
   /** Must keep its identity, because every row receives it. */
   onShowMessage: (sequence: number) => void;
   onShowNewest: () => void;
-}
-
-function isFarFromEnd({contentOffset, contentSize, layoutMeasurement}: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-  return distanceToEnd > layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
 }
 
 /** Stays the same when a pending message becomes sent. */
@@ -53,9 +49,9 @@ export default function MessageList({
 }: MessageListProps): ReactElement {
   const initialMessage = highlightedMessage ?? firstUnreadMessage;
   const [initialIndex] = useState(() => initialMessage && messages.indexOf(initialMessage));
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const {isScrolledBack, trackScroll, restoreEnd} = useEndAnchor(listRef, !hasNewer);
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={restoreEnd}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -81,7 +77,8 @@ export default function MessageList({
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         onEndReached={onEndReached}
-        onScroll={({nativeEvent}) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+        onScroll={trackScroll}
+        onContentSizeChange={restoreEnd}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={{paddingBottom: 10}}

@@ -6,7 +6,7 @@ import {getVisibleData} from '../../../../components/states/queryData';
 import QueryFallback from '../../../../components/states/QueryFallback';
 import {useLoadThreadPage, useThread} from '../../../../hooks/queries/messages';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
-import {getFirstSequence} from '../../../../services/chat/thread';
+import {findFirstUnreadMessage, getFirstSequence} from '../../../../services/chat/thread';
 import MessageList, {type MessageListProps} from './MessageList';
 import PageStatus from './PageStatus';
 import ThreadSkeleton from './ThreadSkeleton';
@@ -44,7 +44,7 @@ export default function ThreadWindow({channel, position, ...listProps}: ThreadWi
 
   const hasOlder = thread ? getFirstSequence(thread) > 1 : channel.lastSequence > 0;
   const hasNewer = thread?.hasNewer ?? false;
-  const firstUnreadMessage = messages.find(({sequence, authorId}) => sequence > readSequence && authorId !== user.id);
+  const firstUnreadMessage = thread && findFirstUnreadMessage(thread, readSequence, user.id);
   const highlightedMessage = messages.find(({sequence}) => sequence === highlightedSequence);
   const retryNewer = threadQuery.isError ? threadQuery.refetch : newerPage.mutate;
   return (
