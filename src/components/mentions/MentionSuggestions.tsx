@@ -16,7 +16,10 @@ export default function MentionSuggestions({users, onPick}: MentionSuggestionsPr
     return null;
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="always" className="max-h-[168px] grow-0 border-b border-divider bg-surface">
+    <ScrollView
+      nestedScrollEnabled
+      keyboardShouldPersistTaps="always"
+      className="max-h-[168px] grow-0 border-b border-divider bg-surface">
       {users.map(({id, name, email}) => (
         <Pressable
           key={id}

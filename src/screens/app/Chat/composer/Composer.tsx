@@ -71,7 +71,9 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
           isEditing={isEditing}
           isLoading={isSubmitting}
           isDisabled={isEmpty || isConnectionMissing || lengthError !== undefined}
-          onPress={() => submitDraft({mentionedUsers: getMentionedUsers(), attachment: isEditing ? undefined : releaseAttachment()})}
+          onPress={() =>
+            submitDraft({mentionedUsers: getMentionedUsers(), attachment: isEditing ? undefined : releaseAttachment()})
+          }
         />
       </View>
     </View>
