@@ -35,19 +35,23 @@ function fireGesture(testId, positions) {
   act(() => fireGestureHandler(getByGestureTestId(testId), positions));
 }
 
+function fireTap(testId, position) {
+  fireGesture(testId, [position, position]);
+}
+
 test.each(['line', 'bar'])("a tap on a %s chart shows the nearest point's tooltip", type => {
   const chart = renderChart(type);
 
-  fireGesture('chart-tap', [{x: 170}]);
+  fireTap('chart-tap', {x: 170});
 
   expect(chart).toHaveTextContent(/€100.*2 Mar 2026/);
 });
 
 test('a second tap on the point hides the tooltip', () => {
   renderChart();
-  fireGesture('chart-tap', [{x: 170}]);
+  fireTap('chart-tap', {x: 170});
 
-  fireGesture('chart-tap', [{x: 175}]);
+  fireTap('chart-tap', {x: 175});
 
   expect(screen.queryByText('2 Mar 2026')).toBeNull();
 });
@@ -82,7 +86,7 @@ test.each(['Lyon, €300, 75%', 'No label, −€50'])('a pie announces "%s"', l
 test("a tap on a slice shows the slice's value", () => {
   renderCard({type: 'pie'});
 
-  fireGesture('pie-tap', [{x: 30, y: 30}]);
+  fireTap('pie-tap', {x: 30, y: 30});
 
   expect(screen.getByText('€100')).toBeVisible();
 });

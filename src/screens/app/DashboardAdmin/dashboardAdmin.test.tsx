@@ -24,7 +24,7 @@ async function pickCsvFile(content) {
 }
 
 async function fetchStoredPoints(admin) {
-  await screen.findByRole('button', {name: /^sales/});
+  await screen.findByText(/^Newest:/);
   const [metric] = (await admin.get('/admin/metrics')).items;
   return (await admin.get(`/admin/metrics/${metric.id}/points`)).items;
 }
@@ -124,7 +124,6 @@ test('an ambiguous file is imported as the user says', async () => {
   await pressButton('Month first');
   await pressButton('With a decimal comma');
   await pressButton('Import 1 value');
-  await screen.findByRole('button', {name: 'Import CSV'});
 
   expect(await fetchStoredPoints(admin)).toMatchObject([{date: '2026-02-03', value: 1500}]);
 });

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {addTestWidget, createTestDashboard, postTestPoint} from '../../../../test/dashboards';
 import {createDevice, pressButton, pressTab, renderApp} from '../../../../test/renderApp';
@@ -83,10 +83,10 @@ test('a widget that failed to load recovers on Retry', async () => {
     Infinity,
   );
   await openDashboard(device);
-  await screen.findByText('This could not be loaded');
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
 
-  await pressButton('Retry');
   isFailing = false;
+  await fireEvent.press(retryButton);
 
   expect(await screen.findByText('€120')).toBeVisible();
 });

@@ -22,6 +22,7 @@ test.each([
   ['blank rows', '\ndate,value\n,\n2026-03-02,1234.5\n\n2026-03-15,-20\n,\n'],
   ['no header', '2026-03-02,1234.5\n2026-03-15,-20\n'],
   ['the value before the date', 'Amount\tNote\tBooked\n1234.5\tlate\t2 Mar 2026\n-20\t\t15 Mar 2026\n'],
+  ['a row of units', 'date,value\n,EUR\n2026-03-02,1234.5\n2026-03-15,-20\n'],
   ['a row of totals', `${CLEAN_FILE}Total,1214.5\n`],
 ])('%s gives the same points', async (_description, content) => {
   const {fetchChart} = await importFile(content);
@@ -55,6 +56,12 @@ test('takes the text column as the label when dates repeat', async () => {
   const {fetchChart} = await importFile('date,depot,load\n2026-03-02,Lyon,3\n2026-03-02,Porto,4\n');
 
   expect(await fetchChart('pie')).toEqual({Lyon: 3, Porto: 4});
+});
+
+test('a no-break space does not split a label', async () => {
+  const {fetchChart} = await importFile('date,label,value\n2026-03-02,Le Havre,3\n2026-03-03,Le\u00a0Havre,4\n');
+
+  expect(await fetchChart('pie')).toEqual({'Le Havre': 7});
 });
 
 const AMBIGUOUS_FILES = [

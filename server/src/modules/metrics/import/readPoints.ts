@@ -22,10 +22,11 @@ function quoteCell(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `"${text.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…"` : `"${text}"`;
 }
 
-/** Matches a row without a value, a row of totals and a repeated header. */
+/** Matches a row without a value, a row of units or totals, and a repeated header. */
 export function isSkippedRow(row: CsvRow, {dateColumn, valueColumn}: ColumnSelection): boolean {
   const dateText = getCell(row, dateColumn);
-  if (isMissingValue(getCell(row, valueColumn))) {
+  const valueText = getCell(row, valueColumn);
+  if (isMissingValue(valueText) || (dateText === '' && !/\d/.test(valueText))) {
     // A row with another separator has its date and value in one cell, and must be reported.
     return !/^\d/.test(dateText) || isDateText(dateText);
   }
@@ -48,7 +49,7 @@ function createRowReader(
     const {rowNumber, cells} = row;
     const dateText = getCell(row, dateColumn);
     const valueText = getCell(row, valueColumn);
-    const label = labelColumn ? getCell(row, labelColumn).normalize() : '';
+    const label = labelColumn ? getCell(row, labelColumn).normalize().replace(/\s+/g, ' ') : '';
     const isoTime = parseDate(dateText, dateOrder);
     const value = parseNumber(valueText, decimalMark);
     if (cells.slice(columns.length).some(Boolean)) {
