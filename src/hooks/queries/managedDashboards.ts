@@ -1,4 +1,4 @@
-import {useInfiniteQuery, useQuery, useQueryClient, useMutation, type UseQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   createDashboard,
   createWidget,
@@ -49,13 +49,10 @@ export function useReorderWidgets(dashboardId: string): ServerMutation<Dashboard
   return useServerMutation('dashboard', widgetIds => updateDashboard(dashboardId, {widgetIds}));
 }
 
-/** Does not wait for the refetch, so that the dashboard's screen closes before it would report it as missing. */
 export function useDeleteDashboard(dashboardId: string): ServerMutation<void> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () => deleteDashboard(dashboardId),
-    onSuccess: () => void queryClient.invalidateQueries({queryKey: ['dashboard']}),
-    meta: {successMessage: 'Dashboard deleted', isErrorHandled: true},
+  return useServerMutation('dashboard', () => deleteDashboard(dashboardId), {
+    successMessage: 'Dashboard deleted',
+    isErrorHandled: true,
   });
 }
 

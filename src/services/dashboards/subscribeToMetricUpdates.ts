@@ -5,7 +5,7 @@ import type {CoreServices} from '../coreServices';
 
 export const COALESCING_DELAY_MS = 500;
 // Five requests a second at most, so that a busy feed on a large dashboard stays well under the user's rate limit.
-export const DELAY_PER_QUERY_MS = 200;
+const DELAY_PER_QUERY_MS = 200;
 
 /** Refetches the queries of each metric that the server reports as changed, once per burst. */
 export function subscribeToMetricUpdates({queryClient, realtime}: CoreServices): Unsubscribe {

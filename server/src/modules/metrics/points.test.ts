@@ -59,7 +59,15 @@ test.each([
   await postPoints(admin, [[ts, 1]]).expect(204);
 
   const metric = await fetchFirstMetric(admin);
-  expect(metric.newestPointAt).toBe(expected);
+  expect((await admin.get(`/admin/metrics/${metric.id}/points`)).body.items).toMatchObject([{ts: expected}]);
+});
+
+test("a metric's last day is in the organisation's time zone", async () => {
+  const admin = await createTestAdmin({timeZone: 'Asia/Kolkata'});
+
+  await postPoints(admin, [['2026-03-14T19:00:00Z', 1]]).expect(204);
+
+  expect(await fetchFirstMetric(admin)).toMatchObject({key: 'revenue', lastDay: '2026-03-15'});
 });
 
 test.each([

@@ -41,7 +41,12 @@ export const pointBatchSchema = z
   .meta({id: 'MetricPointBatch'});
 
 export const metricSchema = z
-  .object({id: idSchema, key: z.string(), isBuiltIn: z.boolean(), newestPointAt: instantSchema.nullable()})
+  .object({
+    id: idSchema,
+    key: z.string(),
+    isBuiltIn: z.boolean(),
+    lastDay: z.string().nullable().describe("The date of the last point, in the organisation's time zone"),
+  })
   .meta({id: 'Metric'});
 
 export const metricQuerySchema = pageQuerySchema.extend({query: searchTextSchema.optional()});

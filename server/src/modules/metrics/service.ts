@@ -40,9 +40,9 @@ export async function listMetrics(
   {db, user}: RequestContext,
   {query, cursor, limit}: MetricQuery,
 ): Promise<Page<Metric>> {
-  const newestPointAt = sql`(select max(ts) from ${metricPoints} where metric_id = ${metrics.id})`;
+  const lastDay = sql<string | null>`(select max(day) from ${metricRollups} where metric_id = ${metrics.id})`;
   const rows = await db
-    .select({id: metrics.id, key: metrics.key, newestPointAt: newestPointAt.mapWith(metricPoints.ts)})
+    .select({id: metrics.id, key: metrics.key, lastDay})
     .from(metrics)
     .where(
       and(

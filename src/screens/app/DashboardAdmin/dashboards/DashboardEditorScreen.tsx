@@ -65,7 +65,7 @@ export default function DashboardEditorScreen({navigation, route}: RootScreenPro
           render={({field}) => (
             <OptionField
               label="Limit to a workspace"
-              hint="Only its members see the dashboard. That goes for administrators too."
+              hint="Administrators outside it do not see the dashboard either."
               placeholder="No limit"
               icon="account-group-outline"
               options={workspaceOptions}

@@ -10,7 +10,7 @@ import QueryList from '../../../../components/states/QueryList';
 import {useMetrics} from '../../../../hooks/queries/metrics';
 import {useIsTablet} from '../../../../hooks/useIsTablet';
 import type {RootScreenProps} from '../../../../types/navigation';
-import {formatDayAndTime} from '../../../../utils/dates';
+import {formatDay} from '../../../../utils/dates';
 import {joinCaption} from '../../../../utils/text';
 import {formatMetricName} from '../builtInMetrics';
 import AddValuesButtons from './AddValuesButtons';
@@ -59,7 +59,7 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
               title={formatMetricName(metric.key)}
               caption={joinCaption(
                 metric.isBuiltIn && 'Built in',
-                metric.newestPointAt ? `Newest: ${formatDayAndTime(metric.newestPointAt)}` : 'No values',
+                metric.lastDay ? `Newest value: ${formatDay(metric.lastDay)}` : 'No values',
               )}
               leading={
                 <IconDisc
