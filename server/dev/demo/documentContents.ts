@@ -66,8 +66,9 @@ const PDF_TEXTS: Record<string, string> = {
 
 export async function createDemoContent(name: string, versionNumber: number): Promise<Buffer> {
   const title = name.replace(/\.pdf$/, '');
+  const paddingSizeBytes = title.length * 5000 + versionNumber * 18_000;
   const content =
     CONTENT_FACTORIES[name]?.(versionNumber) ??
-    createReportPdf({title, text: PDF_TEXTS[title], pageCount: 2 + versionNumber});
+    createReportPdf({title, text: PDF_TEXTS[title], pageCount: 2 + versionNumber, paddingSizeBytes});
   return Buffer.from(await content);
 }

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import path from 'node:path/posix';
 import {Readable} from 'node:stream';
+import {DateTime, type DurationLike} from 'luxon';
 import {deleteDocument} from '../../src/modules/documents/changes.ts';
 import {createComment} from '../../src/modules/documents/comments/service.ts';
 import {shareDocument} from '../../src/modules/documents/sharing/shareDocument.ts';
@@ -43,11 +44,18 @@ const SHARES: [name: string, sharer: DemoUsername, recipients: DemoUsername[], l
 ];
 
 const COMMENTS: [name: string, author: DemoUsername, ageHours: number, body: string, tagged?: DemoUsername][] = [
-  ['Q4 operations report.pdf', 'jonas', 28.4, 'The volumes on page 2 leave out the Milan route.'],
+  ['Q4 operations report.pdf', 'jonas', 22.4, 'The volumes on page 2 leave out the Milan route.'],
   ['Q4 operations report.pdf', 'amara', 1.1, 'Good catch, @Jonas Weber. It is in version 3.', 'jonas'],
   ['Q4 operations report.pdf', 'tomas', 0.6, '@Amara Diallo this is ready for the board pack.', 'amara'],
   ['Warehouse lease draft.docx', 'ingrid', 20.2, 'The break clause after three years works for us.'],
 ];
+
+/** Spreads the uploads of earlier days over office hours. */
+function getUploadAge(ageDays: number, index: number): DurationLike {
+  const now = DateTime.now();
+  const uploadedAt = now.minus({days: ageDays}).set({hour: 9 + (index % 8), minute: (index * 13) % 60});
+  return ageDays === 0 ? {minutes: 75 + index} : now.diff(uploadedAt);
+}
 
 /** Returns the ids of the documents by name. */
 async function seedUploads({workspaces, createContext}: DemoOrganisation): Promise<Map<string, string>> {
@@ -68,7 +76,7 @@ async function seedUploads({workspaces, createContext}: DemoOrganisation): Promi
   for (const [index, [filePath, uploader, ageDays]] of UPLOADS.entries()) {
     const filename = path.basename(filePath);
     const versionNumber = UPLOADS.slice(0, index + 1).filter(([otherPath]) => otherPath === filePath).length;
-    const {entity} = await uploadDocument(createContext(uploader, {days: ageDays, minutes: 55 + index * 13}), {
+    const {entity} = await uploadDocument(createContext(uploader, getUploadAge(ageDays, index)), {
       fields: {folderId: await ensureFolder(path.dirname(filePath)), isPrivate: filename === PRIVATE_NAME},
       filename,
       content: Readable.from([await createDemoContent(filename, versionNumber)]),

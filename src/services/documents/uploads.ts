@@ -1,4 +1,4 @@
-import {ApiError} from '../../api/ApiError';
+import {ApiError, hasErrorCode} from '../../api/ApiError';
 import type {Document} from '../../api/generated';
 import {MAX_FILE_SIZE_BYTES} from '../../config/limits';
 import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
@@ -56,7 +56,7 @@ function getQueuedPaths(): string[] {
 }
 
 export function createUploads({nativeServices, outbox, localFiles, transfers, queryClient}: CoreServices): Uploads {
-  const {fileStore, cryptography} = nativeServices;
+  const {fileStore, cryptography, toast} = nativeServices;
 
   function enqueuePayload(payload: UploadPayload): string {
     const {folderId, name} = payload.fields;
@@ -71,22 +71,41 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
     }
   }
 
+  async function sendFile({clientId, payload}: OutboxEntry<UploadPayload>, signal: AbortSignal): Promise<void> {
+    const {workspaceId, ...fields} = payload.fields;
+    const filePath = await localFiles.decryptFile(payload.file);
+    try {
+      await transfers.uploadFromPath<Document>({
+        urlPath: '/documents',
+        fields: {...fields, clientId},
+        filePath,
+        signal,
+        onProgress: fraction => useUploadProgressStore.setState({[clientId]: fraction}),
+      });
+      await queryClient.invalidateQueries({queryKey: ['document']});
+    } finally {
+      useUploadProgressStore.setState({[clientId]: undefined});
+      await fileStore.removePath(filePath);
+    }
+  }
+
+  /** The user may have left the folder by now. An attachment's state shows on its message instead. */
+  function announceOutcome({folderId}: UploadFields, message: string): void {
+    if (folderId) {
+      toast.showMessage(message);
+    }
+  }
+
   outbox.registerHandler(UPLOAD_KIND, {
-    async sendEntry({clientId, payload}, signal) {
-      const {workspaceId, ...fields} = payload.fields;
-      const filePath = await localFiles.decryptFile(payload.file);
+    async sendEntry(entry, signal) {
       try {
-        await transfers.uploadFromPath<Document>({
-          urlPath: '/documents',
-          fields: {...fields, clientId},
-          filePath,
-          signal,
-          onProgress: fraction => useUploadProgressStore.setState({[clientId]: fraction}),
-        });
-        await queryClient.invalidateQueries({queryKey: ['document']});
-      } finally {
-        useUploadProgressStore.setState({[clientId]: undefined});
-        await fileStore.removePath(filePath);
+        await sendFile(entry, signal);
+        announceOutcome(entry.payload.fields, 'Document uploaded');
+      } catch (error) {
+        if (hasErrorCode(error, 'version_conflict', 'forbidden', 'not_found', 'executable_refused')) {
+          announceOutcome(entry.payload.fields, 'An upload needs your attention in Documents');
+        }
+        throw error;
       }
     },
     releaseEntry: ({payload}) => removeUnlessQueued(payload.file.relativePath),
@@ -102,8 +121,11 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
     },
 
     requeueUpload({clientId, payload}, fields) {
-      enqueuePayload({...payload, fields});
-      outbox.discardEntry(clientId);
+      // A second press can arrive while the sheet is closing.
+      if (useOutboxStore.getState().entries.some(entry => entry.clientId === clientId)) {
+        enqueuePayload({...payload, fields});
+        outbox.discardEntry(clientId);
+      }
     },
 
     async uploadAttachment(pickedFile, options) {

@@ -4,10 +4,11 @@ import {documents} from '../../db/schema/documents.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {throwNameConflict} from '../folders/nameConflict.ts';
 import {assertMoveDestination} from '../folders/queries.ts';
+import {lockFolderTree} from '../folders/tree.ts';
 import {recordDocumentAction} from './audit.ts';
 import {assertNameNotExecutable} from './executables.ts';
 import {toNameKey} from './names.ts';
-import {lockFiledDocument} from './queries.ts';
+import {getFiledDocument, lockFiledDocument} from './queries.ts';
 import {publishDocumentChange} from './readers.ts';
 import type {Document, DocumentChanges} from './schemas.ts';
 
@@ -17,6 +18,9 @@ export function updateDocument(
   changes: DocumentChanges,
 ): Promise<Document> {
   return runTransaction(context, async transaction => {
+    const {workspaceId} = await getFiledDocument(transaction, documentId, 'canEdit');
+    // Two documents that take each other's name at the same time would deadlock on the unique index.
+    await lockFolderTree(transaction, workspaceId);
     const document = await lockFiledDocument(transaction, documentId, 'canEdit');
     const {name = document.name, folderId = document.folderId} = changes;
     if (name !== document.name) {

@@ -47,6 +47,21 @@ test.each([
   expect(await listNames(member, '/documents', {folderId: document.folderId, name})).toEqual(expectedNames);
 });
 
+test('"Shared with me" continues on a second page', async () => {
+  const {manager, nonMember, workspace} = await createTestTeam();
+  for (const name of ['a.txt', 'b.txt', 'c.txt']) {
+    const {id} = await createTestDocument(manager, workspace, {name});
+    await manager.post(`/documents/${id}/shares`, {userIds: [nonMember.id]});
+  }
+
+  const {nextCursor} = (await nonMember.get('/documents/shared', {sort: 'name', limit: 1})).body;
+
+  expect(await listNames(nonMember, '/documents/shared', {sort: 'name', cursor: nextCursor})).toEqual([
+    'b.txt',
+    'c.txt',
+  ]);
+});
+
 test('a list needs a folder or a workspace', async () => {
   const {member} = await createTestTeam();
 

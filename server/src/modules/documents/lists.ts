@@ -40,11 +40,13 @@ interface ListDefinition {
   /** Without a name PostgreSQL plans each execution, which a condition of varying selectivity needs. */
   statementName?: string;
   conditions: SQL[];
+  /** Set when `conditions` match readable rows only. The page is then cut before any level is computed. */
+  impliesGrant?: boolean;
 }
 
 function prepareListQuery(
   db: Database,
-  {statementName, conditions}: ListDefinition,
+  {statementName, conditions, impliesGrant}: ListDefinition,
   sort: DocumentSort,
 ): {execute(values: PlaceholderValues): Promise<ListRow[]>} {
   const {field, direction} = SORT_ORDERS[sort];
@@ -53,23 +55,24 @@ function prepareListQuery(
     sql.placeholder('sortValue'),
     sql.placeholder('sortId'),
   ]);
+  const ordering = sortColumns.map(direction === 'asc' ? asc : desc);
+  const limit = sql.placeholder('limit');
+  const isListed = and(...conditions, eq(documents.orgId, reader.orgId), isNull(documents.deletedAt), isAfterCursor);
+  const pageIds = db
+    .select({id: documents.id})
+    .from(documents)
+    .where(isListed)
+    .orderBy(...ordering)
+    .limit(limit);
   const level = sql<PermissionLevel>`granted.level`;
   return db
     .select({...documentColumns, nameKey: documents.nameKey, level})
     .from(documents)
     .crossJoinLateral(sql`${selectGrantedLevel(reader)} granted`)
     .innerJoin(documentVersions, isCurrentVersion)
-    .where(
-      and(
-        ...conditions,
-        eq(documents.orgId, reader.orgId),
-        isNull(documents.deletedAt),
-        isNotNull(level),
-        isAfterCursor,
-      ),
-    )
-    .orderBy(...sortColumns.map(direction === 'asc' ? asc : desc))
-    .limit(sql.placeholder('limit'))
+    .where(and(impliesGrant ? sql`${documents.id} = any(array${pageIds})` : isListed, isNotNull(level)))
+    .orderBy(...ordering)
+    .limit(limit)
     .prepare(statementName ? `${statementName}_${sort}` : '');
 }
 
@@ -114,6 +117,7 @@ const searchWorkspace = defineDocumentList({conditions: [isInWorkspace, matchesQ
 export const listSharedDocuments = defineDocumentList({
   statementName: 'list_shared_documents',
   conditions: [isGrantedFromOtherWorkspace],
+  impliesGrant: true,
 });
 
 export function listDocuments(

@@ -12,7 +12,7 @@ import QueryList from '../../../components/states/QueryList';
 import {useDeletedDocuments, useRestoreDocument} from '../../../hooks/queries/documentAdministration';
 import {useNativeServices} from '../../../hooks/useAppServices';
 import {openSheet} from '../../../stores/useSheetStore';
-import {formatDay, toDate} from '../../../utils/dates';
+import {toDate} from '../../../utils/dates';
 import {formatCount, joinCaption} from '../../../utils/text';
 
 const WARNING_DAY_COUNT = 7;
@@ -65,7 +65,10 @@ export default function DeletedDocumentsScreen(): ReactElement {
         renderItem={document => (
           <ListRow
             title={document.name}
-            caption={joinCaption(document.workspaceName, document.deletedByName, formatDay(document.deletedAt))}
+            caption={joinCaption(
+              document.workspaceName,
+              document.deletedByName && `Deleted by ${document.deletedByName}`,
+            )}
             leading={<FileTypeDisc name={document.name} />}
             accessory={
               <Button variant="link" label="Restore" needsConnection onPress={() => confirmRestoration(document)} />

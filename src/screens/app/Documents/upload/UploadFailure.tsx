@@ -12,7 +12,7 @@ import VersionConflictSheet from './VersionConflictSheet';
 
 const FAILURE_MESSAGES: ErrorMessages = {
   ...ERROR_MESSAGES,
-  version_conflict: 'A document with this name changed before your upload arrived.',
+  version_conflict: 'A document with this name was added or changed before yours arrived.',
   not_found: 'Its folder is no longer available.',
 };
 

@@ -79,7 +79,7 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
         returnKeyType="done"
         value={typedName}
         onChangeText={setTypedName}
-        hint={joinCaption(name !== typedName.trim() && `Saved as ${name}`, formatFileSize(sizeBytes))}
+        hint={joinCaption(name !== typedName.trim() && `Saved as ${name}`, `File size ${formatFileSize(sizeBytes)}`)}
         errorMessage={nameError}
       />
       <SelectField
