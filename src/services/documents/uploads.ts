@@ -3,12 +3,12 @@ import type {Document} from '../../api/generated';
 import {MAX_FILE_SIZE_BYTES} from '../../config/limits';
 import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
 import {useUploadProgressStore} from '../../stores/useUploadProgressStore';
+import type {EncryptedFile} from '../../types/encryptedFile';
 import type {PickedFile} from '../../types/nativeFiles';
 import {toNameKey} from '../../utils/documentNames';
 import type {CoreServices} from '../coreServices';
 import {defineOutboxKind} from '../outbox/types';
 import type {SessionService} from '../sessionService';
-import type {EncryptedFile} from '../storage/localFiles';
 
 const DIRECTORY_NAME = 'uploads';
 

@@ -6,8 +6,6 @@ import type {SessionService} from '../sessionService';
 const CHUNK_SIZE_BYTES = 1_048_576;
 const ENCRYPTED_CHUNK_SIZE_BYTES = CHUNK_SIZE_BYTES + 16;
 
-export type {EncryptedFile};
-
 export interface LocalFiles extends SessionService {
   /** Returns an unused path for plaintext. The caller removes the file; leftovers are removed at the next start. */
   createTemporaryPath(extension?: string): string;
