@@ -3,6 +3,7 @@ import {DateTime, type DurationLike} from 'luxon';
 import {channels} from '../../src/db/schema/chat.ts';
 import type {Frequency} from '../../src/db/schema/events.ts';
 import {createEvent} from '../../src/modules/events/service.ts';
+import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 interface DemoEvent {
@@ -82,7 +83,7 @@ async function seedEvent(demo: DemoOrganisation, demoEvent: DemoEvent): Promise<
     .where(and(eq(channels.workspaceId, workspaceId), eq(channels.name, channelName)));
   const day = DateTime.fromJSDate(clock.now(), {zone: timeZone}).plus({days: dayOffset}).startOf('day');
   const start = day.set(time ?? {});
-  await createEvent(demo.createContext(attendees[0], {days: Math.max(0, -dayOffset) + 5}), {
+  await createEvent(demo.createContext(attendees[0], {days: Math.max(1, 7 - dayOffset)}), {
     workspaceId,
     title,
     start: start.toJSDate(),
@@ -99,4 +100,5 @@ export async function seedEvents(demo: DemoOrganisation): Promise<void> {
   for (const demoEvent of EVENTS) {
     await seedEvent(demo, demoEvent);
   }
+  await markOldNotificationsRead(demo, 'event');
 }

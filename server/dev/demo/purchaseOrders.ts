@@ -6,6 +6,7 @@ import {createOrder} from '../../src/modules/purchaseOrders/createOrder.ts';
 import type {Decision} from '../../src/modules/purchaseOrders/schemas.ts';
 import {decideOrder} from '../../src/modules/purchaseOrders/service.ts';
 import {createReportPdf} from '../reportPdf.ts';
+import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 const EARLIER_ORDER_COUNT = 133;
@@ -66,7 +67,7 @@ async function seedOrder(demo: DemoOrganisation, demoOrder: DemoOrder): Promise<
   });
   const decision = DECISIONS_BY_SUPPLIER[supplier];
   if (decision) {
-    await decideOrder(demo.createContext(approver, {days: ageDayCount - 1, hours: 3}), order.id, decision);
+    await decideOrder(demo.createContext(approver, {days: ageDayCount - 1, minutes: 15}), order.id, decision);
   }
 }
 
@@ -76,4 +77,5 @@ export async function seedPurchaseOrders(demo: DemoOrganisation): Promise<void> 
   for (const demoOrder of ORDERS) {
     await seedOrder(demo, demoOrder);
   }
+  await markOldNotificationsRead(demo, 'approval');
 }

@@ -3,6 +3,7 @@ import {documents} from '../../src/db/schema/documents.ts';
 import type {Task} from '../../src/modules/tasks/schemas.ts';
 import {createTask, updateTask} from '../../src/modules/tasks/service.ts';
 import {addDays, toPlainDate} from '../../src/plainDates.ts';
+import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 type DemoTask = [
@@ -61,7 +62,7 @@ async function seedTask(demo: DemoOrganisation, workspaceId: string, demoTask: D
     .from(documents)
     .where(and(eq(documents.workspaceId, workspaceId), eq(documents.name, documentName)));
   const overdueDayCount = Math.max(0, -(dueDayOffset ?? 0));
-  const {entity: task} = await createTask(demo.createContext(creator, {days: overdueDayCount + 3}), {
+  const {entity: task} = await createTask(demo.createContext(creator, {days: overdueDayCount + 2}), {
     workspaceId,
     title,
     description,
@@ -80,4 +81,5 @@ export async function seedTasks(demo: DemoOrganisation): Promise<void> {
       await seedTask(demo, demo.workspaces[workspaceKey].id, demoTask);
     }
   }
+  await markOldNotificationsRead(demo, 'task');
 }

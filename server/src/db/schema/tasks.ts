@@ -53,7 +53,6 @@ export const tasks = pgTable(
       index('tasks_workspace_index').on(table.workspaceId, ...sortColumns),
       index('tasks_assignee_index').on(table.assigneeId, ...sortColumns),
       index('tasks_creator_index').on(table.creatorId, ...sortColumns),
-      index('tasks_due_index').on(table.orgId, table.isDone, table.dueDate),
       index('tasks_document_index')
         .on(table.documentId)
         .where(sql`document_id is not null`),

@@ -1,14 +1,13 @@
-import {and, eq, isNull, or, sql, type SQL} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {eventAttendees, events} from '../../db/schema/events.ts';
 import {createFieldError} from '../../http/ApiError.ts';
-import {decodeCursor, instantCursorSchema, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
+import {decodeCursor, instantCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {DAY_MS} from '../../plainDates.ts';
 import {selectVisibleEvents, toCalendarEvent, type EventWithNames} from './queries.ts';
-import {createRange, generateOccurrences, isSeriesNearRange, isSingleEventInRange, type Range} from './range.ts';
+import {createRange, generateOccurrences, type Range} from './range.ts';
 import type {CalendarEvent, EventRangeQuery, Period} from './schemas.ts';
 
 const MAX_RANGE_DAY_COUNT = 400;
+const NEXT_EVENT_CANDIDATE_COUNT = 10;
 
 type SortKey = [start: Date, eventId: string];
 
@@ -54,20 +53,20 @@ function assertRange({from, to}: EventRangeQuery): void {
 export async function listOccurrences(
   context: RequestContext,
   query: EventRangeQuery,
-  condition?: SQL,
+  filter: {isOwnEvent?: true} = {},
 ): Promise<Page<CalendarEvent>> {
   assertRange(query);
   const range = createRange(query.from, query.to, context.timeZone);
   const lastSortKey = decodeCursor(instantCursorSchema, query.cursor);
-  const isListed = and(condition, isNull(events.cancelledAt));
-  const isAfterCursor = isAfterSortKey([events.start, events.id], 'asc', lastSortKey);
+  const [lastStart, lastId] = lastSortKey ?? [];
+  const values = {...range, ...filter, userId: context.user.id};
   const eventRows = await Promise.all([
-    selectVisibleEvents(context, and(isListed, isSingleEventInRange(range), isAfterCursor), query.limit + 1),
-    selectVisibleEvents(context, and(isListed, isSeriesNearRange(range))),
+    selectVisibleEvents(context.db, {...values, isSingleEventInRange: true, lastStart, lastId, limit: query.limit + 1}),
+    selectVisibleEvents(context.db, {...values, isSeriesNearRange: true, limit: null}),
   ]);
 
   const items: CalendarEvent[] = [];
-  for (const occurrence of mergeOccurrences(eventRows.flat(), range, lastSortKey?.[0])) {
+  for (const occurrence of mergeOccurrences(eventRows.flat(), range, lastStart)) {
     if (!lastSortKey || compareSortKeys(getSortKey(occurrence), lastSortKey) > 0) {
       items.push(toCalendarEvent(context.user, occurrence.event, occurrence.period));
     }
@@ -80,13 +79,8 @@ export async function listOccurrences(
 
 /** The next occurrence that the caller attends or created. One in progress counts only when no later one exists. */
 export async function findNextEvent(context: RequestContext): Promise<CalendarEvent | undefined> {
-  const {user, clock} = context;
-  const from = clock.now();
+  const from = context.clock.now();
   const to = new Date(from.getTime() + MAX_RANGE_DAY_COUNT * DAY_MS);
-  const isOwnEvent = or(
-    eq(events.creatorId, user.id),
-    sql`exists (select from ${eventAttendees} where event_id = ${events.id} and user_id = ${user.id})`,
-  );
-  const {items} = await listOccurrences(context, {from, to, limit: 10}, isOwnEvent);
+  const {items} = await listOccurrences(context, {from, to, limit: NEXT_EVENT_CANDIDATE_COUNT}, {isOwnEvent: true});
   return items.find(item => item.start >= from) ?? items.at(-1);
 }

@@ -1,15 +1,18 @@
-import {and, eq, getTableColumns, sql, type SQL} from 'drizzle-orm';
+import {and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AuthenticatedUser, RequestContext} from '../../context.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {channels} from '../../db/schema/chat.ts';
 import {eventAttendees, events, type EventRow} from '../../db/schema/events.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
+import {isAfterSortKey} from '../../http/pagination.ts';
 import {toPlainDate} from '../../plainDates.ts';
 import {isInChannelsOf} from '../chat/membership.ts';
 import type {UserReference} from '../users/schemas.ts';
 import {selectUserName} from '../users/userName.ts';
 import {isInWorkspacesOf} from '../workspaces/membership.ts';
 import {canEditEvent} from './policy.ts';
+import {IS_SERIES_NEAR_RANGE, IS_SINGLE_EVENT_IN_RANGE} from './range.ts';
 import {findNextStartDate, getOccurrencePeriod} from './recurrence.ts';
 import type {CalendarEvent, Period} from './schemas.ts';
 
@@ -20,31 +23,40 @@ export interface EventWithNames extends EventRow {
 }
 
 /** Matches the `events` rows that `user` can read: those of their workspaces, cancelled ones included. */
-export function isEventVisibleTo(user: {id: string}): SQL {
+export function isEventVisibleTo(user: {id: string | SQLWrapper}): SQL {
   return isInWorkspacesOf(events.workspaceId, user.id);
 }
 
-export function selectVisibleEvents(
-  {db, user}: RequestContext,
-  condition: SQL | undefined,
-  limit?: number,
-): Promise<EventWithNames[]> {
-  const query = db
-    .select({
-      ...getTableColumns(events),
-      creatorName: selectUserName(events.creatorId),
-      channelName: channels.name,
-      attendees: sql<UserReference[]>`to_json(array(
-        select json_build_object('id', ${users.id}, 'name', ${users.name})
-        from ${eventAttendees} join ${users} on ${users.id} = ${eventAttendees.userId}
-        where ${eventAttendees.eventId} = ${events.id} order by ${users.name}, ${users.id}))`,
-    })
-    .from(events)
-    .leftJoin(channels, and(eq(channels.id, events.channelId), isInChannelsOf(channels.id, user.id)))
-    .where(and(condition, isEventVisibleTo(user)))
-    .orderBy(events.start, events.id);
-  return limit === undefined ? query : query.limit(limit);
-}
+const USER_ID = sql.placeholder('userId');
+
+/** Takes `userId`, and a `limit` that is null for all rows. */
+export const selectVisibleEvents = defineFilteredQuery<EventWithNames>(
+  'select_events',
+  {
+    id: eq(events.id, sql.placeholder('id')),
+    isSingleEventInRange: and(IS_SINGLE_EVENT_IN_RANGE, isNull(events.cancelledAt)),
+    isSeriesNearRange: and(IS_SERIES_NEAR_RANGE, isNull(events.cancelledAt)),
+    isOwnEvent: sql`(${events.creatorId} = ${USER_ID}
+      or exists (select from ${eventAttendees} where event_id = ${events.id} and user_id = ${USER_ID}))`,
+    lastId: isAfterSortKey([events.start, events.id], 'asc', ['lastStart', 'lastId'].map(sql.placeholder)),
+  },
+  (db, condition) =>
+    db
+      .select({
+        ...getTableColumns(events),
+        creatorName: selectUserName(events.creatorId),
+        channelName: channels.name,
+        attendees: sql<UserReference[]>`to_json(array(
+          select json_build_object('id', ${users.id}, 'name', ${users.name})
+          from ${eventAttendees} join ${users} on ${users.id} = ${eventAttendees.userId}
+          where ${eventAttendees.eventId} = ${events.id} order by ${users.name}, ${users.id}))`,
+      })
+      .from(events)
+      .leftJoin(channels, and(eq(channels.id, events.channelId), isInChannelsOf(channels.id, USER_ID)))
+      .where(and(condition, isEventVisibleTo({id: USER_ID})))
+      .orderBy(events.start, events.id)
+      .limit(sql.placeholder('limit')),
+);
 
 export function getRecurrence({frequency, until}: EventRow): CalendarEvent['recurrence'] {
   return frequency && {frequency, until};
@@ -64,7 +76,7 @@ export function toCalendarEvent(user: AuthenticatedUser, event: EventWithNames, 
 }
 
 export async function getVisibleEvent(context: RequestContext, eventId: string): Promise<EventWithNames> {
-  const [event] = await selectVisibleEvents(context, eq(events.id, eventId));
+  const [event] = await selectVisibleEvents(context.db, {id: eventId, userId: context.user.id, limit: 1});
   if (!event) {
     throw createNotFoundError('event', eventId);
   }

@@ -1,4 +1,4 @@
-import {and, gt, lt, sql, type SQL} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {events, type EventRow} from '../../db/schema/events.ts';
 import {addDays, countDaysBetween, DAY_MS, toPlainDate} from '../../plainDates.ts';
 import {generateStartDates, getOccurrencePeriod} from './recurrence.ts';
@@ -26,27 +26,21 @@ function isInRange(period: Period, isAllDay: boolean, {from, to, firstDate, last
     : period.end > from && period.start < to;
 }
 
-/** Matches the `events` rows that do not repeat and overlap the range. */
-export function isSingleEventInRange({from, to, firstDate, lastDate}: Range): SQL | undefined {
-  const marginMs = ZONE_MARGIN_DAY_COUNT * DAY_MS;
-  return and(
-    sql`${events.frequency} is null`,
-    // Bounds the index scan for both branches of the case.
-    gt(events.end, new Date(from.getTime() - marginMs)),
-    lt(events.start, new Date(to.getTime() + marginMs)),
-    sql`case when ${events.isAllDay}
-      then ${events.endDate} >= ${firstDate} and ${events.startDate} <= ${lastDate}
-      else ${gt(events.end, from)} and ${lt(events.start, to)} end`,
-  );
-}
+const [FROM, TO, FIRST_DATE, LAST_DATE] = ['from', 'to', 'firstDate', 'lastDate'].map(sql.placeholder);
+const ZONE_MARGIN = sql.raw(`interval '${ZONE_MARGIN_DAY_COUNT} days'`);
 
-/** Matches the `events` rows that repeat and may have an occurrence in the range. */
-export function isSeriesNearRange({firstDate, lastDate}: Range): SQL {
-  const lastEndDate = sql`${events.until} + (${events.endDate} - ${events.startDate} + 1)`;
-  return sql`${events.frequency} is not null
-    and ${events.startDate} <= ${addDays(lastDate, ZONE_MARGIN_DAY_COUNT)}
-    and (${events.until} is null or ${lastEndDate} >= ${addDays(firstDate, -ZONE_MARGIN_DAY_COUNT)})`;
-}
+/** Matches the events that do not repeat and overlap a `Range`. The margins bound the index scan for both cases. */
+export const IS_SINGLE_EVENT_IN_RANGE = sql`${events.frequency} is null
+  and ${events.end} > ${FROM}::timestamptz - ${ZONE_MARGIN} and ${events.start} < ${TO}::timestamptz + ${ZONE_MARGIN}
+  and case when ${events.isAllDay}
+    then ${events.endDate} >= ${FIRST_DATE} and ${events.startDate} <= ${LAST_DATE}
+    else ${events.end} > ${FROM} and ${events.start} < ${TO} end`;
+
+/** Matches the events that repeat and may have an occurrence in a `Range`. */
+export const IS_SERIES_NEAR_RANGE = sql`${events.frequency} is not null
+  and ${events.startDate} <= ${LAST_DATE}::date + ${ZONE_MARGIN}
+  and (${events.until} is null
+    or ${events.until} + (${events.endDate} - ${events.startDate} + 1) >= ${FIRST_DATE}::date - ${ZONE_MARGIN})`;
 
 /** Yields, in order, the occurrences that overlap the range and are not cancelled, from the date of `minStart` on. */
 export function* generateOccurrences(event: EventRow, range: Range, minStart?: Date): Generator<Period, undefined> {

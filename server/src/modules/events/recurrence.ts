@@ -1,23 +1,31 @@
-import {DateTime} from 'luxon';
 import type {Frequency} from '../../db/schema/events.ts';
-import {addDays, countDaysBetween, toPlainDate} from '../../plainDates.ts';
+import {addDays, addMonths, countDaysBetween, DAY_MS, getOffsetMs, toPlainDate} from '../../plainDates.ts';
 import type {Schedule} from './schedule.ts';
 import type {Period} from './schemas.ts';
 
-const FREQUENCY_UNITS = {daily: 'days', weekly: 'weeks', monthly: 'months'} as const satisfies Record<
-  Frequency,
-  string
->;
+const MIDNIGHT = '00:00';
 
-/** As in RFC 5545, a local time that is skipped moves forward, and one that occurs twice is the first. */
-function resolveLocalTime(localTime: string, timeZone: string): Date {
-  const candidates = DateTime.fromISO(localTime, {zone: timeZone}).getPossibleOffsets();
-  return new Date(Math.min(...candidates.map(Number)));
+const INTERVALS: Record<Frequency, {maxDayCount: number; addIntervals(date: string, count: number): string}> = {
+  daily: {maxDayCount: 1, addIntervals: addDays},
+  weekly: {maxDayCount: 7, addIntervals: (date, weekCount) => addDays(date, weekCount * 7)},
+  monthly: {maxDayCount: 31, addIntervals: addMonths},
+};
+
+/** As in RFC 5545, a local time that is skipped or occurs twice is read with the offset from before the clock change. */
+function resolveLocalTime(date: string, time: string, timeZone: string): Date {
+  const localMs = Date.parse(`${date}T${time}Z`);
+  const earlierOffsetMs = getOffsetMs(localMs - DAY_MS, timeZone);
+  if (getOffsetMs(localMs - earlierOffsetMs, timeZone) === earlierOffsetMs) {
+    return new Date(localMs - earlierOffsetMs);
+  }
+  const laterOffsetMs = getOffsetMs(localMs + DAY_MS, timeZone);
+  const isSkipped = getOffsetMs(localMs - laterOffsetMs, timeZone) !== laterOffsetMs;
+  return new Date(localMs - (isSkipped ? earlierOffsetMs : laterOffsetMs));
 }
 
 /** The time of day at which each occurrence starts, as `HH:mm:ss.SSS`. */
 export function getLocalStartTime({start, timeZone}: Schedule): string {
-  return DateTime.fromJSDate(start, {zone: timeZone}).toFormat('HH:mm:ss.SSS', {locale: 'en-US'});
+  return new Date(start.getTime() + getOffsetMs(start.getTime(), timeZone)).toISOString().slice(11, 23);
 }
 
 /**
@@ -32,11 +40,10 @@ export function* generateStartDates(
     yield* startDate >= fromDate ? [startDate] : [];
     return;
   }
-  const unit = FREQUENCY_UNITS[frequency];
-  const firstDay = DateTime.fromISO(startDate, {zone: 'utc'});
-  const elapsedUnitCount = DateTime.fromISO(fromDate, {zone: 'utc'}).diff(firstDay, unit).get(unit);
-  for (let index = Math.max(0, Math.floor(elapsedUnitCount)); ; index += 1) {
-    const date = toPlainDate(firstDay.plus({[unit]: index}).toMillis(), 'utc');
+  const {maxDayCount, addIntervals} = INTERVALS[frequency];
+  const firstIndex = Math.max(0, Math.floor(countDaysBetween(startDate, fromDate) / maxDayCount));
+  for (let index = firstIndex; ; index += 1) {
+    const date = addIntervals(startDate, index);
     if (until && date > until) {
       return;
     }
@@ -63,10 +70,10 @@ export function getOccurrencePeriod(schedule: Schedule, startDate: string): Peri
   }
   if (schedule.isAllDay) {
     const endDate = addDays(startDate, countDaysBetween(schedule.startDate, schedule.endDate));
-    const end = resolveLocalTime(addDays(endDate, 1), timeZone);
-    return {start: resolveLocalTime(startDate, timeZone), end, startDate, endDate};
+    const end = resolveLocalTime(addDays(endDate, 1), MIDNIGHT, timeZone);
+    return {start: resolveLocalTime(startDate, MIDNIGHT, timeZone), end, startDate, endDate};
   }
-  const start = resolveLocalTime(`${startDate}T${getLocalStartTime(schedule)}`, timeZone);
+  const start = resolveLocalTime(startDate, getLocalStartTime(schedule), timeZone);
   const endMs = start.getTime() + schedule.end.getTime() - schedule.start.getTime();
   return {start, end: new Date(endMs), startDate, endDate: toPlainDate(endMs - 1, timeZone)};
 }

@@ -6,7 +6,7 @@ import {tasks, type TaskRow} from '../../db/schema/tasks.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 import {decodeCursor, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
 import {idSchema} from '../../http/schemas.ts';
-import {addDays, toPlainDate} from '../../plainDates.ts';
+import {addDays, DAY_MS, toPlainDate} from '../../plainDates.ts';
 import {selectUserName} from '../users/userName.ts';
 import {isInWorkspacesOf} from '../workspaces/membership.ts';
 import {getTaskCapabilities} from './policy.ts';
@@ -34,6 +34,8 @@ const selectTasks = defineFilteredQuery(
     isDone: eq(tasks.isDone, sql.placeholder('isDone')),
     dueFrom: gte(tasks.dueDate, sql.placeholder('dueFrom')),
     dueTo: lte(tasks.dueDate, sql.placeholder('dueTo')),
+    minSortKey: gte(tasks.sortKey, sql.placeholder('minSortKey')),
+    maxSortKey: lte(tasks.sortKey, sql.placeholder('maxSortKey')),
     lastId: isAfterSortKey(SORT_COLUMNS, 'asc', ['lastIsDone', 'lastSortKey', 'lastId'].map(sql.placeholder)),
   },
   (db, condition) =>
@@ -49,15 +51,25 @@ const selectTasks = defineFilteredQuery(
       .limit(sql.placeholder('limit')),
 );
 
+/** Restates `filter` in the columns that the indexes hold. An open task's `sortKey` is its due date in days. */
+function getIndexFilter(filter: Omit<TaskQuery, 'limit'>, orgId: string): Record<string, unknown> {
+  const isDone = filter.isDone ?? (filter.status && filter.status === 'done');
+  const toSortKey = (date?: string): number | undefined => (date && isDone === false ? Date.parse(date) / DAY_MS : undefined);
+  return {
+    // Beside a narrower filter, orgId would lead the planner to the wrong index.
+    orgId: filter.workspaceId || filter.assigneeId || filter.creatorId ? undefined : orgId,
+    isDone,
+    minSortKey: toSortKey(filter.dueFrom),
+    maxSortKey: toSortKey(filter.dueTo),
+  };
+}
+
 export async function listTasks({db, user}: RequestContext, query: TaskQuery): Promise<Page<Task>> {
   const {cursor, limit, ...filter} = query;
   const [lastIsDone, lastSortKey, lastId] = decodeCursor(cursorSchema, cursor) ?? [];
   const rows = await selectTasks(db, {
     ...filter,
-    // Beside a narrower filter, orgId would lead the planner to the wrong index.
-    orgId: filter.workspaceId || filter.assigneeId || filter.creatorId ? undefined : user.orgId,
-    // The indexes hold isDone instead of status.
-    isDone: filter.isDone ?? (filter.status && filter.status === 'done'),
+    ...getIndexFilter(filter, user.orgId),
     userId: user.id,
     lastIsDone,
     lastSortKey,

@@ -6,6 +6,7 @@ import RecordCard from '../../../components/RecordCard';
 import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
 import {formatFullDate} from '../../../utils/dates';
 import {formatEventDates, formatEventTimes, FREQUENCY_LABELS} from '../../../utils/eventLabels';
+import {joinCaption} from '../../../utils/text';
 
 interface EventCardProps {
   event: CalendarEvent;
@@ -13,26 +14,21 @@ interface EventCardProps {
   onCancel: () => void;
 }
 
-/** Names the event's time zone when it is another one, because the hour then moves with that zone's clocks. */
-function formatRecurrence({recurrence, timeZone, isAllDay}: CalendarEvent): string {
+function formatRecurrence({recurrence}: CalendarEvent): string {
   if (!recurrence) {
-    return 'Does not repeat';
+    return 'Never';
   }
-  const cityName = timeZone.replace(/^.*\//, '').replace(/_/g, ' ');
-  const parts = [
-    FREQUENCY_LABELS[recurrence.frequency],
-    recurrence.until && `until ${formatFullDate(recurrence.until)}`,
-    !isAllDay && timeZone !== getDeviceTimeZone() && `(${cityName} time)`,
-  ];
-  return parts.filter(Boolean).join(' ');
+  const frequencyLabel = FREQUENCY_LABELS[recurrence.frequency];
+  return recurrence.until ? `${frequencyLabel} until ${formatFullDate(recurrence.until)}` : frequencyLabel;
 }
 
 export default function EventCard({event, onEdit, onCancel}: EventCardProps): ReactElement {
   const workspace = useJoinedWorkspaces().find(({id}) => id === event.workspaceId);
+  const isFromOtherZone = !event.isAllDay && event.timeZone !== getDeviceTimeZone();
   return (
     <RecordCard
       title={event.title}
-      caption={workspace?.name ?? ''}
+      caption={joinCaption(workspace?.name, isFromOtherZone && 'Shown in your time zone')}
       status={event.isCancelled ? {label: 'Cancelled', tone: 'danger', icon: 'close'} : undefined}
       fields={[
         {icon: 'calendar-outline', label: 'Date', value: formatEventDates(event)},

@@ -1,10 +1,9 @@
-import {addDays} from 'date-fns/addDays';
 import type {TaskStatus, Workspace} from '../../../api/generated';
 import {createChoiceGroup, type FilterGroup} from '../../../components/sheets/ListFilterSheet';
 import {TASK_STATUS_OPTIONS} from '../../../components/tasks/taskLabels';
 import type {TaskFilter} from '../../../services/tasks/taskFilter';
 import type {TaskScope} from '../../../types/navigation/tasks';
-import {toPlainDate} from '../../../utils/dates';
+import {addPlainDays, toPlainDate} from '../../../utils/dates';
 
 type DuePeriod = 'overdue' | 'today' | 'week';
 
@@ -15,9 +14,9 @@ export interface TaskChoices {
   workspaceId?: string;
 }
 
-export const SCOPE_SEGMENTS: {value: TaskScope; label: string}[] = [
+export const SCOPE_SEGMENTS: {value: TaskScope; label: string; weight?: number}[] = [
   {value: 'assignee', label: 'Mine'},
-  {value: 'creator', label: 'Assigned by me'},
+  {value: 'creator', label: 'Assigned by me', weight: 1.6},
   {value: 'all', label: 'All'},
 ];
 
@@ -37,17 +36,18 @@ export function createFilterGroups(workspaces: Workspace[]): FilterGroup<TaskCho
   ];
 }
 
-function getDueFilter(duePeriod: DuePeriod): TaskFilter {
-  const getDate = (dayOffset: number): string => toPlainDate(addDays(new Date(), dayOffset));
+/** A done task is no longer due, so it is listed only when that status is chosen. It is never overdue. */
+function getDueFilter(duePeriod: DuePeriod, status: TaskStatus | undefined): TaskFilter {
+  const today = toPlainDate(new Date());
   return duePeriod === 'overdue'
-    ? {isDone: false, dueTo: getDate(-1)}
-    : {dueFrom: getDate(0), dueTo: getDate(duePeriod === 'week' ? 7 : 0)};
+    ? {isDone: false, dueTo: addPlainDays(today, -1)}
+    : {isDone: status === 'done', dueFrom: today, dueTo: addPlainDays(today, duePeriod === 'week' ? 7 : 0)};
 }
 
 export function toTaskFilter(scope: TaskScope, {duePeriod, ...choices}: TaskChoices, userId: string): TaskFilter {
   return {
     ...choices,
-    ...(duePeriod && getDueFilter(duePeriod)),
+    ...(duePeriod && getDueFilter(duePeriod, choices.status)),
     assigneeId: scope === 'assignee' ? userId : undefined,
     creatorId: scope === 'creator' ? userId : undefined,
   };
