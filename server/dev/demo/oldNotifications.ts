@@ -3,7 +3,10 @@ import {notifications} from '../../src/db/schema/notifications.ts';
 import type {DemoOrganisation} from './organisations.ts';
 
 /** Leaves only the last two days unread, as for people who use the app daily. */
-export async function markOldNotificationsRead(demo: DemoOrganisation, kind: 'task' | 'event' | 'approval'): Promise<void> {
+export async function markOldNotificationsRead(
+  demo: DemoOrganisation,
+  kind: 'task' | 'event' | 'approval',
+): Promise<void> {
   const {db, clock} = demo.createContext('priya', {days: 2, hours: 12});
   await db
     .update(notifications)

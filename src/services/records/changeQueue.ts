@@ -5,8 +5,8 @@ import {listOutboxEntries} from '../outbox/entries';
 import {applyToCachedLists} from './recordCache';
 import type {RecordChange, RecordType} from './types';
 
-function isCorrectable({errorCode, payload}: OutboxEntry<RecordChange<unknown>>): boolean {
-  return payload.type !== 'delete' && (errorCode === 'validation_failed' || errorCode === 'forbidden');
+function isCorrectable({errorCode}: OutboxEntry): boolean {
+  return errorCode === 'validation_failed' || errorCode === 'forbidden';
 }
 
 function mergeChanges<Item>(earlierChange: RecordChange<Item>, laterChange: RecordChange<Item>): RecordChange<Item> {
@@ -46,19 +46,28 @@ export function createChangeQueue<Item extends {id: string}, Filter>(
     });
   }
 
-  /** An edit takes the place of the record's refused entries, so that the user can correct them. */
+  function listFailedEntries(recordId: string): OutboxEntry<RecordChange<Item>>[] {
+    return listOutboxEntries(outboxKind).filter(({status, payload}) => status === 'failed' && payload.record.id === recordId);
+  }
+
+  /** An edit is merged with the record's refused edits and replaces them, so that the user can correct them. */
   function enqueueUpdate(change: RecordChange<Item>): void {
-    const refusedEntries = listOutboxEntries(outboxKind).filter(
-      entry => entry.payload.record.id === change.record.id && isCorrectable(entry),
-    );
+    const refusedEntries = listFailedEntries(change.record.id).filter(isCorrectable);
+    const changes = [...refusedEntries.map(entry => entry.payload), change];
     refusedEntries.forEach(entry => outbox.discardEntry(entry.clientId));
-    enqueueChange([...refusedEntries.map(entry => entry.payload), change].reduce(mergeChanges));
+    enqueueChange(changes.filter(({type}) => type !== 'delete').reduce(mergeChanges));
+    changes.filter(({type}) => type === 'delete').forEach(enqueueChange);
   }
 
   return change => {
+    const hasChangedFields = Object.keys(change.changedFields).length > 0;
+    if (change.type === 'delete' && !hasChangedFields) {
+      // Failed entries would keep the deleted record listed.
+      listFailedEntries(change.record.id).forEach(entry => outbox.discardEntry(entry.clientId));
+    }
     if (change.type !== 'update') {
       enqueueChange(change);
-    } else if (Object.keys(change.changedFields).length > 0) {
+    } else if (hasChangedFields) {
       enqueueUpdate(change);
     }
   };

@@ -5,6 +5,7 @@ export interface RecordChange<Item> {
   type: 'create' | 'update' | 'delete';
   /** The new record, or the record as the user saw it. A list that lacks the record takes it from here. */
   record: Item;
+  /** In a `delete`, names the part to remove, and is empty for the whole record. */
   changedFields: Partial<Item>;
 }
 

@@ -34,9 +34,6 @@ export const tasks = pgTable(
     isDone: boolean()
       .notNull()
       .generatedAlwaysAs(sql`status = 'done'`),
-    sortDate: date()
-      .notNull()
-      .generatedAlwaysAs(sql`coalesce(due_date, date '9999-12-31')`),
     /** After `isDone`, the list order: open tasks by due date with undated ones last, done tasks newest first. */
     sortKey: bigint({mode: 'number'})
       .notNull()

@@ -38,7 +38,11 @@ test.each([
   ['assigneeId', ({manager}) => ({assigneeId: manager.id}), ['Done last']],
   ['creatorId', ({manager}) => ({creatorId: manager.id}), ['18 March', 'Done last']],
   ['dueFrom and dueTo', () => ({dueFrom: '2027-03-05', dueTo: '2027-03-17'}), ['5 March', '17 March']],
-  ['due dates of open tasks', () => ({isDone: false, dueFrom: '2027-03-17', dueTo: '2027-03-18'}), ['17 March', '18 March']],
+  [
+    'due dates of open tasks',
+    () => ({isDone: false, dueFrom: '2027-03-17', dueTo: '2027-03-18'}),
+    ['17 March', '18 March'],
+  ],
 ])('filters by %s', async (_filterName, createQuery, expectedTitles) => {
   const team = await createTaskList();
 

@@ -54,7 +54,8 @@ const selectTasks = defineFilteredQuery(
 /** Restates `filter` in the columns that the indexes hold. An open task's `sortKey` is its due date in days. */
 function getIndexFilter(filter: Omit<TaskQuery, 'limit'>, orgId: string): Record<string, unknown> {
   const isDone = filter.isDone ?? (filter.status && filter.status === 'done');
-  const toSortKey = (date?: string): number | undefined => (date && isDone === false ? Date.parse(date) / DAY_MS : undefined);
+  const toSortKey = (date?: string): number | undefined =>
+    date && isDone === false ? Date.parse(date) / DAY_MS : undefined;
   return {
     // Beside a narrower filter, orgId would lead the planner to the wrong index.
     orgId: filter.workspaceId || filter.assigneeId || filter.creatorId ? undefined : orgId,

@@ -158,7 +158,8 @@ describe('queued changes', () => {
     expect(screen.getByText('Count pallets')).toBeVisible();
   });
 
-  test('a refused new task is sent once it is corrected', async () => {
+  /** Opens a new task that the server refused, because its assignee had just left the workspace. */
+  async function openRefusedTask() {
     const {manager, member, workspace} = await createTestTeam();
     await renderApp(manager);
     await openFeature('Tasks');
@@ -170,6 +171,20 @@ describe('queued changes', () => {
     await pressButton('Create task');
     await pressButton('Order tape');
     await screen.findByText(/The assignee is no longer in this workspace/);
+    return manager;
+  }
+
+  test('a refused new task can be deleted', async () => {
+    await openRefusedTask();
+
+    await pressButton('Delete');
+    await pressButton('Delete task');
+
+    await waitForRemoval('Order tape');
+  });
+
+  test('a refused new task is sent once it is corrected', async () => {
+    const manager = await openRefusedTask();
 
     await pressButton('Edit');
     await pressButton('Assignee');
