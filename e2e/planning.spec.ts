@@ -91,7 +91,7 @@ test('an invitation opens the event in the local time of the attendee', async ({
 
   const {page: attendeePage} = await openDevice(member, {timezoneId: 'America/Los_Angeles'});
   await openFeature(attendeePage, 'Notifications');
-  await pressButton(attendeePage, /invited you/);
+  await pressButton(attendeePage, /^Amara Diallo invited you/);
 
   await expect(attendeePage.getByText('20:30–21:30', {exact: true})).toBeVisible();
   await expect(attendeePage.getByText(new RegExp(`^\\w{3} 14 Jul ${NEXT_YEAR}$`))).toBeVisible();

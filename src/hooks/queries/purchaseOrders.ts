@@ -22,6 +22,7 @@ import {useServerMutation, type ServerMutation} from './useServerMutation';
 export function getOrdersQueryOptions(view: OrderView, userId: string): PagedQueryOptions<PurchaseOrder> {
   const filters = {
     to_approve: {approverId: userId, status: 'pending'},
+    all_pending: {status: 'pending'},
     requested: {requesterId: userId},
     decided: {isDecided: true},
   } as const;

@@ -47,7 +47,9 @@ export function createChangeQueue<Item extends {id: string}, Filter>(
   }
 
   function listFailedEntries(recordId: string): OutboxEntry<RecordChange<Item>>[] {
-    return listOutboxEntries(outboxKind).filter(({status, payload}) => status === 'failed' && payload.record.id === recordId);
+    return listOutboxEntries(outboxKind).filter(
+      ({status, payload}) => status === 'failed' && payload.record.id === recordId,
+    );
   }
 
   /** An edit is merged with the record's refused edits and replaces them, so that the user can correct them. */

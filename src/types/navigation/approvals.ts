@@ -1,4 +1,4 @@
-export type OrderView = 'to_approve' | 'requested' | 'decided';
+export type OrderView = 'to_approve' | 'all_pending' | 'requested' | 'decided';
 
 export type ApprovalStackParams = {
   Approvals: {view: OrderView} | undefined;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {PurchaseOrder} from '../../../api/generated';
-import RecordCard from '../../../components/RecordCard';
+import RecordCard, {type RecordField} from '../../../components/RecordCard';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {formatDay} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/money';
@@ -14,21 +14,26 @@ interface OrderCardProps {
   onPress: () => void;
 }
 
+/** The reader's own name is left out. */
+function listOrderFields(order: PurchaseOrder, userId: string): RecordField[] {
+  const fields: (RecordField | false)[] = [
+    order.requesterId !== userId && {icon: 'account-outline', label: 'Requested by', value: order.requesterName},
+    order.approverId !== userId && {icon: 'account-check-outline', label: 'Approver', value: order.approverName},
+    order.attachmentName
+      ? {icon: 'paperclip', label: 'Attachment', value: order.attachmentName, isAccented: true}
+      : {icon: 'store-outline', label: 'Supplier', value: order.supplier},
+  ];
+  return fields.filter(field => field !== false);
+}
+
 export default function OrderCard({order, isSelected, onPress}: OrderCardProps): ReactElement {
-  const isOwnOrder = order.requesterId === useCurrentUser().id;
+  const user = useCurrentUser();
   return (
     <RecordCard
       title={formatAmount(order)}
       caption={joinCaption(order.number, order.description, formatDay(order.decidedAt ?? order.createdAt))}
       status={ORDER_STATUS_CHIPS[order.status]}
-      fields={[
-        isOwnOrder
-          ? {icon: 'account-check-outline', label: 'Approver', value: order.approverName}
-          : {icon: 'account-outline', label: 'Requested by', value: order.requesterName},
-        order.attachmentName
-          ? {icon: 'paperclip', label: 'Attachment', value: order.attachmentName, isAccented: true}
-          : {icon: 'store-outline', label: 'Supplier', value: order.supplier},
-      ]}
+      fields={listOrderFields(order, user.id)}
       actions={order.capabilities.canDecide && <DecisionButtons order={order} />}
       isSelected={isSelected}
       onPress={onPress}

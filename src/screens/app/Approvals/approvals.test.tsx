@@ -79,6 +79,18 @@ describe('deciding', () => {
     expect(await screen.findByText('Nothing to approve')).toBeVisible();
   });
 
+  test("an administrator reaches another approver's pending order to reassign it", async () => {
+    const team = await createTestTeam();
+    await createTestOrder(team);
+    await renderApp(team.admin);
+    await openFeature('Approvals');
+
+    await pressControl('switch', 'All pending orders');
+    await pressButton('€12,480.00');
+
+    expect(await screen.findByRole('button', {name: /^Reassign/})).toBeEnabled();
+  });
+
   test('a decision needs a connection', async () => {
     const {device} = await openApprovals('manager');
 
