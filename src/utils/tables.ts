@@ -2,11 +2,12 @@ import Papa from 'papaparse';
 
 export const MAX_COLUMN_COUNT = 100;
 const SAMPLE_ROW_COUNT = 200;
+const MAX_UNWRAPPED_TITLE_LENGTH = 12;
 const NUMBER_PATTERN = /^[-+(]?[$€£]?\d[\d\s.,]*[%)]?$/;
 
 export interface TableColumn {
   title: string;
-  /** The length of its longest cell among the first rows. */
+  /** The length of its longest cell among the first rows, or of its title on two lines. */
   characterCount: number;
   isNumeric: boolean;
 }
@@ -28,9 +29,10 @@ function findDelimiter(text: string): string {
 
 function describeColumn(title: string, cells: string[]): TableColumn {
   const filledCells = cells.filter(Boolean);
+  const wrappedTitleLength = Math.max(Math.ceil(title.length / 2), Math.min(title.length, MAX_UNWRAPPED_TITLE_LENGTH));
   return {
     title,
-    characterCount: Math.max(title.length, ...filledCells.map(cell => cell.length)),
+    characterCount: Math.max(wrappedTitleLength, ...filledCells.map(cell => cell.length)),
     isNumeric: filledCells.length > 0 && filledCells.every(cell => NUMBER_PATTERN.test(cell.trim())),
   };
 }

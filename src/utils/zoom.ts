@@ -21,7 +21,7 @@ export interface ZoomLayout {
   content: Size;
 }
 
-function clampValue(value: number, minimum: number, maximum: number): number {
+function clampNumber(value: number, minimum: number, maximum: number): number {
   'worklet';
   return Math.min(maximum, Math.max(minimum, value));
 }
@@ -36,7 +36,7 @@ export function panTransform(
   const contentScale = scale * Math.min(viewport.width / content.width, viewport.height / content.height);
   const maxX = Math.max(0, (content.width * contentScale - viewport.width) / 2);
   const maxY = Math.max(0, (content.height * contentScale - viewport.height) / 2);
-  return {scale, x: clampValue(x + offset.x, -maxX, maxX), y: clampValue(y + offset.y, -maxY, maxY)};
+  return {scale, x: clampNumber(x + offset.x, -maxX, maxX), y: clampNumber(y + offset.y, -maxY, maxY)};
 }
 
 /** Changes the scale so that the content under `focalPoint`, in viewport coordinates, stays there. */
@@ -47,7 +47,7 @@ export function scaleTransform(
   layout: ZoomLayout,
 ): ZoomTransform {
   'worklet';
-  const scale = clampValue(targetScale, 1, MAX_SCALE);
+  const scale = clampNumber(targetScale, 1, MAX_SCALE);
   const offsetFactor = 1 - scale / transform.scale;
   const offset = {
     x: (focalPoint.x - layout.viewport.width / 2 - transform.x) * offsetFactor,

@@ -7,7 +7,7 @@ import type {Pool, PoolClient} from 'pg';
 import type {Logger} from 'pino';
 
 /** Without the keepalives PostgreSQL takes over two hours to notice a host that has lost power. */
-async function takeLivenessLock(client: PoolClient, workerPoolId: string): Promise<void> {
+async function acquireLivenessLock(client: PoolClient, workerPoolId: string): Promise<void> {
   await client.query(
     `select pg_advisory_lock(hashtextextended($1, 0)),
       set_config('tcp_keepalives_idle', '30', false),
@@ -22,7 +22,7 @@ export function createLivenessEvents(logger: Logger): WorkerEvents {
   return events.on('pool:listen:success', ({workerPool, client}) => {
     // The runner is about to send its LISTEN, and a client runs one query at a time.
     client.once('drain', () =>
-      takeLivenessLock(client, workerPool.id).catch(error => logger.warn({error}, 'liveness lock failed')),
+      acquireLivenessLock(client, workerPool.id).catch(error => logger.warn({error}, 'liveness lock failed')),
     );
   });
 }

@@ -1,17 +1,15 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {Document, PreviewStatus} from '../../api/generated';
 import {useSaveOfflineCopy} from '../../hooks/queries/offlineCopies';
 import {useOfflineItem, useOfflineStatus} from '../../hooks/useOfflineStatus';
-import Button from '../primitives/Button';
 import IconDisc from '../primitives/IconDisc';
+import ListRow from '../primitives/ListRow';
 import RowGroup from '../primitives/RowGroup';
 import SwitchRow from '../primitives/SwitchRow';
-import NewerVersionChip from './NewerVersionChip';
 import OfflineSaveProgress from './OfflineSaveProgress';
 import {useOfflineCopyRemoval} from './useOfflineCopyRemoval';
 
-const UNSAVED_CAPTIONS: Record<PreviewStatus, string> = {
+const PREVIEW_CAPTIONS: Record<PreviewStatus, string> = {
   ready: 'Read it without a connection',
   pending: 'Available once the preview is ready',
   failed: 'Only for files with a preview',
@@ -29,7 +27,7 @@ export default function KeepOfflineCard({document}: KeepOfflineCardProps): React
   const removeCopy = useOfflineCopyRemoval(document.id);
   const isKept = status !== 'none';
   const hasPreview = document.previewStatus === 'ready';
-  const caption = item ? `Version ${item.version.number} is on this device` : UNSAVED_CAPTIONS[document.previewStatus];
+  const caption = item ? `Version ${item.version.number} is on this device` : PREVIEW_CAPTIONS[document.previewStatus];
   return (
     <RowGroup>
       <SwitchRow
@@ -43,17 +41,17 @@ export default function KeepOfflineCard({document}: KeepOfflineCardProps): React
         <OfflineSaveProgress documentId={document.id} />
       </SwitchRow>
       {status === 'outdated' && (
-        <View className="flex-row items-center justify-between gap-2 pl-3.5">
-          <NewerVersionChip className="shrink" />
-          <Button
-            variant="link"
-            label="Update"
-            needsConnection
-            isDisabled={!hasPreview}
-            isLoading={document.previewStatus === 'pending'}
-            onPress={() => saveCopy(document)}
-          />
-        </View>
+        <ListRow
+          title="Newer version available"
+          caption={
+            hasPreview ? `Update to version ${document.currentVersion}` : PREVIEW_CAPTIONS[document.previewStatus]
+          }
+          leading={<IconDisc icon="update" tone="warning" />}
+          hasChevron
+          isDisabled={!hasPreview}
+          needsConnection
+          onPress={() => saveCopy(document)}
+        />
       )}
     </RowGroup>
   );

@@ -36,6 +36,19 @@ testWithLibreOffice('the text of a DOCX is extracted', async () => {
   expect(text).toBe('The office in Zürich Склад certificate');
 });
 
+testWithLibreOffice('the words of a DOCX are extracted whole, whatever their layout', async () => {
+  const expected = `الاتحاد الأوروبي ${'株式会社東京倉庫'.repeat(20)}`;
+
+  expect(await extractText('lease.docx', createDocx(expected))).toBe(expected);
+});
+
+testWithLibreOffice('the text of a presentation is extracted', async () => {
+  const slide = `<draw:page><draw:frame svg:width="20cm" svg:height="5cm">
+    <draw:text-box><text:p>Carrier review</text:p></draw:text-box></draw:frame></draw:page>`;
+
+  expect(await extractText('review.fodp', createFlatDocument('presentation', slide))).toBe('Carrier review');
+});
+
 testWithLibreOffice('long cells and far columns of an XLSX are extracted whole', async () => {
   const cellTexts = [`${'Pallet storage '.repeat(40)}demurrage`, ...Array(60).fill('Q1'), 'Łódź'];
 

@@ -16,6 +16,10 @@ function selectTextSource({version, format}: VersionJobInput): Pick<Conversion, 
   if (format.category === 'spreadsheet') {
     return {task: {type: 'spreadsheet_to_text', format}, file: version};
   }
+  // A rendition splits words at line ends, and reverses the letters of Arabic ligatures.
+  if (format.category === 'writer') {
+    return {task: {type: 'writer_to_text', format}, file: version};
+  }
   const {previewKey, previewSizeBytes} = version;
   if (previewKey === null || previewSizeBytes === null) {
     throw new ConversionError(`version ${version.id} has no preview: previewStatus is "${version.previewStatus}"`);

@@ -6,7 +6,7 @@ interface FormatName {
 
 /** LibreOffice converts it to PDF. Without a pinned `importFilter` it would open any bytes as plain text. */
 export interface OfficeFormat extends FormatName {
-  category: 'office' | 'spreadsheet';
+  category: 'writer' | 'spreadsheet' | 'graphics';
   importFilter: string;
 }
 
@@ -18,8 +18,9 @@ export type PreviewFormat = OfficeFormat | PlainFormat;
 
 export const PREVIEW_KIND_BY_CATEGORY = {
   pdf: 'pdf',
-  office: 'pdf',
+  writer: 'pdf',
   spreadsheet: 'pdf',
+  graphics: 'pdf',
   image: 'image',
   text: 'text',
   table: 'table',
@@ -29,29 +30,33 @@ function defineFormat(category: PlainFormat['category'], name: string, extension
   return {category, name, extensions};
 }
 
-function defineOfficeFormat(name: string, extensions: string[], importFilter: string): OfficeFormat {
-  return {category: 'office', name, extensions, importFilter};
+function defineWriterFormat(name: string, extensions: string[], importFilter: string): OfficeFormat {
+  return {category: 'writer', name, extensions, importFilter};
 }
 
 function defineSpreadsheetFormat(name: string, extensions: string[], importFilter: string): OfficeFormat {
   return {category: 'spreadsheet', name, extensions, importFilter};
 }
 
+function defineGraphicsFormat(name: string, extensions: string[], importFilter: string): OfficeFormat {
+  return {category: 'graphics', name, extensions, importFilter};
+}
+
 /** docs/formats.md lists the same formats in the same order. */
 export const PREVIEW_FORMATS: PreviewFormat[] = [
   defineFormat('pdf', 'PDF', ['pdf']),
 
-  defineOfficeFormat('Word document', ['docx'], 'MS Word 2007 XML'),
-  defineOfficeFormat('Word macro-enabled document', ['docm'], 'MS Word 2007 XML VBA'),
-  defineOfficeFormat('Word template', ['dotx', 'dotm'], 'MS Word 2007 XML Template'),
-  defineOfficeFormat('Word 97–2003 document', ['doc'], 'MS Word 97'),
-  defineOfficeFormat('Word 97–2003 template', ['dot'], 'MS Word 97 Vorlage'),
-  defineOfficeFormat('OpenDocument text', ['odt'], 'writer8'),
-  defineOfficeFormat('OpenDocument text template', ['ott'], 'writer8_template'),
-  defineOfficeFormat('Flat OpenDocument text', ['fodt'], 'OpenDocument Text Flat XML'),
-  defineOfficeFormat('Rich Text Format', ['rtf'], 'Rich Text Format'),
-  defineOfficeFormat('WordPerfect', ['wpd'], 'WordPerfect'),
-  defineOfficeFormat('Apple Pages', ['pages'], 'Apple Pages'),
+  defineWriterFormat('Word document', ['docx'], 'MS Word 2007 XML'),
+  defineWriterFormat('Word macro-enabled document', ['docm'], 'MS Word 2007 XML VBA'),
+  defineWriterFormat('Word template', ['dotx', 'dotm'], 'MS Word 2007 XML Template'),
+  defineWriterFormat('Word 97–2003 document', ['doc'], 'MS Word 97'),
+  defineWriterFormat('Word 97–2003 template', ['dot'], 'MS Word 97 Vorlage'),
+  defineWriterFormat('OpenDocument text', ['odt'], 'writer8'),
+  defineWriterFormat('OpenDocument text template', ['ott'], 'writer8_template'),
+  defineWriterFormat('Flat OpenDocument text', ['fodt'], 'OpenDocument Text Flat XML'),
+  defineWriterFormat('Rich Text Format', ['rtf'], 'Rich Text Format'),
+  defineWriterFormat('WordPerfect', ['wpd'], 'WordPerfect'),
+  defineWriterFormat('Apple Pages', ['pages'], 'Apple Pages'),
 
   defineSpreadsheetFormat('Excel workbook', ['xlsx'], 'Calc MS Excel 2007 XML'),
   defineSpreadsheetFormat('Excel macro-enabled workbook', ['xlsm'], 'Calc MS Excel 2007 VBA XML'),
@@ -64,25 +69,25 @@ export const PREVIEW_FORMATS: PreviewFormat[] = [
   defineSpreadsheetFormat('Flat OpenDocument spreadsheet', ['fods'], 'OpenDocument Spreadsheet Flat XML'),
   defineSpreadsheetFormat('Apple Numbers', ['numbers'], 'Apple Numbers'),
 
-  defineOfficeFormat('PowerPoint presentation', ['pptx'], 'Impress MS PowerPoint 2007 XML'),
-  defineOfficeFormat('PowerPoint macro-enabled presentation', ['pptm'], 'Impress MS PowerPoint 2007 XML VBA'),
-  defineOfficeFormat('PowerPoint show', ['ppsx'], 'Impress MS PowerPoint 2007 XML AutoPlay'),
-  defineOfficeFormat('PowerPoint template', ['potx', 'potm'], 'Impress MS PowerPoint 2007 XML Template'),
-  defineOfficeFormat('PowerPoint 97–2003 presentation', ['ppt'], 'MS PowerPoint 97'),
-  defineOfficeFormat('PowerPoint 97–2003 show', ['pps'], 'MS PowerPoint 97 AutoPlay'),
-  defineOfficeFormat('PowerPoint 97–2003 template', ['pot'], 'MS PowerPoint 97 Vorlage'),
-  defineOfficeFormat('OpenDocument presentation', ['odp'], 'impress8'),
-  defineOfficeFormat('OpenDocument presentation template', ['otp'], 'impress8_template'),
-  defineOfficeFormat('Flat OpenDocument presentation', ['fodp'], 'OpenDocument Presentation Flat XML'),
-  defineOfficeFormat('Apple Keynote', ['key'], 'Apple Keynote'),
+  defineGraphicsFormat('PowerPoint presentation', ['pptx'], 'Impress MS PowerPoint 2007 XML'),
+  defineGraphicsFormat('PowerPoint macro-enabled presentation', ['pptm'], 'Impress MS PowerPoint 2007 XML VBA'),
+  defineGraphicsFormat('PowerPoint show', ['ppsx'], 'Impress MS PowerPoint 2007 XML AutoPlay'),
+  defineGraphicsFormat('PowerPoint template', ['potx', 'potm'], 'Impress MS PowerPoint 2007 XML Template'),
+  defineGraphicsFormat('PowerPoint 97–2003 presentation', ['ppt'], 'MS PowerPoint 97'),
+  defineGraphicsFormat('PowerPoint 97–2003 show', ['pps'], 'MS PowerPoint 97 AutoPlay'),
+  defineGraphicsFormat('PowerPoint 97–2003 template', ['pot'], 'MS PowerPoint 97 Vorlage'),
+  defineGraphicsFormat('OpenDocument presentation', ['odp'], 'impress8'),
+  defineGraphicsFormat('OpenDocument presentation template', ['otp'], 'impress8_template'),
+  defineGraphicsFormat('Flat OpenDocument presentation', ['fodp'], 'OpenDocument Presentation Flat XML'),
+  defineGraphicsFormat('Apple Keynote', ['key'], 'Apple Keynote'),
 
-  defineOfficeFormat('Visio drawing', ['vsdx', 'vsdm'], 'Visio Document'),
-  defineOfficeFormat('Visio 2003–2010 drawing', ['vsd'], 'Visio Document'),
-  defineOfficeFormat('Publisher', ['pub'], 'Publisher Document'),
-  defineOfficeFormat('OpenDocument drawing', ['odg'], 'draw8'),
-  defineOfficeFormat('OpenDocument drawing template', ['otg'], 'draw8_template'),
-  defineOfficeFormat('Windows Metafile', ['wmf'], 'WMF - MS Windows Metafile'),
-  defineOfficeFormat('Enhanced Metafile', ['emf'], 'EMF - MS Windows Metafile'),
+  defineGraphicsFormat('Visio drawing', ['vsdx', 'vsdm'], 'Visio Document'),
+  defineGraphicsFormat('Visio 2003–2010 drawing', ['vsd'], 'Visio Document'),
+  defineGraphicsFormat('Publisher', ['pub'], 'Publisher Document'),
+  defineGraphicsFormat('OpenDocument drawing', ['odg'], 'draw8'),
+  defineGraphicsFormat('OpenDocument drawing template', ['otg'], 'draw8_template'),
+  defineGraphicsFormat('Windows Metafile', ['wmf'], 'WMF - MS Windows Metafile'),
+  defineGraphicsFormat('Enhanced Metafile', ['emf'], 'EMF - MS Windows Metafile'),
 
   defineFormat('image', 'JPEG', ['jpg', 'jpeg', 'jfif']),
   defineFormat('image', 'PNG', ['png']),

@@ -15,13 +15,11 @@ export default function PreviewScreen({route}: RootScreenProps<'Preview'>): Reac
   const document = getVisibleData(useDocument(documentId));
   const version = useVersionDetails(documentId, versionId).data;
   const versionFile = document && (version || !versionId) ? toVersionFile(document, version) : undefined;
-  const isAttachment = document?.folderId === null;
   return (
     <ScreenLayout
       title={document?.name ?? 'Preview'}
       subtitle={
-        versionFile &&
-        joinCaption(!isAttachment && `Version ${versionFile.number}`, formatFileSize(versionFile.sizeBytes))
+        versionFile && joinCaption(version && `Version ${version.number}`, formatFileSize(versionFile.sizeBytes))
       }
       actions={document && versionFile && <PreviewMenuButton document={document} version={version} />}>
       <PreviewPane documentId={documentId} versionId={versionId} />

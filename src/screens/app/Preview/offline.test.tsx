@@ -97,7 +97,7 @@ test('the Offline list flags a document that changed while the device was offlin
 test('updating replaces the offline copy', async () => {
   const {device} = await keepOutdatedCopy();
 
-  await pressButton('Update');
+  await pressButton('Newer version available');
 
   expect(await screen.findByText('Version 2 is on this device')).toBeOnTheScreen();
   expect(listDeviceFiles(device, 'persistentDirectory')).toHaveLength(1);
@@ -107,7 +107,7 @@ test('an update that does not match its hash leaves the older copy', async () =>
   const {device} = await keepOutdatedCopy();
   device.network.interceptRequests(/\/preview$/, ({response}) => response.end('Final'));
 
-  await pressButton('Update');
+  await pressButton('Newer version available');
 
   await waitFor(() => expect(device.toastMessages.at(-1)).toMatch(/cannot be reached/));
   expect(await screen.findByText('Version 1 is on this device')).toBeOnTheScreen();

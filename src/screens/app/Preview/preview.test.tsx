@@ -1,6 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
+import {navigateToThread, renderThread} from '../../../../test/chatApp';
+import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {createTeamDocument, openDocumentDetail, openDocumentsTab, uploadTestDocument} from '../../../../test/documents';
 import {listDeviceFiles, openPreview, readDeviceFile, SVG_IMAGE} from '../../../../test/previews';
 import {fillField, pressButton, setAppState} from '../../../../test/renderApp';
@@ -159,4 +161,18 @@ test('a sent copy exists until the user returns from the receiving app', async (
   await setAppState('active');
 
   await waitFor(() => expect(device.files.has(path)).toBe(false));
+});
+
+test('an image in a thread is downloaded once', async () => {
+  const {manager, member, channel} = await createChatTeam();
+  const attachment = await manager.upload('/documents', {filename: 'Pallet.svg', content: SVG_IMAGE});
+  await postMessage(manager, channel, 'The damaged pallet', {attachmentDocId: attachment.id});
+  const device = await renderThread(member);
+  await screen.findByTestId('watermark', {includeHiddenElements: true});
+  await pressButton('Back');
+
+  await navigateToThread();
+  await screen.findByTestId('watermark', {includeHiddenElements: true});
+
+  expect(device.network.requestLines.filter(line => PREVIEW_REQUEST.test(line))).toHaveLength(1);
 });

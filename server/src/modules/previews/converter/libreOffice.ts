@@ -1,13 +1,14 @@
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
 import {createReadStream, existsSync} from 'node:fs';
-import {mkdir, readdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, readdir, readFile, rename, writeFile} from 'node:fs/promises';
 import {createServer, type AddressInfo} from 'node:net';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
 import type {OfficeFormat} from '../formats.ts';
 import {MAX_EXTRACTED_TEXT_SIZE_BYTES} from '../limits.ts';
+import {extractFlatDocumentText} from './flatDocumentText.ts';
 import {writeLibreOfficeSettings} from './libreOfficeSettings.ts';
 import type {ConverterRequest} from './protocol.ts';
 
@@ -57,6 +58,12 @@ async function exportDocument(
 export async function convertOfficeToPdf(request: ConverterRequest, format: OfficeFormat): Promise<void> {
   const [pdfPath] = await exportDocument(request, format, 'pdf');
   await rename(pdfPath, request.outputPath);
+}
+
+/** LibreOffice's plain text export would leave out headers, footnotes and text boxes. */
+export async function convertWriterToText(request: ConverterRequest, format: OfficeFormat): Promise<void> {
+  const [xmlPath] = await exportDocument(request, format, 'fodt');
+  await writeFile(request.outputPath, extractFlatDocumentText(await readFile(xmlPath, 'utf8')));
 }
 
 export async function convertSpreadsheetToText(request: ConverterRequest, format: OfficeFormat): Promise<void> {

@@ -12,6 +12,8 @@ async function runTask(request: ConverterRequest): Promise<void> {
       return (await import('./pdfText.ts')).convertPdfToText(request);
     case 'office_to_pdf':
       return (await import('./libreOffice.ts')).convertOfficeToPdf(request, task.format);
+    case 'writer_to_text':
+      return (await import('./libreOffice.ts')).convertWriterToText(request, task.format);
     case 'spreadsheet_to_text':
       return (await import('./libreOffice.ts')).convertSpreadsheetToText(request, task.format);
   }

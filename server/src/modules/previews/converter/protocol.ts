@@ -1,7 +1,8 @@
 import type {OfficeFormat} from '../formats.ts';
 
 export type ConverterTask =
-  {type: 'image_to_preview' | 'pdf_to_text'} | {type: 'office_to_pdf' | 'spreadsheet_to_text'; format: OfficeFormat};
+  | {type: 'image_to_preview' | 'pdf_to_text'}
+  | {type: 'office_to_pdf' | 'writer_to_text' | 'spreadsheet_to_text'; format: OfficeFormat};
 
 /** The converter process's only argument, as JSON. */
 export interface ConverterRequest {
