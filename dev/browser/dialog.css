@@ -7,7 +7,7 @@
   background: #e7e5e4;
   color: #292524;
   font:
-    15px system-ui,
+    15px Manrope-Medium,
     sans-serif;
 }
 .preview-dialog::backdrop {

@@ -46,7 +46,7 @@ function renderPage(bodyHtml: string): string {
 export function renderLoginPage(protocolName: string, hasFailed = false): string {
   return renderPage(`
     <h1>Company sign-in</h1>
-    <p>A local ${protocolName} provider, for development.</p>
+    <p>A local ${protocolName} provider, for development. The password is <b>${TEST_PASSWORD}</b>.</p>
     <form method="post">
       <label>E-mail address <input name="username" type="email" required></label>
       <label>Password <input name="password" type="password" required></label>

@@ -48,11 +48,15 @@ export default function AuthenticatorEnrolment({
           1. Add Portico to your app
         </Text>
         <Button variant="secondary" icon="open-in-new" label="Open authenticator app" onPress={openAuthenticatorApp} />
-        <Text className="text-foreground-muted">Or enter this key in the app, on this device or another.</Text>
-        <View className="flex-row items-center rounded-xl border border-divider py-1.5 pl-3.5">
-          <Text variant="cardTitle" selectable className="flex-1 tracking-wider">
-            {secret.match(/.{1,4}/g)?.join(' ')}
-          </Text>
+        <Text className="text-foreground-muted">Or enter this key in the app yourself:</Text>
+        <View className="flex-row items-center rounded-xl border border-divider py-2.5 pl-3.5">
+          <View className="flex-1 flex-row flex-wrap">
+            {secret.match(/.{4}/g)?.map((group, index) => (
+              <Text key={index} variant="cardTitle" className="min-w-[25%] pr-1">
+                {group}
+              </Text>
+            ))}
+          </View>
           <IconButton icon="content-copy" label="Copy key" color="accent" onPress={() => copyText(secret)} />
         </View>
       </Card>

@@ -35,7 +35,7 @@ export default function AuthenticatorScreen(): ReactElement {
             <EmptyState
               icon="shield-key-outline"
               title="Get your codes from an app"
-              message="An authenticator app is safer than e-mail and needs no signal. Microsoft Authenticator, Google Authenticator and most password managers work."
+              message="It is safer and quicker than e-mail. Any authenticator app works, as do most password managers."
               action={{
                 label: 'Set up authenticator',
                 needsConnection: true,

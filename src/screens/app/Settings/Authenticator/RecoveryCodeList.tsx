@@ -1,10 +1,13 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Button from '../../../../components/primitives/Button';
 import Card from '../../../../components/primitives/Card';
 import Notice from '../../../../components/primitives/Notice';
 import Text from '../../../../components/primitives/Text';
+import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useCopyText} from '../../../../hooks/useCopyText';
+import {openSheet} from '../../../../stores/useSheetStore';
 
 interface RecoveryCodeListProps {
   recoveryCodes: string[];
@@ -12,7 +15,22 @@ interface RecoveryCodeListProps {
 }
 
 export default function RecoveryCodeList({recoveryCodes, onDone}: RecoveryCodeListProps): ReactElement {
+  const navigation = useNavigation();
   const copyText = useCopyText();
+
+  usePreventRemove(true, ({data}) =>
+    openSheet(
+      <ConfirmActionSheet
+        icon="key-alert-outline"
+        title="Leave without your codes?"
+        message="They cannot be shown again. Your authenticator stays on, and you can get new codes here later."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        onConfirm={() => navigation.dispatch(data.action)}
+      />,
+    ),
+  );
+
   return (
     <>
       <Card className="gap-3">

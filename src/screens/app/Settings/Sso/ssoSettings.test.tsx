@@ -1,0 +1,53 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {openAdminScreen} from '../../../../../test/admin';
+import {fillField, pressButton, pressControl, pressTab} from '../../../../../test/renderApp';
+import {getProviderSettings} from '../../../../../test/signInFactors';
+
+async function submitOidcSettings({issuer, clientId, clientSecret}) {
+  await pressTab('OpenID');
+  await fillField('Issuer', issuer);
+  await fillField('Client ID', clientId);
+  await fillField('Client secret', clientSecret);
+  await pressButton('Save');
+  await pressButton('Turn on');
+}
+
+test("an administrator turns SAML on with the address of the provider's metadata", async () => {
+  const {admin} = await openAdminScreen('Single sign-on');
+
+  await pressTab('SAML');
+  await fillField('Provider metadata', (await getProviderSettings('saml')).metadataUrl);
+  await pressControl('switch', 'Create members at first sign-in');
+  await pressButton('Save');
+  await pressButton('Turn on');
+
+  await screen.findByText('On, through SAML');
+  expect(await admin.get('/admin/sso')).toMatchObject({ssoType: 'saml', createsMembers: true});
+});
+
+test('a saved client secret is no longer in the form', async () => {
+  await openAdminScreen('Single sign-on');
+
+  await submitOidcSettings(await getProviderSettings('oauth'));
+
+  await screen.findByText('Leave this empty to keep the saved secret.');
+  await waitFor(() => expect(screen.getByLabelText('Client secret')).toHaveDisplayValue(''));
+});
+
+test('a refused issuer is explained beside its field', async () => {
+  await openAdminScreen('Single sign-on');
+
+  await submitOidcSettings({issuer: 'not an address', clientId: 'portico', clientSecret: 'secret'});
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/No OpenID Connect provider answered/);
+});
+
+test('the reply URL can be copied for the provider', async () => {
+  const {device, organisation} = await openAdminScreen('Single sign-on');
+  const copyText = jest.spyOn(device.nativeServices.clipboard, 'copyText');
+
+  await pressTab('SAML');
+  await pressButton('Copy Reply URL');
+
+  expect(copyText).toHaveBeenCalledWith(expect.stringContaining(`/auth/saml/${organisation.domain}/acs`));
+});

@@ -1,0 +1,177 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createTestTeam} from '../../../../test/backend';
+import {
+  createDevice,
+  fillField,
+  pressButton,
+  pressControl,
+  pressDrawerItem,
+  pressTab,
+  renderApp,
+} from '../../../../test/renderApp';
+import {enrolFingerprint, findHomeTab} from '../../../../test/signIn';
+import {listOfflineItems} from '../../../stores/useOfflineStore';
+
+async function openSettings() {
+  const {member} = await createTestTeam();
+  const device = await renderApp(member);
+  await pressDrawerItem('Settings');
+  return {member, device};
+}
+
+describe('biometric unlock', () => {
+  async function toggleBiometricUnlock(isEnabled) {
+    await pressControl('switch', 'Biometric unlock');
+    await screen.findByRole('switch', {name: /^Biometric unlock/, checked: isEnabled});
+  }
+
+  async function enableBiometricUnlock() {
+    const device = await createDevice((await createTestTeam()).member);
+    enrolFingerprint(device);
+    await device.launchApp();
+    await pressDrawerItem('Settings');
+    await toggleBiometricUnlock(true);
+    return device;
+  }
+
+  test('is disabled with an explanation when nothing is enrolled', async () => {
+    await openSettings();
+
+    expect(await screen.findByRole('switch', {name: /Set up a fingerprint or face/})).toBeDisabled();
+  });
+
+  test('locks the next launch once it is turned on', async () => {
+    const device = await enableBiometricUnlock();
+
+    await device.launchApp();
+
+    expect(await screen.findByText('Portico is locked')).toBeVisible();
+  });
+
+  test('no longer locks a launch once it is turned off', async () => {
+    const device = await enableBiometricUnlock();
+
+    await toggleBiometricUnlock(false);
+    await device.launchApp();
+
+    expect(await findHomeTab()).toBeVisible();
+  });
+});
+
+describe('changing the password', () => {
+  async function submitPasswordChange(currentPassword) {
+    await pressButton('Change password');
+    await fillField('Current password', currentPassword);
+    await fillField('New password', 'a much longer password');
+    await pressButton('Save password');
+  }
+
+  test('is confirmed', async () => {
+    const {member, device} = await openSettings();
+
+    await submitPasswordChange(member.password);
+
+    await waitFor(() => expect(device.toastMessages).toContain('Password changed'));
+  });
+
+  test('explains a wrong current password beside its field', async () => {
+    await openSettings();
+
+    await submitPasswordChange('not the password');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('This is not your current password.');
+  });
+});
+
+describe('"Clear offline data"', () => {
+  async function openDocuments() {
+    const {member, workspace} = await createTestTeam();
+    await member.upload('/documents', {folderId: workspace.rootFolderId, filename: 'notes.txt'});
+    const device = await renderApp(member);
+    await pressTab('Documents');
+    await screen.findByText('notes.txt');
+    return device;
+  }
+
+  async function clearOfflineData(device) {
+    await pressDrawerItem('Settings');
+    await pressButton('Clear offline data');
+    await pressButton('Clear data');
+    await waitFor(() => expect(device.toastMessages).toContain('Offline data cleared'));
+  }
+
+  test('leaves no file or record of a document', async () => {
+    const device = await openDocuments();
+    await pressButton('notes.txt');
+    await pressControl('switch', 'Keep offline');
+    await waitFor(() => expect(listOfflineItems()).toHaveLength(1));
+    await pressButton('Back');
+    await device.setAirplaneMode(true);
+
+    await clearOfflineData(device);
+
+    await waitFor(() => expect([...device.files.keys()]).toEqual([]));
+    expect([...device.storedValues.values()].join()).not.toContain('notes.txt');
+  });
+
+  test('keeps an unsent upload', async () => {
+    const device = await openDocuments();
+    await device.setAirplaneMode(true);
+    device.setPickedFile('minutes.txt', 'Minutes');
+    await pressButton('Upload');
+    await pressButton('File');
+    await clearOfflineData(device);
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('1 unsent change will be lost.')).toBeOnTheScreen();
+  });
+});
+
+test('the theme survives a restart', async () => {
+  const {device} = await openSettings();
+  await pressButton('Theme');
+  await pressControl('radio', 'Dark');
+
+  await device.launchApp();
+  await pressDrawerItem('Settings');
+
+  expect(await screen.findByText('Dark')).toBeVisible();
+});
+
+test('turning e-mail notifications off reaches the server', async () => {
+  const {member} = await openSettings();
+
+  await pressControl('switch', 'E-mail notifications');
+
+  await waitFor(async () => expect((await member.get('/me/account')).emailNotificationsEnabled).toBe(false));
+});
+
+test('a user can revoke their other device', async () => {
+  const {member} = await openSettings();
+  await pressButton('My devices');
+  const {items} = await member.get('/me/devices');
+  const revokeButtons = await screen.findAllByRole('button', {name: 'Revoke'});
+
+  await fireEvent.press(revokeButtons[items.findIndex(device => device.isCurrent)]);
+  await pressButton('Revoke device');
+
+  await waitFor(() => expect(member.get('/me')).rejects.toThrow('device_revoked'));
+});
+
+test('a data deletion request shows as pending', async () => {
+  await openSettings();
+
+  await pressButton('Request data deletion');
+  await pressButton('Send request');
+
+  expect(await screen.findByText('An administrator will review it')).toBeVisible();
+});
+
+test('settings that need the server are disabled offline', async () => {
+  const {device} = await openSettings();
+
+  await device.setAirplaneMode(true);
+
+  expect(await screen.findAllByRole(/button|switch/, {name: /Needs connection/, disabled: true})).toHaveLength(3);
+});
