@@ -1,6 +1,7 @@
 import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import express from 'express';
 import Provider from 'oidc-provider';
+import {createMemoryAdapter} from './oidcAdapter.ts';
 import {
   areCredentialsValid,
   deliverResponseForPreview,
@@ -17,6 +18,7 @@ const LIFETIME_SECONDS = 15 * 60;
 
 function createProvider(issuer: string, redirectUri: string): Provider {
   return new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [{client_id: CLIENT_ID, client_secret: CLIENT_SECRET, redirect_uris: [redirectUri]}],
     claims: {email: ['email', 'email_verified'], profile: ['name']},
     findAccount: (_context, email) => ({

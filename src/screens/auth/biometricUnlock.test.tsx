@@ -17,7 +17,7 @@ async function signInWithOffer(buttonLabel = 'Turn on') {
   const unlockGate = enrolFingerprint(device);
   await submitPassword(team.member);
   await pressButton(buttonLabel);
-  await screen.findByText(/Operations/);
+  await screen.findByText(/^Member · Operations/);
   return {...team, device, unlockGate};
 }
 

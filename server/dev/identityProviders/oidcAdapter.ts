@@ -1,0 +1,15 @@
+import type {Adapter, AdapterPayload} from 'oidc-provider';
+
+/** Holds one of oidc-provider's models in memory. The library's own adapter prints a warning at each start. */
+export function createMemoryAdapter(): Adapter {
+  const payloads = new Map<string, AdapterPayload>();
+  return {
+    upsert: async (id, payload) => void payloads.set(id, payload),
+    find: async id => payloads.get(id),
+    findByUid: async uid => [...payloads.values()].find(payload => payload.uid === uid),
+    findByUserCode: async userCode => [...payloads.values()].find(payload => payload.userCode === userCode),
+    consume: async id => void payloads.set(id, {...payloads.get(id), consumed: Math.floor(Date.now() / 1000)}),
+    destroy: async id => void payloads.delete(id),
+    revokeByGrantId: async grantId => payloads.forEach((payload, id) => payload.grantId === grantId && payloads.delete(id)),
+  };
+}
