@@ -10,6 +10,7 @@ export function createMemoryAdapter(): Adapter {
     findByUserCode: async userCode => [...payloads.values()].find(payload => payload.userCode === userCode),
     consume: async id => void payloads.set(id, {...payloads.get(id), consumed: Math.floor(Date.now() / 1000)}),
     destroy: async id => void payloads.delete(id),
-    revokeByGrantId: async grantId => payloads.forEach((payload, id) => payload.grantId === grantId && payloads.delete(id)),
+    revokeByGrantId: async grantId =>
+      payloads.forEach((payload, id) => payload.grantId === grantId && payloads.delete(id)),
   };
 }

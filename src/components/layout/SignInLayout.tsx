@@ -12,7 +12,7 @@ import Text from '../primitives/Text';
 import {KEYBOARD_CLEARANCE} from './ScrollContent';
 
 const MIN_HEIGHT_FOR_FULL_PANEL = 700;
-const PANEL_HEIGHT_RATIO = 0.4;
+const MAX_PANEL_HEIGHT_RATIO = 0.44;
 
 interface SignInLayoutProps {
   /** For a step without fields: shown above the title, which is then centred. */
@@ -26,7 +26,8 @@ interface SignInLayoutProps {
 export default function SignInLayout({icon, title, message, onBack, children}: SignInLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
-  const isCompact = useKeyboardState(state => state.isVisible) || height < MIN_HEIGHT_FOR_FULL_PANEL;
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_FULL_PANEL;
   return (
     <View className="flex-1 bg-backdrop">
       <View className="bg-brand" style={{height: insets.top}} />
@@ -34,10 +35,10 @@ export default function SignInLayout({icon, title, message, onBack, children}: S
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{paddingBottom: insets.bottom}}>
+        contentContainerStyle={{flexGrow: 1, paddingBottom: insets.bottom}}>
         <View
           className="items-center justify-center gap-2 rounded-b-2xl bg-brand p-4"
-          style={{minHeight: isCompact ? 0 : height * PANEL_HEIGHT_RATIO}}>
+          style={{flexGrow: isKeyboardVisible ? 0 : 1, maxHeight: height * MAX_PANEL_HEIGHT_RATIO}}>
           <Logo size={isCompact ? 44 : 80} />
           <Text className={isCompact ? 'font-bold text-2xl text-on-brand' : 'mt-2 font-bold text-4xl text-on-brand'}>
             Portico

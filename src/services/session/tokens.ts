@@ -45,15 +45,15 @@ export function createTokenStore(secureStore: SecureStore): TokenStore {
 
   async function rotateTokens(): Promise<void> {
     const previousTokens = requireTokens();
-    // The user may sign out or sign in again meanwhile. The outcome for `previousTokens` then no longer applies.
-    try {
-      const tokenPair = await refreshSession({refreshToken: previousTokens.refreshToken});
-      return tokens === previousTokens ? saveTokens(tokenPair) : undefined;
-    } catch (error) {
-      if (tokens === previousTokens) {
-        throw error;
-      }
+    const [outcome] = await Promise.allSettled([refreshSession({refreshToken: previousTokens.refreshToken})]);
+    // The user may have signed out or signed in again meanwhile.
+    if (tokens !== previousTokens) {
+      return;
     }
+    if (outcome.status === 'rejected') {
+      throw outcome.reason;
+    }
+    await saveTokens(outcome.value);
   }
 
   async function refreshAccessToken(rejectedToken: string): Promise<string> {

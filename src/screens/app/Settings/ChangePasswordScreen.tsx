@@ -61,7 +61,7 @@ export default function ChangePasswordScreen({navigation}: RootScreenProps<'Chan
           autoComplete="new-password"
           onSubmitEditing={() => submitForm()}
         />
-        <Notice message="You stay signed in here. Your other devices are signed out." />
+        <Notice message="You stay signed in here. Your other devices will be signed out." />
         {!hasErrorCode(changePassword.error, 'invalid_credentials') && <ErrorNotice error={changePassword.error} />}
         <Button label="Save password" needsConnection isLoading={changePassword.isPending} onPress={submitForm} />
       </ScrollContent>

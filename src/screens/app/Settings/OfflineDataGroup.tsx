@@ -21,7 +21,7 @@ export default function OfflineDataGroup(): ReactElement {
         icon="broom"
         isDestructive
         title="Clear offline data?"
-        message="Offline documents and saved records are removed from this device. Changes that are not sent yet are kept."
+        message="Offline documents and saved records are removed from this device. Unsent changes are kept."
         confirmLabel="Clear data"
         onConfirm={clearOfflineData.mutateAsync}
       />,

@@ -118,7 +118,7 @@ describe('"Clear offline data"', () => {
     const device = await openDocuments();
     await device.setAirplaneMode(true);
     device.setPickedFile('minutes.txt', 'Minutes');
-    await pressButton('Upload');
+    await pressButton('Add a document or folder');
     await pressButton('File');
     await clearOfflineData(device);
 
