@@ -6,6 +6,7 @@ import {seedAdministration} from './administration.ts';
 import {seedChat} from './chat.ts';
 import {seedDashboards} from './dashboards.ts';
 import {seedEvents} from './events.ts';
+import {markOldNotificationsRead} from './notifications.ts';
 import {seedPurchaseOrders} from './purchaseOrders.ts';
 import {seedTasks} from './tasks.ts';
 import {seedDocuments} from './documents.ts';
@@ -26,5 +27,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     await seedPurchaseOrders(demo);
     await seedDashboards(demo);
     await seedAdministration(demo);
+    await markOldNotificationsRead(demo);
   });
 }

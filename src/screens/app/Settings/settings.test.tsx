@@ -1,12 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
+import {createTeamDocument, openDocumentDetail, openDocumentsTab} from '../../../../test/documents';
 import {
   createDevice,
   fillField,
   pressButton,
   pressControl,
   pressDrawerItem,
-  pressTab,
   renderApp,
 } from '../../../../test/renderApp';
 import {enrolFingerprint, findHomeTab} from '../../../../test/signIn';
@@ -84,15 +84,6 @@ describe('changing the password', () => {
 });
 
 describe('"Clear offline data"', () => {
-  async function openDocuments() {
-    const {member, workspace} = await createTestTeam();
-    await member.upload('/documents', {folderId: workspace.rootFolderId, filename: 'notes.txt'});
-    const device = await renderApp(member);
-    await pressTab('Documents');
-    await screen.findByText('notes.txt');
-    return device;
-  }
-
   async function clearOfflineData(device) {
     await pressDrawerItem('Settings');
     await pressButton('Clear offline data');
@@ -101,8 +92,7 @@ describe('"Clear offline data"', () => {
   }
 
   test('leaves no file or record of a document', async () => {
-    const device = await openDocuments();
-    await pressButton('notes.txt');
+    const device = await openDocumentDetail((await createTeamDocument()).member);
     await pressControl('switch', 'Keep offline');
     await waitFor(() => expect(listOfflineItems()).toHaveLength(1));
     await pressButton('Back');
@@ -111,15 +101,17 @@ describe('"Clear offline data"', () => {
     await clearOfflineData(device);
 
     await waitFor(() => expect([...device.files.keys()]).toEqual([]));
-    expect([...device.storedValues.values()].join()).not.toContain('notes.txt');
+    expect([...device.storedValues.values()].join()).not.toContain('Plan.txt');
   });
 
   test('keeps an unsent upload', async () => {
-    const device = await openDocuments();
+    const device = await openDocumentsTab((await createTeamDocument()).member);
+    await screen.findByText('Plan.txt');
     await device.setAirplaneMode(true);
     device.setPickedFile('minutes.txt', 'Minutes');
     await pressButton('Add a document or folder');
     await pressButton('File');
+    await pressButton('Upload');
     await clearOfflineData(device);
 
     await pressButton('Sign out');
