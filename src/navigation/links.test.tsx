@@ -14,7 +14,7 @@ test.each(['channels', 'documents', 'tasks', 'events', 'purchase-orders', 'dashb
 
     await openLink(`portico://${path}/${randomUUID()}`);
 
-    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No longer available')).toBeOnTheScreen());
   },
 );
 

@@ -91,5 +91,5 @@ test('an open thread closes for someone who is removed from its channel', async 
 
   await manager.delete(`/channels/${channel.id}/members/${member.id}`);
 
-  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('No longer available')).toBeOnTheScreen());
 });

@@ -131,7 +131,7 @@ test('an attached document that the reader may not open shows as unavailable', a
 
   await renderThread(member);
 
-  expect(await screen.findByText('Attachment unavailable')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Attachment unavailable')).toBeOnTheScreen());
 });
 
 describe('a thread opened at an old message', () => {

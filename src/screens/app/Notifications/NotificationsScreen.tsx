@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {NotificationKind} from '../../../api/generated';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import IconButton from '../../../components/primitives/IconButton';
@@ -66,23 +67,25 @@ export default function NotificationsScreen(): ReactElement {
           />
         </>
       }>
-      <QueryList
-        query={notificationsQuery}
-        header={
-          <>
-            <PermissionBanner />
-            <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
-          </>
-        }
-        emptyState={
-          <EmptyState
-            icon="bell-check-outline"
-            title={status === 'unread' ? 'You are all caught up' : 'No notifications yet'}
-            message="Mentions, tasks, approvals, shared documents and events appear here."
-          />
-        }
-        renderItem={notification => <NotificationRow notification={notification} />}
-      />
+      <View className="w-full max-w-3xl flex-1 self-center">
+        <QueryList
+          query={notificationsQuery}
+          header={
+            <>
+              <PermissionBanner />
+              <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
+            </>
+          }
+          emptyState={
+            <EmptyState
+              icon="bell-check-outline"
+              title={status === 'unread' ? 'You are all caught up' : 'No notifications yet'}
+              message="Mentions, tasks, approvals, shared documents and events appear here."
+            />
+          }
+          renderItem={notification => <NotificationRow notification={notification} />}
+        />
+      </View>
     </ScreenLayout>
   );
 }

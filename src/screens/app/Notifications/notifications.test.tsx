@@ -37,7 +37,7 @@ test('a tap on a deleted item says that it is no longer available', async () => 
 
   await pressButton(SHARE_TITLE);
 
-  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('No longer available')).toBeOnTheScreen());
 });
 
 test('the feed filters by kind', async () => {
