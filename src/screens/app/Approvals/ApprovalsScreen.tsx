@@ -43,7 +43,7 @@ export default function ApprovalsScreen({navigation, route}: RootScreenProps<'Ap
     <RowGroup>
       <SwitchRow
         title="All pending orders"
-        caption="Include other approvers' orders, to reassign them"
+        caption="Also those of other approvers"
         value={view === 'all_pending'}
         onChange={isEnabled => navigation.setParams({view: isEnabled ? 'all_pending' : 'to_approve'})}
       />
