@@ -21,7 +21,7 @@ async function feedMetrics(transaction: Dependencies, dayCount: number): Promise
   const organisation = getFirstRow(await db.select().from(organisations).where(eq(organisations.domain, BUSY_DOMAIN)));
   const now = DateTime.fromJSDate(clock.now(), {zone: organisation.timeZone});
   const ts = now.set({millisecond: LIVE_POINT_MILLISECOND}).toJSDate();
-  const livePoints = createDailyPoints(now.startOf('day'), Math.random() - 0.5).map(point => ({
+  const livePoints = createDailyPoints(now.startOf('day'), (Math.random() - 0.5) / 3).map(point => ({
     ...point,
     ts,
     plainDate: undefined,

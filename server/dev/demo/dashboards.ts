@@ -69,7 +69,7 @@ const PROJECT_PROGRESS = [
   {metricKey: 'projects.depot_roll_out', ageDays: 1, values: [1, 2, 2, 3, 4, 5, 5, 6, 7]},
   {metricKey: 'projects.electric_fleet', ageDays: 3, values: [2, 4, 7, 9, 12, 14, 17]},
   {metricKey: 'projects.safety_training', ageDays: 5, values: [12, 31, 48, 63, 79, 86]},
-  {metricKey: OPEN_TASKS_KEY, ageDays: 4, values: [19, 23, 21, 24, 20, 22]},
+  {metricKey: OPEN_TASKS_KEY, ageDays: 4, values: [15, 17, 16, 19, 17, 16]},
   {metricKey: OVERDUE_TASKS_KEY, ageDays: 4, values: [2, 4, 5, 3, 4, 3]},
 ];
 

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
-import Svg, {Path} from 'react-native-svg';
+import Svg, {Circle, Path} from 'react-native-svg';
+import {useTheme} from '../../hooks/useTheme';
 import {formatPercentage, formatValue} from '../../utils/metricValues';
 import Text from '../primitives/Text';
 import {addSliceAngles, createSlicePath, getPointAngle} from './paths';
@@ -20,6 +21,8 @@ interface PieChartProps {
 
 /** A tap on a slice shows its value. A negative value has no slice, so the legend gives it in place of a share. */
 export default function PieChart({items, unit, diameter}: PieChartProps): ReactElement {
+  const {colors} = useTheme();
+  const radius = diameter / 2;
   const getColor = useSeriesColor();
   const [selectedLabel, setSelectedLabel] = useState<string>();
   const slices = addSliceAngles(items);
@@ -29,7 +32,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
     testID: 'pie-tap',
     runOnJS: true,
     onActivate: point => {
-      const angle = getPointAngle(point, diameter / 2);
+      const angle = getPointAngle(point, radius);
       const tappedSlice = slices.find(slice => angle < slice.end);
       setSelectedLabel(tappedSlice === selectedSlice ? undefined : tappedSlice?.label);
     },
@@ -40,10 +43,11 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View aria-hidden collapsable={false}>
           <Svg width={diameter} height={diameter}>
+            <Circle cx={radius} cy={radius} r={radius} fill={colors['surface-muted']} />
             {slices.map((slice, index) => (
               <Path
                 key={index}
-                d={createSlicePath(slice, diameter / 2)}
+                d={createSlicePath(slice, radius)}
                 fill={getColor(index)}
                 fillOpacity={selectedSlice && slice !== selectedSlice ? 0.3 : 1}
               />

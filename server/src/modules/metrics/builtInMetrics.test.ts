@@ -61,6 +61,16 @@ test.each([
   expect(await fetchValues(admin, widget)).toEqual(expected);
 });
 
+test('a task created through the API is counted', async () => {
+  const {admin, member, workspace} = await createTeamWithTasks();
+  const widget = await createTestWidget(admin, {metricKey: 'builtin.tasks.open'});
+
+  await member.post('/tasks', {workspaceId: workspace.id, title: 'Count pallets', assigneeId: member.id}).expect(201);
+  await runRefreshJobs();
+
+  expect(await fetchValues(admin, widget)).toEqual({'2026-03-10': 4});
+});
+
 test('the scheduled snapshot adds a day to the history', async () => {
   const {admin} = await createTeamWithTasks();
   const widget = await createTestWidget(admin, {metricKey: 'builtin.tasks.overdue'});

@@ -46,13 +46,13 @@ async function getPeriodValue({db}: RequestContext, source: SeriesSource, period
   if (source.firstDay === null || period.to < source.firstDay) {
     return null;
   }
-  const queryValue = async (from: string): Promise<number | null> => {
+  const fetchValueSince = async (from: string): Promise<number | null> => {
     const [row] = await getPeriodValueQuery(db).execute({...source, from, to: period.to});
     return row?.value ?? null;
   };
   // A level, such as the milestones reached, still holds in a period without a new point.
   const isLevel = source.type === 'kpi' && source.aggregation === 'last';
-  return (await queryValue(period.from)) ?? (isLevel ? queryValue(source.firstDay) : null);
+  return (await fetchValueSince(period.from)) ?? (isLevel ? fetchValueSince(source.firstDay) : null);
 }
 
 async function computeSeries(context: RequestContext, source: SeriesSource, query: PeriodQuery): Promise<WidgetSeries> {
