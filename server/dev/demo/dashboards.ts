@@ -27,7 +27,7 @@ const FINANCE_WIDGETS: DemoWidget[] = [
   {title: 'Revenue', type: 'kpi', ...REVENUE, pinnedBy: ['priya', 'amara']},
   {title: 'Gross margin', type: 'kpi', metricKey: 'finance.gross_margin', unit: '%', aggregation: 'average'},
   {title: 'Revenue trend', type: 'line', ...REVENUE},
-  {title: 'Spend by category', type: 'pie', metricKey: 'finance.spend', unit: '€'},
+  {title: 'Spend by category', type: 'pie', metricKey: 'finance.spend', unit: '€', isLowerBetter: true},
   {title: 'Net cash flow', type: 'bar', metricKey: 'finance.net_cash_flow', unit: '€'},
   {title: 'Approved orders', type: 'bar', metricKey: getSpendKey('EUR'), unit: '€'},
 ];
