@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {createChatTeam} from '../../test/chatBackend';
 import {fillField, openLink, pressButton, renderApp} from '../../test/renderApp';

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {renderThread, sendText, waitForSocket} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
