@@ -1,7 +1,9 @@
-import {mkdtemp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {once} from 'node:events';
+import {mkdtemp, readdir, rm, writeFile} from 'node:fs/promises';
+import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {afterAll, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
+import {afterAll, beforeEach, onTestFinished, test, vi} from 'vitest';
 import {convertSlowPreviewJob} from '../../src/modules/previews/convertPreview.ts';
 import {isLibreOfficeInstalled} from '../../src/modules/previews/converter/libreOffice.ts';
 import {createTestDocument, createTestTeam} from '../factories.ts';
@@ -46,17 +48,14 @@ export async function stubLibreOffice(script) {
   return stubPath(directory + path.delimiter + process.env.PATH);
 }
 
-/** `waitForProcessId` resolves once the stub has been started. */
+/** The stub holds a connection to the test until it is killed. `waitUntilStarted` resolves with that socket. */
 export async function stubHangingLibreOffice() {
-  const pidPath = path.join(await createTestDirectory(), 'pid');
-  const restorePath = await stubLibreOffice(`echo $$ > '${pidPath}'; exec sleep 600`);
-  return {
-    restorePath,
-    async waitForProcessId() {
-      await expect.poll(() => readFile(pidPath, 'utf8'), {timeout: 60_000}).toMatch(/\d+\n/);
-      return Number(await readFile(pidPath, 'utf8'));
-    },
-  };
+  const server = createServer(socket => socket.resume());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  const firstConnection = once(server, 'connection');
+  const script = `exec '${process.execPath}' -e "net.connect(${server.address().port}, '127.0.0.1').resume()"`;
+  return {restorePath: await stubLibreOffice(script), waitUntilStarted: async () => (await firstConnection)[0]};
 }
 
 /** Uploads a file as the manager of a new team. `fetchDocument` reads the document's state at the time of the call. */

@@ -3,62 +3,9 @@ import {readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
-import {strToU8, zipSync} from 'fflate';
 import {createTestDirectory} from './conversions.ts';
 
-const OPEN_XML = 'http://schemas.openxmlformats.org';
-const RELATIONSHIP_TYPES = `${OPEN_XML}/officeDocument/2006/relationships`;
-const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'urn:oasis:names:tc:opendocument:xmlns';
-
-function createRelationships(type, target) {
-  return `<Relationships xmlns="${OPEN_XML}/package/2006/relationships">
-    <Relationship Id="rId1" Type="${RELATIONSHIP_TYPES}/${type}" Target="${target}"/></Relationships>`;
-}
-
-/** The first entry of `contentTypes` is the main part. */
-function createPackage(contentTypes, parts) {
-  const overrides = Object.entries(contentTypes).map(
-    ([name, type]) => `<Override PartName="/${name}" ContentType="${CONTENT_TYPE_PREFIX}.${type}+xml"/>`,
-  );
-  const allParts = {
-    '[Content_Types].xml': `<Types xmlns="${OPEN_XML}/package/2006/content-types">
-      <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
-      ${overrides.join('')}</Types>`,
-    '_rels/.rels': createRelationships('officeDocument', Object.keys(contentTypes)[0]),
-    ...parts,
-  };
-  return zipSync(Object.fromEntries(Object.entries(allParts).map(([name, xml]) => [name, strToU8(xml)])));
-}
-
-/** One page for each of `pageTexts`. */
-export function createDocx(...pageTexts) {
-  const paragraphs = pageTexts.map(
-    text => `<w:p><w:pPr><w:pageBreakBefore/></w:pPr><w:r><w:t>${text}</w:t></w:r></w:p>`,
-  );
-  return createPackage(
-    {'word/document.xml': 'wordprocessingml.document.main'},
-    {
-      'word/document.xml': `<w:document xmlns:w="${OPEN_XML}/wordprocessingml/2006/main">
-        <w:body>${paragraphs.join('')}</w:body></w:document>`,
-    },
-  );
-}
-
-/** One row of `cellTexts`. */
-export function createXlsx(cellTexts) {
-  const namespace = `xmlns="${OPEN_XML}/spreadsheetml/2006/main"`;
-  const cells = cellTexts.map(text => `<c t="inlineStr"><is><t>${text}</t></is></c>`);
-  return createPackage(
-    {'xl/workbook.xml': 'spreadsheetml.sheet.main', 'xl/sheet.xml': 'spreadsheetml.worksheet'},
-    {
-      'xl/workbook.xml': `<workbook ${namespace} xmlns:r="${RELATIONSHIP_TYPES}">
-        <sheets><sheet name="Budget" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-      'xl/_rels/workbook.xml.rels': createRelationships('worksheet', 'sheet.xml'),
-      'xl/sheet.xml': `<worksheet ${namespace}><sheetData><row r="1">${cells.join('')}</row></sheetData></worksheet>`,
-    },
-  );
-}
 
 /** A flat OpenDocument file. `type` is `text`, `spreadsheet` or `presentation`. */
 export function createFlatDocument(type, body, scripts = '') {

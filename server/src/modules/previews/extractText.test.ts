@@ -1,9 +1,10 @@
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
+import {createDocx, createXlsx} from '../../../dev/officeFiles.ts';
 import {createReportPdf} from '../../../dev/reportPdf.ts';
 import {createTestDocument} from '../../../test/factories.ts';
 import {testWithLibreOffice, uploadFile} from '../../../test/previews/conversions.ts';
-import {createDocx, createFlatDocument, createXlsx} from '../../../test/previews/officeFixtures.ts';
+import {createFlatDocument} from '../../../test/previews/officeFixtures.ts';
 import {db, runDueJobs} from '../../../test/testServer.ts';
 import {documentTexts} from '../../db/schema/documentTexts.ts';
 import {MAX_EXTRACTED_TEXT_SIZE_BYTES} from './limits.ts';

@@ -4,6 +4,7 @@ import path from 'node:path';
 import {eq} from 'drizzle-orm';
 import {PDFDocument} from 'pdf-lib';
 import {expect, test, vi} from 'vitest';
+import {createDocx, createXlsx} from '../../../dev/officeFiles.ts';
 import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {
   convertUpload,
@@ -12,7 +13,6 @@ import {
   uploadFile,
 } from '../../../test/previews/conversions.ts';
 import {createImage} from '../../../test/previews/imageFixtures.ts';
-import {createDocx, createXlsx} from '../../../test/previews/officeFixtures.ts';
 import {db, listStoredKeys, runDueJobs, testClock, testServer} from '../../../test/testServer.ts';
 import {documentVersions} from '../../db/schema/documents.ts';
 import {ApiError} from '../../http/ApiError.ts';

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {utimes} from 'node:fs/promises';
 import path from 'node:path';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
+import {createDocx} from '../../../dev/officeFiles.ts';
 import {anonymousClient, receiveMailedCode} from '../../../test/clients.ts';
 import {
   listWorkDirectories,
@@ -11,7 +12,6 @@ import {
   testWithLibreOffice,
   uploadFile,
 } from '../../../test/previews/conversions.ts';
-import {createDocx} from '../../../test/previews/officeFixtures.ts';
 import {runDueJobs, startTestInstance, testServer} from '../../../test/testServer.ts';
 import {unlockAbandonedJobs} from '../../jobs/lockRecovery.ts';
 import {createLogger} from '../../logger.ts';
@@ -36,11 +36,11 @@ async function killServerDuringConversion() {
   const env = {...process.env, ...testServer.environment, PORT: '0', WORKER_CONCURRENCY: '1'};
   const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {env, stdio: 'ignore'});
   onTestFinished(() => void serverProcess.kill('SIGKILL'));
-  const libreOfficeProcessId = await libreOffice.waitForProcessId();
+  const libreOfficeSocket = await libreOffice.waitUntilStarted();
   serverProcess.kill('SIGKILL');
   await once(serverProcess, 'exit');
   libreOffice.restorePath();
-  return {...upload, libreOfficeProcessId};
+  return {...upload, libreOfficeSocket};
 }
 
 async function countJobsLockedFor(duration) {
@@ -79,12 +79,12 @@ test('a slow file does not hold up e-mail', async () => {
   const libreOffice = await stubHangingLibreOffice();
   const {organisation, member} = await uploadFile('lease.docx', docx);
   await startWorkerInstance();
-  const libreOfficeProcessId = await libreOffice.waitForProcessId();
+  const libreOfficeSocket = await libreOffice.waitUntilStarted();
 
   await anonymousClient.post('/auth/password-reset', {domain: organisation.domain, email: member.email});
   await receiveMailedCode(member.email);
 
-  expect(process.kill(libreOfficeProcessId, 0)).toBe(true);
+  expect(libreOfficeSocket.closed).toBe(false);
 });
 
 test('the job of a live worker stays locked', async () => {
@@ -99,10 +99,10 @@ test('the job of a live worker stays locked', async () => {
 });
 
 test('the conversion of a killed server leaves nothing behind', {timeout: RECOVERY_TIMEOUT_MS}, async () => {
-  const {libreOfficeProcessId} = await killServerDuringConversion();
+  const {libreOfficeSocket} = await killServerDuringConversion();
 
   await expect.poll(listWorkDirectories).toEqual([]);
-  await vi.waitFor(() => expect(() => process.kill(libreOfficeProcessId, 0)).toThrow('ESRCH'), RECOVERY_TIMEOUT_MS);
+  await expect.poll(() => libreOfficeSocket.closed).toBe(true);
 });
 
 testWithLibreOffice(

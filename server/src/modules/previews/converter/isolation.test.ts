@@ -6,6 +6,7 @@ import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import {expect, onTestFinished, test, vi} from 'vitest';
+import {createDocx} from '../../../../dev/officeFiles.ts';
 import {
   convertUpload,
   createTestDirectory,
@@ -13,7 +14,7 @@ import {
   testWithLibreOffice,
 } from '../../../../test/previews/conversions.ts';
 import {createImage, createSvg, getHalfColours} from '../../../../test/previews/imageFixtures.ts';
-import {createDocx, createFlatDocument, exportFlatText} from '../../../../test/previews/officeFixtures.ts';
+import {createFlatDocument, exportFlatText} from '../../../../test/previews/officeFixtures.ts';
 
 const png = await createImage('png');
 // How a PDF declares that image.
