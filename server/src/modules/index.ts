@@ -9,6 +9,7 @@ import {documentsModule} from './documents/index.ts';
 import {eventsModule} from './events/index.ts';
 import {foldersModule} from './folders/index.ts';
 import {healthModule} from './health/index.ts';
+import {homeModule} from './home/index.ts';
 import {metricsModule} from './metrics/index.ts';
 import {notificationsModule} from './notifications/index.ts';
 import {organisationsModule} from './organisations/index.ts';
@@ -32,6 +33,7 @@ export const serverModules: ServerModule[] = [
   eventsModule,
   foldersModule,
   healthModule,
+  homeModule,
   metricsModule,
   notificationsModule,
   organisationsModule,

@@ -1,6 +1,8 @@
-import {and, desc, eq, getTableColumns, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, count, desc, eq, getTableColumns, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AuthenticatedUser, RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {defineFilteredQuery} from '../../db/filteredQuery.ts';
+import {getFirstRow} from '../../db/queries.ts';
 import {documents} from '../../db/schema/documents.ts';
 import {purchaseOrderHistory, purchaseOrders, type PurchaseOrderRow} from '../../db/schema/purchaseOrders.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
@@ -96,9 +98,17 @@ export async function lockVisibleOrder({db, user}: RequestContext, orderId: stri
   return order;
 }
 
+const getApprovalCountQuery = definePreparedQuery(db =>
+  db
+    .select({orderCount: count()})
+    .from(purchaseOrders)
+    .where(and(eq(purchaseOrders.approverId, sql.placeholder('userId')), eq(purchaseOrders.status, 'pending')))
+    .prepare('count_orders_to_approve'),
+);
+
 export async function countOrdersToApprove({db, user}: RequestContext): Promise<number> {
   if (!hasMinimumRole(user, 'manager')) {
     return 0;
   }
-  return db.$count(purchaseOrders, and(eq(purchaseOrders.approverId, user.id), eq(purchaseOrders.status, 'pending')));
+  return getFirstRow(await getApprovalCountQuery(db).execute({userId: user.id})).orderCount;
 }
