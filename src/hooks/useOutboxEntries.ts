@@ -2,6 +2,12 @@ import {useShallow} from 'zustand/react/shallow';
 import type {OutboxKind} from '../services/outbox/types';
 import {useOutboxStore, type OutboxEntry} from '../stores/useOutboxStore';
 
+export type TitledOutboxEntry = OutboxEntry & {title: string};
+
+function hasTitle(entry: OutboxEntry): entry is TitledOutboxEntry {
+  return entry.title !== undefined;
+}
+
 /** The unsent entries of `kind`, oldest first. Screens show them over the server's data. */
 export function useOutboxEntries<Payload>(
   kind: OutboxKind<Payload>,
@@ -12,6 +18,11 @@ export function useOutboxEntries<Payload>(
   );
 }
 
+/** The changes that the user made, without bookkeeping such as read markers. */
+export function useTitledOutboxEntries(): TitledOutboxEntry[] {
+  return useOutboxStore(useShallow(state => state.entries.filter(hasTitle)));
+}
+
 export function useUnsentChangeCount(): number {
-  return useOutboxStore(state => state.entries.filter(entry => entry.title).length);
+  return useOutboxStore(state => state.entries.filter(hasTitle).length);
 }

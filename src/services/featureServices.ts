@@ -1,3 +1,4 @@
+import {useFirstStepsStore} from '../stores/useFirstStepsStore';
 import type {CoreServices} from './coreServices';
 import {createUploads, type Uploads} from './documents/uploads';
 import {createChatService, type ChatService} from './chat/chatService';
@@ -6,6 +7,9 @@ import {createDashboardsService, type DashboardsService} from './dashboards/dash
 import {createEventsService, type EventsService} from './calendar/eventsService';
 import {createNotificationsService, type NotificationsService} from './notifications/notificationsService';
 import {createOfflineFilesService, type OfflineFilesService} from './offline/offlineFilesService';
+import {createPrefetchService} from './prefetch/prefetchService';
+import type {SessionService} from './sessionService';
+import {persistStore} from './storage/persistStore';
 import {createTasksService, type TasksService} from './tasks/tasksService';
 
 /** Each of these is a `SessionService`. */
@@ -14,8 +18,10 @@ export interface FeatureServices {
   comments: CommentsService;
   dashboards: DashboardsService;
   events: EventsService;
+  firstSteps: SessionService;
   notifications: NotificationsService;
   offlineFiles: OfflineFilesService;
+  prefetch: SessionService;
   tasks: TasksService;
   uploads: Uploads;
 }
@@ -26,8 +32,10 @@ export function createFeatureServices(coreServices: CoreServices): FeatureServic
     comments: createCommentsService(coreServices),
     dashboards: createDashboardsService(coreServices),
     events: createEventsService(coreServices),
+    firstSteps: persistStore(coreServices.nativeServices, 'first-steps', useFirstStepsStore),
     notifications: createNotificationsService(coreServices),
     offlineFiles: createOfflineFilesService(coreServices),
+    prefetch: createPrefetchService(coreServices),
     tasks: createTasksService(coreServices),
     uploads: createUploads(coreServices),
   };

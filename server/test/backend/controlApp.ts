@@ -4,6 +4,7 @@ import {promisify} from 'node:util';
 import express from 'express';
 import {TOTP} from 'otpauth';
 import {findMailedCode} from '../../dev/mailbox.ts';
+import {createDocx} from '../../dev/officeFiles.ts';
 import {createReportPdf} from '../../dev/reportPdf.ts';
 import {TEST_PASSWORD} from '../../dev/settings.ts';
 import {organisations, users} from '../../src/db/schema/accounts.ts';
@@ -56,6 +57,10 @@ export async function createControlApp({dependencies, environment, mails}) {
     response.json(
       await promisify(execFile)(process.execPath, ['--import', 'tsx', 'src/cli.ts', ...body.args], {env: environment}),
     );
+  });
+
+  app.post('/docx-files', ({body}, response) => {
+    response.json({base64: createDocx(body.text).toString('base64')});
   });
 
   app.post('/report-pdfs', async ({body}, response) => {

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {User} from '../../api/generated';
-import {useUsers, type UserFilter} from '../../hooks/queries/users';
+import {useUsers} from '../../hooks/queries/users';
+import type {UserFilter} from '../../services/directory/directoryQueries';
 import SearchField from '../forms/SearchField';
 import Avatar from '../primitives/Avatar';
 import ChoiceRow from '../primitives/ChoiceRow';

@@ -20,7 +20,7 @@ import {
   type PasswordChange,
   type RecoveryCodeSet,
 } from '../../api/generated';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export const accountQueryOptions = queryOptions({queryKey: ['account', 'settings'], queryFn: () => getAccount()});

@@ -1,10 +1,10 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import axios from 'axios';
 import {listAuditEntries, type AuditEntry, type ExportAuditEntriesParams} from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {toPlainDate} from '../../utils/dates';
 import {useAppServices} from '../useAppServices';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export function useAuditEntries(params: ExportAuditEntriesParams): PagedQuery<AuditEntry> {

@@ -1,9 +1,7 @@
-import {queryOptions, useInfiniteQuery, useQuery, type QueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   addChannelMember,
   createChannel,
-  listChannelMembers,
-  listChannels,
   openDirectChannel,
   removeChannelMember,
   renameChannel,
@@ -11,31 +9,9 @@ import {
   type NewChannel,
   type User,
 } from '../../api/generated';
-import {MAX_PAGE_SIZE} from '../../config/limits';
-import {applyReadPosition, CHANNEL_LIST_KEY} from '../../services/chat/channelCache';
-import {READ_POSITION_KIND} from '../../services/chat/outboxKinds';
-import {listOutboxEntries} from '../../services/outbox/entries';
-import {createPagedQueryOptions, fetchAllPages, type PagedQuery, type PagedQueryOptions} from './paging';
+import type {PagedQuery} from '../../services/cache/paging';
+import {channelsQueryOptions, getChannelMembersQueryOptions} from '../../services/chat/chatQueries';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
-
-/** Removes the cached messages and members of the channels to which the user no longer belongs. */
-function removeFormerChannels(queryClient: QueryClient, channels: Channel[]): void {
-  const channelIds = new Set(channels.map(channel => channel.id));
-  queryClient.removeQueries({
-    queryKey: ['channel'],
-    predicate: ({queryKey: [, , channelId]}) => typeof channelId === 'string' && !channelIds.has(channelId),
-  });
-}
-
-export const channelsQueryOptions = queryOptions({
-  queryKey: CHANNEL_LIST_KEY,
-  async queryFn({client}) {
-    const channels = await fetchAllPages(listChannels);
-    removeFormerChannels(client, channels);
-    const unsentPositions = listOutboxEntries(READ_POSITION_KIND).map(entry => entry.payload);
-    return channels.map(channel => unsentPositions.reduce(applyReadPosition, channel));
-  },
-});
 
 /** The user's channels and direct messages, most recently active first. */
 export function useChannels(): UseQueryResult<Channel[]> {
@@ -52,18 +28,12 @@ export function useChannel(channelId: string): UseQueryResult<Channel | null> {
   });
 }
 
-export function useUnreadMessageCount(): number {
-  const {data = 0} = useQuery({
+export function useUnreadMessageCount(initialCount = 0): number {
+  const {data = initialCount} = useQuery({
     ...channelsQueryOptions,
     select: channels => channels.reduce((sum, channel) => sum + channel.unreadCount, 0),
   });
   return data;
-}
-
-export function getChannelMembersQueryOptions(channelId: string, query = ''): PagedQueryOptions<User> {
-  return createPagedQueryOptions(['channel', 'members', channelId, query], cursor =>
-    listChannelMembers(channelId, {query: query || undefined, cursor, limit: MAX_PAGE_SIZE}),
-  );
 }
 
 export function useChannelMembers(channelId: string, query = ''): PagedQuery<User> {

@@ -1,15 +1,9 @@
-import {queryOptions, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
-import {
-  listDashboards,
-  type Dashboard,
-  type DashboardSummary,
-  type RangeName,
-  type Widget,
-  type WidgetSeries,
-} from '../../api/generated';
+import {useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import type {Dashboard, DashboardSummary, RangeName, Widget, WidgetSeries} from '../../api/generated';
 import {
   createDashboardQueryOptions,
   createSeriesQueryOptions,
+  dashboardsQueryOptions,
   DEFAULT_RANGE,
   pinnedWidgetsQueryOptions,
 } from '../../services/dashboards/dashboardQueries';
@@ -19,12 +13,6 @@ import {applyLayout, replacePinnedWidgets} from '../../utils/dashboardLayout';
 import {formatDayAndTime} from '../../utils/dates';
 import {useIsOnline} from '../useIsOnline';
 import {useOutboxEntries} from '../useOutboxEntries';
-import {fetchAllPages} from './paging';
-
-export const dashboardsQueryOptions = queryOptions({
-  queryKey: ['dashboard', 'list'],
-  queryFn: () => fetchAllPages(listDashboards),
-});
 
 export function useDashboards(): UseQueryResult<DashboardSummary[]> {
   return useQuery(dashboardsQueryOptions);

@@ -12,8 +12,8 @@ import {
   type NewShare,
   type Permission,
 } from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {applyGrantChange, type GrantChange} from '../../utils/grants';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export function useDocumentReaders(documentId: string, query: string): PagedQuery<DocumentReader> {

@@ -8,8 +8,8 @@ import {
   type RestoredDocument,
   type UnmanagedDocument,
 } from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export function useDeletedDocuments(): PagedQuery<DeletedDocument> {

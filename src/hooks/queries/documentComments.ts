@@ -1,11 +1,10 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {deleteDocumentComment, listDocumentComments, type DocumentComment} from '../../api/generated';
+import {createPagedQueryOptions, type DerivedList} from '../../services/cache/paging';
 import {COMMENT_KIND, getCommentsQueryKey} from '../../services/documents/commentsService';
 import type {OutboxEntry} from '../../stores/useOutboxStore';
 import {useCurrentUser} from '../useCurrentUser';
 import {useOutboxEntries} from '../useOutboxEntries';
-import type {DerivedList} from './documents';
-import {createPagedQueryOptions} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export interface ListedComment extends Omit<DocumentComment, 'mentions'> {

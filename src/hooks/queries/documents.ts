@@ -22,38 +22,23 @@ import {
   type DocumentSort,
   type DocumentVersion,
 } from '../../api/generated';
+import {createPagedQueryOptions, type DerivedList, type Page, type PagedQuery} from '../../services/cache/paging';
+import {DOCUMENT_LIST_KEY, getFolderDocumentsQueryOptions} from '../../services/documents/documentQueries';
 import {findOfflineItem} from '../../stores/useOfflineStore';
 import {toNameKey} from '../../utils/documentNames';
 import {normalizeForSearch} from '../../utils/text';
 import {useIsOnline} from '../useIsOnline';
-import {createPagedQueryOptions, type Page, type PagedQuery, type PagedQueryOptions} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
-
-const LIST_QUERY_KEY = ['document', 'list'];
-
-/** A paged query whose `data` may come from elsewhere. */
-export type DerivedList<Item> = Pick<PagedQuery<unknown>, 'error' | 'refetch' | 'hasNextPage' | 'fetchNextPage'> & {
-  data: Item[] | undefined;
-};
 
 /** Returns each document that a cached list holds, as the most recently fetched list has it. */
 function listCachedDocuments(queryClient: QueryClient): Document[] {
   const documents = queryClient
     .getQueryCache()
-    .findAll({queryKey: LIST_QUERY_KEY})
+    .findAll({queryKey: DOCUMENT_LIST_KEY})
     .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
     .flatMap(({queryKey}) => queryClient.getQueryData<InfiniteData<Page<Document>>>(queryKey)?.pages ?? [])
     .flatMap(page => page.items);
   return [...new Map(documents.map(document => [document.id, document])).values()];
-}
-
-export function getFolderDocumentsQueryOptions(
-  folderId: string,
-  sort: DocumentSort = 'newest',
-): PagedQueryOptions<Document> {
-  return createPagedQueryOptions([...LIST_QUERY_KEY, {folderId, sort}], cursor =>
-    listDocuments({folderId, sort, cursor}),
-  );
 }
 
 export function useFolderDocuments(folderId: string, sort: DocumentSort): PagedQuery<Document> {
@@ -64,7 +49,7 @@ export function useFolderDocuments(folderId: string, sort: DocumentSort): PagedQ
 export function useDocumentSearch(workspaceId: string, query: string): DerivedList<Document> {
   const queryClient = useQueryClient();
   const searchQuery = useInfiniteQuery({
-    ...createPagedQueryOptions([...LIST_QUERY_KEY, {workspaceId, query}], cursor =>
+    ...createPagedQueryOptions([...DOCUMENT_LIST_KEY, {workspaceId, query}], cursor =>
       listDocuments({workspaceId, query, cursor}),
     ),
     gcTime: 0,
@@ -82,7 +67,7 @@ export function useDocumentSearch(workspaceId: string, query: string): DerivedLi
 
 export function useSharedDocuments(): PagedQuery<Document> {
   return useInfiniteQuery(
-    createPagedQueryOptions([...LIST_QUERY_KEY, 'shared'], cursor => listSharedDocuments({cursor})),
+    createPagedQueryOptions([...DOCUMENT_LIST_KEY, 'shared'], cursor => listSharedDocuments({cursor})),
   );
 }
 

@@ -1,17 +1,14 @@
 import {useMutation} from '@tanstack/react-query';
 import {getEvent, listEvents, type CalendarEvent} from '../../api/generated';
 import {MAX_PAGE_SIZE} from '../../config/limits';
+import {createPagedQueryOptions} from '../../services/cache/paging';
+import {getMonthEventsQueryOptions} from '../../services/calendar/eventQueries';
 import {applyToOccurrence, EVENT_RECORD_TYPE} from '../../services/calendar/eventRecordType';
+import {matchesOccurrenceStart} from '../../services/calendar/localOccurrences';
 import {getMonthRange, type EventRange} from '../../utils/eventPeriods';
 import {useAppServices} from '../useAppServices';
-import {createPagedQueryOptions, type PagedQueryOptions} from './paging';
-import {createWholeListOptions, useRecord, useRecordList, type RecordListQuery, type RecordQuery} from './records';
+import {useRecord, useRecordList, type RecordListQuery, type RecordQuery} from './records';
 import type {ServerMutation} from './useServerMutation';
-
-export function getMonthEventsQueryOptions(dayInMonth: Date): PagedQueryOptions<CalendarEvent> {
-  const range = getMonthRange(dayInMonth);
-  return createWholeListOptions(['event', 'list', range], page => listEvents({...range, ...page}));
-}
 
 export function useMonthEvents(dayInMonth: Date): RecordListQuery<CalendarEvent> {
   return useRecordList(EVENT_RECORD_TYPE, getMonthRange(dayInMonth), getMonthEventsQueryOptions(dayInMonth));
@@ -29,7 +26,7 @@ export function useEvent(eventId: string, occurrenceStart: string): RecordQuery<
   return useRecord(EVENT_RECORD_TYPE, eventId, {
     queryKey: ['event', eventId, occurrenceStart],
     queryFn: () => getEvent(eventId, {occurrenceStart}),
-    matchListItem: event => !event.recurrence || event.start === occurrenceStart,
+    matchListItem: event => matchesOccurrenceStart(event, occurrenceStart),
     applyChange: (event, change) => applyToOccurrence(event, change, occurrenceStart),
   });
 }

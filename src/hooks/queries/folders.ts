@@ -1,28 +1,17 @@
-import {skipToken, useQuery, type UseQueryOptions, type UseQueryResult} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   createFolder,
   deleteFolder,
   getSubfolderDocumentCounts,
-  listFolders,
   updateFolder,
   type Folder,
   type FolderChanges,
   type NewFolder,
   type SubfolderDocumentCounts,
 } from '../../api/generated';
-import {createFolderTree, type FolderTree} from '../../utils/folderTree';
-import {fetchAllPages} from './paging';
+import {getFolderTreeQueryOptions} from '../../services/documents/documentQueries';
+import type {FolderTree} from '../../utils/folderTree';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
-
-export function getFolderTreeQueryOptions(
-  workspaceId: string | undefined,
-): UseQueryOptions<Folder[], Error, FolderTree> {
-  return {
-    queryKey: ['folder', 'list', workspaceId],
-    queryFn: workspaceId ? () => fetchAllPages(params => listFolders({...params, workspaceId})) : skipToken,
-    select: createFolderTree,
-  };
-}
 
 export function useFolderTree(workspaceId: string | undefined): UseQueryResult<FolderTree> {
   return useQuery(getFolderTreeQueryOptions(workspaceId));

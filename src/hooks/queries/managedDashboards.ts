@@ -17,8 +17,8 @@ import {
   type Widget,
   type WidgetSeries,
 } from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export function useManagedDashboards(): PagedQuery<DashboardSummary> {

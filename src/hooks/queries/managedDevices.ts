@@ -1,7 +1,7 @@
 import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {listDevices, revokeDevice, type Device, type ListDevicesParams} from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export type DeviceFilter = Omit<ListDevicesParams, 'cursor' | 'limit'>;

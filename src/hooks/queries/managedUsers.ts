@@ -14,8 +14,8 @@ import {
   type User,
   type UserChanges,
 } from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export type ManagedUserFilter = Omit<ListManagedUsersParams, 'cursor' | 'limit'>;

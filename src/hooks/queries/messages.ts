@@ -1,4 +1,4 @@
-import {useMutation, useQuery, useQueryClient, type UseQueryOptions, type UseQueryResult} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
   addReaction,
@@ -10,21 +10,11 @@ import {
   type MessageChanges,
   type ReactionType,
 } from '../../api/generated';
-import {syncThread, type Thread} from '../../services/chat/thread';
-import {getThreadKey, loadThreadPage, type PageDirection} from '../../services/chat/threadCache';
+import {getThreadQueryOptions} from '../../services/chat/chatQueries';
+import type {Thread} from '../../services/chat/thread';
+import {loadThreadPage, type PageDirection} from '../../services/chat/threadCache';
 import {useAppServices} from '../useAppServices';
 import type {ServerMutation} from './useServerMutation';
-
-/** The channel's newest messages, or those around `aroundSequence`. A refetch asks only for what has changed. */
-export function getThreadQueryOptions(channel: Channel, aroundSequence?: number): UseQueryOptions<Thread> {
-  return {
-    queryKey: getThreadKey(channel.id, aroundSequence),
-    queryFn: ({client, queryKey}) => syncThread(channel, aroundSequence, () => client.getQueryData(queryKey)),
-    // Merging already keeps unchanged messages, and a deep comparison of a long thread is slow.
-    structuralSharing: false,
-    ...(aroundSequence !== undefined && {gcTime: 0, meta: {isTransient: true}}),
-  };
-}
 
 export function useThread(channel: Channel, aroundSequence: number | undefined): UseQueryResult<Thread> {
   const query = useQuery(getThreadQueryOptions(channel, aroundSequence));

@@ -16,9 +16,9 @@ import {
   type MetricPoint,
   type NewMetricPoint,
 } from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {useAppServices} from '../useAppServices';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
-import {createPagedQueryOptions, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 const IMPORT_PATH = '/admin/metrics/import';

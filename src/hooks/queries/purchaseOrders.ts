@@ -5,31 +5,19 @@ import {
   getApprovalCount,
   getPurchaseOrder,
   listCurrencies,
-  listPurchaseOrders,
   reassignPurchaseOrder,
   type Currency,
   type NewPurchaseOrder,
   type PurchaseOrder,
   type PurchaseOrderWithHistory,
 } from '../../api/generated';
+import type {PagedQuery} from '../../services/cache/paging';
+import {getOrdersQueryOptions} from '../../services/purchaseOrders/orderQueries';
 import {listCachedRecords} from '../../services/records/recordCache';
 import type {OrderView} from '../../types/navigation/approvals';
 import {useCurrentUser} from '../useCurrentUser';
-import {createPagedQueryOptions, type PagedQuery, type PagedQueryOptions} from './paging';
 import type {RecordQuery} from './records';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
-
-export function getOrdersQueryOptions(view: OrderView, userId: string): PagedQueryOptions<PurchaseOrder> {
-  const filters = {
-    to_approve: {approverId: userId, status: 'pending'},
-    all_pending: {status: 'pending'},
-    requested: {requesterId: userId},
-    decided: {isDecided: true},
-  } as const;
-  return createPagedQueryOptions(['purchase_order', 'list', view], cursor =>
-    listPurchaseOrders({...filters[view], cursor}),
-  );
-}
 
 export function usePurchaseOrders(view: OrderView): PagedQuery<PurchaseOrder> {
   return useInfiniteQuery(getOrdersQueryOptions(view, useCurrentUser().id));
@@ -54,8 +42,8 @@ export const approvalCountQueryOptions = queryOptions({
 });
 
 /** The number of pending orders that the user must decide. */
-export function useApprovalCount(): number {
-  return useQuery(approvalCountQueryOptions).data?.count ?? 0;
+export function useApprovalCount(initialCount = 0): number {
+  return useQuery(approvalCountQueryOptions).data?.count ?? initialCount;
 }
 
 export function useCurrencies(): UseQueryResult<Currency[]> {

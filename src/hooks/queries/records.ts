@@ -1,12 +1,12 @@
-import {useInfiniteQuery, useQuery, useQueryClient, type QueryKey, type UseQueryOptions} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery, useQueryClient, type UseQueryOptions} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {isAccessRefusal} from '../../api/ApiError';
+import type {PagedQueryOptions} from '../../services/cache/paging';
 import {listCachedRecords, selectListItems} from '../../services/records/recordCache';
 import type {RecordChange, RecordType} from '../../services/records/types';
 import type {OutboxEntry} from '../../stores/useOutboxStore';
 import {useIsOnline} from '../useIsOnline';
 import {useOutboxEntries} from '../useOutboxEntries';
-import {createPagedQueryOptions, fetchAllPages, type Page, type PagedQueryOptions} from './paging';
 
 export interface RecordQuery<Data> {
   data: Data | undefined;
@@ -17,17 +17,6 @@ export interface RecordQuery<Data> {
 export interface RecordListQuery<Item> extends RecordQuery<Item[]> {
   hasNextPage: boolean;
   fetchNextPage(options: {cancelRefetch: boolean}): Promise<unknown>;
-}
-
-/** Loads a short list whole, as one page, so that it is cached like the paged lists of its record type. */
-export function createWholeListOptions<Item>(
-  listKey: QueryKey,
-  fetchPage: (params: {cursor?: string; limit: number}) => Promise<Page<Item>>,
-): PagedQueryOptions<Item> {
-  return createPagedQueryOptions([...listKey, 'whole'], async () => ({
-    items: await fetchAllPages(fetchPage),
-    nextCursor: null,
-  }));
 }
 
 /** A refused edit or deletion is not applied to lists, but keeps its record listed, so that the reason can be read. */

@@ -1,12 +1,9 @@
 import {getTask, listTasks, type Task} from '../../api/generated';
+import {createWholeListOptions} from '../../services/cache/paging';
 import type {TaskFilter} from '../../services/tasks/taskFilter';
+import {getTasksQueryOptions} from '../../services/tasks/taskQueries';
 import {TASK_RECORD_TYPE} from '../../services/tasks/taskRecordType';
-import {createPagedQueryOptions, type PagedQueryOptions} from './paging';
-import {createWholeListOptions, useRecord, useRecordList, type RecordListQuery, type RecordQuery} from './records';
-
-export function getTasksQueryOptions(filter: TaskFilter): PagedQueryOptions<Task> {
-  return createPagedQueryOptions(['task', 'list', filter], cursor => listTasks({...filter, cursor}));
-}
+import {useRecord, useRecordList, type RecordListQuery, type RecordQuery} from './records';
 
 export function useTasks(filter: TaskFilter): RecordListQuery<Task> {
   return useRecordList(TASK_RECORD_TYPE, filter, getTasksQueryOptions(filter));

@@ -1,17 +1,16 @@
-import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
-import {getCurrentUser, listUsers, type ListUsersParams, type User} from '../../api/generated';
+import {useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
+import {getCurrentUser, type User} from '../../api/generated';
+import type {DerivedList} from '../../services/cache/paging';
+import {getUsersQueryOptions, type UserFilter} from '../../services/directory/directoryQueries';
+import {searchCachedUsers} from '../../services/directory/searchCachedUsers';
 import {useAppServices} from '../useAppServices';
-import {createPagedQueryOptions, type PagedQuery, type PagedQueryOptions} from './paging';
+import {useIsOnline} from '../useIsOnline';
 
-export type UserFilter = Pick<ListUsersParams, 'query' | 'workspaceId' | 'minimumRole'>;
-
-export function getUsersQueryOptions({query, ...filter}: UserFilter): PagedQueryOptions<User> {
-  const params = {...filter, query: query || undefined};
-  return createPagedQueryOptions(['user', 'list', params], cursor => listUsers({...params, cursor}));
-}
-
-export function useUsers(filter: UserFilter): PagedQuery<User> {
-  return useInfiniteQuery(getUsersQueryOptions(filter));
+/** Offline, searches the cached users. */
+export function useUsers(filter: UserFilter): DerivedList<User> {
+  const queryClient = useQueryClient();
+  const usersQuery = useInfiniteQuery(getUsersQueryOptions(filter));
+  return useIsOnline() ? usersQuery : {...usersQuery, data: searchCachedUsers(queryClient, filter)};
 }
 
 /** Keeps the session's user current, so that a new name or role applies without signing in again. */

@@ -1,9 +1,7 @@
-import {queryOptions, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   addWorkspaceMember,
   createWorkspace,
-  listUsers,
-  listWorkspaces,
   removeWorkspaceMember,
   updateWorkspace,
   type NewWorkspace,
@@ -11,14 +9,10 @@ import {
   type Workspace,
   type WorkspaceChanges,
 } from '../../api/generated';
+import type {PagedQuery} from '../../services/cache/paging';
+import {getWorkspaceMembersQueryOptions, workspacesQueryOptions} from '../../services/directory/directoryQueries';
 import {useWorkspaceStore} from '../../stores/useWorkspaceStore';
-import {createPagedQueryOptions, fetchAllPages, type PagedQuery} from './paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
-
-export const workspacesQueryOptions = queryOptions({
-  queryKey: ['workspace', 'list'],
-  queryFn: () => fetchAllPages(listWorkspaces),
-});
 
 /** For an administrator this includes workspaces of which they are not a member. */
 export function useWorkspaces(): UseQueryResult<Workspace[]> {
@@ -37,9 +31,7 @@ export function useCurrentWorkspace(): Workspace | undefined {
 }
 
 export function useWorkspaceMembers(workspaceId: string): PagedQuery<User> {
-  return useInfiniteQuery(
-    createPagedQueryOptions(['workspace', workspaceId, 'members'], cursor => listUsers({workspaceId, cursor})),
-  );
+  return useInfiniteQuery(getWorkspaceMembersQueryOptions(workspaceId));
 }
 
 export function useCreateWorkspace(): ServerMutation<Workspace, NewWorkspace> {

@@ -3,6 +3,7 @@ import ChangePasswordScreen from '../../screens/app/Settings/ChangePasswordScree
 import MyDevicesScreen from '../../screens/app/Settings/MyDevicesScreen';
 import SettingsScreen from '../../screens/app/Settings/SettingsScreen';
 import SsoSettingsScreen from '../../screens/app/Settings/Sso/SsoSettingsScreen';
+import UnsentChangesScreen from '../../screens/app/UnsentChanges/UnsentChangesScreen';
 import {RootStack} from '../RootStack';
 
 export const settingsScreens = (
@@ -12,5 +13,6 @@ export const settingsScreens = (
     <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <RootStack.Screen name="MyDevices" component={MyDevicesScreen} />
     <RootStack.Screen name="SsoSettings" component={SsoSettingsScreen} />
+    <RootStack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
   </>
 );

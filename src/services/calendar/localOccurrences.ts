@@ -38,6 +38,12 @@ export function expandLocally(event: CalendarEvent, range: EventRange): Calendar
     .map(start => ({...event, ...toLocalPeriod(start, getEnd(start))}));
 }
 
+/** Whether `event` is the first occurrence of its series on or after the day of `occurrenceStart`. */
+export function matchesOccurrenceStart({recurrence, start}: CalendarEvent, occurrenceStart: string): boolean {
+  const from = startOfDay(toDate(occurrenceStart));
+  return !recurrence || (toDate(start) >= from && toDate(start) < STEP_FUNCTIONS[recurrence.frequency](from, 1));
+}
+
 /** The occurrence on or after the day of `occurrenceStart`, or else the first. */
 export function findLocalOccurrence(event: CalendarEvent, occurrenceStart: string): CalendarEvent {
   const from = startOfDay(toDate(occurrenceStart));

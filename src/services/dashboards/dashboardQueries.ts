@@ -1,13 +1,15 @@
-import type {QueryKey} from '@tanstack/react-query';
+import {queryOptions, type QueryKey} from '@tanstack/react-query';
 import {
   getDashboard,
   getWidgetSeries,
+  listDashboards,
   listPinnedWidgets,
   type Dashboard,
   type RangeName,
   type Widget,
   type WidgetSeries,
 } from '../../api/generated';
+import {fetchAllPages} from '../cache/paging';
 
 /** Dashboards open on this range, and it is the one kept offline for pinned widgets. */
 export const DEFAULT_RANGE: RangeName = '30d';
@@ -33,3 +35,8 @@ export function createSeriesQueryOptions(
 ): FetchOptions<WidgetSeries> {
   return {queryKey: ['metric', metricKey, id, type, aggregation, range], queryFn: () => getWidgetSeries(id, {range})};
 }
+
+export const dashboardsQueryOptions = queryOptions({
+  queryKey: ['dashboard', 'list'],
+  queryFn: () => fetchAllPages(listDashboards),
+});

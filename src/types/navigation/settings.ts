@@ -4,4 +4,5 @@ export type SettingsStackParams = {
   ChangePassword: undefined;
   MyDevices: undefined;
   SsoSettings: undefined;
+  UnsentChanges: undefined;
 };

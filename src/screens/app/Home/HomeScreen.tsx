@@ -1,32 +1,50 @@
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {RefreshControl, ScrollView, View} from 'react-native';
 import {ROLE_LABELS} from '../../../api/labels';
 import TabScreenLayout from '../../../components/layout/TabScreenLayout';
-import EmptyState from '../../../components/states/EmptyState';
-import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
+import QueryView from '../../../components/states/QueryView';
 import {useWorkspaceSwitcher} from '../../../components/workspaces/useWorkspaceSwitcher';
+import {useLastUpdatedNote, usePinnedWidgets} from '../../../hooks/queries/dashboards';
+import {useHome} from '../../../hooks/queries/home';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {getFirstName, joinCaption} from '../../../utils/text';
+import HomeSections from './HomeSections';
+import HomeSkeleton from './HomeSkeleton';
+import UnsentChangesNotice from './UnsentChangesNotice';
 
 export default function HomeScreen(): ReactElement {
-  const navigation = useNavigation();
   const user = useCurrentUser();
+  const queryClient = useQueryClient();
+  const homeQuery = useHome();
   const {subtitle, subtitleAction} = useWorkspaceSwitcher();
-  const openDocuments = (): void => navigation.navigate('Main', {screen: 'Tabs', params: {screen: 'Documents'}});
+  const offlineNote = useLastUpdatedNote(usePinnedWidgets().data);
+  const isOnline = useIsOnline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshHome(): Promise<void> {
+    setIsRefreshing(true);
+    await queryClient.refetchQueries({type: 'active'});
+    setIsRefreshing(false);
+  }
+
   return (
     <TabScreenLayout
       title={`Hi ${getFirstName(user.name)}`}
       subtitle={joinCaption(ROLE_LABELS[user.role], subtitle)}
-      subtitleAction={subtitleAction}>
-      <CurrentWorkspaceView>
-        {workspace => (
-          <EmptyState
-            icon="folder-outline"
-            title={`Welcome to ${workspace.name}`}
-            action={{label: 'Open documents', onPress: openDocuments}}
-          />
-        )}
-      </CurrentWorkspaceView>
+      subtitleAction={subtitleAction}
+      offlineNote={offlineNote}>
+      <ScrollView
+        contentContainerStyle={{flexGrow: 1}}
+        refreshControl={<RefreshControl refreshing={isRefreshing && isOnline} onRefresh={refreshHome} />}>
+        <View className="grow gap-3 p-3">
+          <UnsentChangesNotice />
+          <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
+            {home => <HomeSections home={home} />}
+          </QueryView>
+        </View>
+      </ScrollView>
     </TabScreenLayout>
   );
 }

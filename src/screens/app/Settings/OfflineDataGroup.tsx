@@ -4,6 +4,7 @@ import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import RowGroup from '../../../components/primitives/RowGroup';
 import Text from '../../../components/primitives/Text';
+import UnsentChangesRow from '../../../components/records/UnsentChangesRow';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import {useClearOfflineData, useOfflineDataSize} from '../../../hooks/queries/offlineData';
 import {openSheet} from '../../../stores/useSheetStore';
@@ -30,6 +31,7 @@ export default function OfflineDataGroup(): ReactElement {
 
   return (
     <RowGroup caption="Offline">
+      <UnsentChangesRow />
       <ListRow
         title="Offline storage used"
         caption={joinCaption(`Files ${formatFileSize(fileSizeBytes)}`, `Records ${formatFileSize(cacheSizeBytes)}`)}

@@ -11,6 +11,11 @@ export type PagedQueryOptions<Item> = UseInfiniteQueryOptions<Page<Item>, Error,
 /** `data` is the items of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
+/** A paged query whose `data` may come from elsewhere. */
+export type DerivedList<Item> = Pick<PagedQuery<unknown>, 'error' | 'refetch' | 'hasNextPage' | 'fetchNextPage'> & {
+  data: Item[] | undefined;
+};
+
 function mergePages<Item>({pages}: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap(page => page.items);
 }
@@ -41,4 +46,15 @@ export async function fetchAllPages<Item>(
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
   return items;
+}
+
+/** Loads a short list whole, as one page, so that it is cached like the paged lists of its record type. */
+export function createWholeListOptions<Item>(
+  listKey: QueryKey,
+  fetchPage: (params: {cursor?: string; limit: number}) => Promise<Page<Item>>,
+): PagedQueryOptions<Item> {
+  return createPagedQueryOptions([...listKey, 'whole'], async () => ({
+    items: await fetchAllPages(fetchPage),
+    nextCursor: null,
+  }));
 }

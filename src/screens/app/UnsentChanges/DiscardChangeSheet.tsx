@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import Notice from '../../../components/primitives/Notice';
+import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
+import {useAppServices} from '../../../hooks/useAppServices';
+import {MESSAGE_KIND} from '../../../services/chat/outboxKinds';
+import {collectDependentIds, findRootId} from '../../../services/outbox/entries';
+import {useOutboxStore, type OutboxEntry} from '../../../stores/useOutboxStore';
+
+interface DiscardChangeSheetProps {
+  entry: OutboxEntry;
+}
+
+export default function DiscardChangeSheet({entry}: DiscardChangeSheetProps): ReactElement {
+  const {outbox} = useAppServices();
+  const entries = useOutboxStore(state => state.entries);
+  // A message's queued attachment has no use without it.
+  const discardedId = MESSAGE_KIND.matchesEntry(entry) ? findRootId(entries, entry.clientId) : entry.clientId;
+  const discardedIds = collectDependentIds(entries, discardedId);
+  const otherTitles = entries
+    .filter(({clientId}) => clientId !== entry.clientId && discardedIds.has(clientId))
+    .map(({title}) => title);
+
+  return (
+    <ConfirmActionSheet
+      icon="trash-can-outline"
+      isDestructive
+      title="Discard this change?"
+      message="It will not be sent, and it cannot be brought back."
+      confirmLabel="Discard change"
+      onConfirm={() => outbox.discardEntry(discardedId)}>
+      {otherTitles.length > 0 && (
+        <Notice tone="warning" message={`Also discarded: ${[...new Set(otherTitles)].join(', ')}`} />
+      )}
+    </ConfirmActionSheet>
+  );
+}
