@@ -17,10 +17,35 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
   return drizzle(client, {casing: 'snake_case'});
 }
 
-/** Memoises `prepareQuery` per database, so that a frequent query is built once and planned once per connection. */
+const databasesByConnection = new WeakMap<pg.PoolClient, Database>();
+const databasesByTransaction = new WeakMap<Database, Database>();
+
+/**
+ * Drizzle's own transaction on a pool would build each prepared query again, and never releases a connection that
+ * fails at BEGIN.
+ */
+export async function runPoolTransaction<Result>(
+  pool: pg.Pool,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.connect();
+  try {
+    const db = databasesByConnection.get(connection) ?? createDatabase(connection);
+    databasesByConnection.set(connection, db);
+    return await db.transaction(transaction => {
+      databasesByTransaction.set(transaction, db);
+      return operation(transaction);
+    });
+  } finally {
+    connection.release();
+  }
+}
+
+/** Memoises `prepareQuery`, so that a frequent query is built and planned at most once per connection. */
 export function definePreparedQuery<Query>(prepareQuery: (db: Database) => Query): (db: Database) => Query {
   const queries = new WeakMap<Database, Query>();
-  return db => {
+  return poolOrTransaction => {
+    const db = databasesByTransaction.get(poolOrTransaction) ?? poolOrTransaction;
     const query = queries.get(db) ?? prepareQuery(db);
     queries.set(db, query);
     return query;

@@ -1,8 +1,11 @@
+import {is} from 'drizzle-orm';
+import {PgTransaction} from 'drizzle-orm/pg-core';
 import type {Dependencies} from '../context.ts';
 import type {EventPublisher} from '../realtime/eventPublisher.ts';
+import {runPoolTransaction, type Database} from './database.ts';
 
 /**
- * Runs `operation` with a copy of `context` whose `db` is a transaction.
+ * Runs `operation` with a copy of `context` whose `db` is a transaction, or a savepoint if it already is one.
  * Events published through that copy go out after the commit, and are dropped on a rollback.
  */
 export async function runTransaction<Context extends Dependencies, Result>(
@@ -14,7 +17,10 @@ export async function runTransaction<Context extends Dependencies, Result>(
     publish: (...args) => deferredCalls.push(() => context.eventPublisher.publish(...args)),
     revalidateSockets: scope => deferredCalls.push(() => context.eventPublisher.revalidateSockets(scope)),
   };
-  const result = await context.db.transaction(db => operation({...context, db, eventPublisher}));
+  const runOperation = (db: Database): Promise<Result> => operation({...context, db, eventPublisher});
+  const result = is(context.db, PgTransaction)
+    ? await context.db.transaction(runOperation)
+    : await runPoolTransaction(context.pool, runOperation);
   deferredCalls.forEach(runCall => runCall());
   return result;
 }
