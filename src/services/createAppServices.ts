@@ -38,7 +38,7 @@ export function createAppServices(nativeServices: NativeServices, config: AppCon
     realtime,
     connectivity,
   ];
-  const session = createSession(nativeServices, tokenStore, sessionServices, appLock.handleSignIn);
+  const session = createSession(nativeServices, tokenStore, sessionServices, appLock);
   let subscriptions: Unsubscribe[] = [];
 
   function handleRequestError(error: unknown): void {

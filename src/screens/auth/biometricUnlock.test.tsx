@@ -104,6 +104,20 @@ describe('after the fallback to the full sign-in', () => {
     expect([...device.storedValues.values()].join()).not.toMatch(new RegExp(`${member.id}|${workspace.id}`));
   });
 
+  test("an interrupted removal of the first user's data leaves it locked", async () => {
+    const {device, manager} = await launchLockedApp('lockout');
+    const removePath = jest
+      .spyOn(device.nativeServices.fileStore, 'removePath')
+      .mockReturnValueOnce(new Promise(() => {}));
+    await submitPassword(manager);
+    await waitFor(() => expect(removePath).toHaveBeenCalled());
+    await device.setAirplaneMode(true);
+
+    await device.launchApp();
+
+    expect(await screen.findByText(/^Sign in again to unlock Portico/)).toBeVisible();
+  });
+
   test('a gate that the OS discarded is offered again', async () => {
     const {member} = await launchLockedApp('unavailable');
 

@@ -71,7 +71,6 @@ export function createAppLock({secureStore, biometrics}: NativeServices): AppLoc
 
   return {
     disableBiometrics,
-    clearData: disableBiometrics,
 
     async enableBiometrics() {
       const result = await biometrics.createGate('Turn on biometric unlock');

@@ -3,6 +3,7 @@ import {useSessionStore, type SessionEndReason} from '../../stores/useSessionSto
 import type {NativeServices} from '../../types/nativeServices';
 import type {SessionService} from '../sessionService';
 import {createEncryptedStore} from '../storage/encryptedStore';
+import type {AppLock} from './appLock';
 import type {TokenStore} from './tokens';
 
 const INACTIVITY_LIMIT_MS = 30 * 24 * 60 * 60_000;
@@ -29,8 +30,7 @@ export function createSession(
   nativeServices: NativeServices,
   tokenStore: TokenStore,
   services: SessionService[],
-  /** Runs at the end of a full sign-in, before the signed-in screens appear. */
-  onSignIn?: () => Promise<void>,
+  appLock?: Pick<AppLock, 'handleSignIn' | 'disableBiometrics'>,
 ): Session {
   const profileStore = createEncryptedStore(nativeServices, 'profile');
   let lastTransition = Promise.resolve();
@@ -57,11 +57,12 @@ export function createSession(
     services.forEach(service => service.stop?.());
   }
 
-  // The tokens go last: after a crash halfway, the server can still tell the device that it is revoked.
+  // The tokens and the lock go last: after a crash halfway, the app is still locked and can still be told of revocation.
   async function clearData(reason: SessionEndReason): Promise<void> {
     await Promise.allSettled(services.map(async service => service.clearData?.(reason)));
     await profileStore.destroy();
     await tokenStore.removeTokens();
+    await appLock?.disableBiometrics();
   }
 
   async function endRunningSession(reason: SessionEndReason): Promise<void> {
@@ -109,7 +110,7 @@ export function createSession(
     if (!isResumed) {
       await startServices({user, deviceId});
     }
-    await onSignIn?.();
+    await appLock?.handleSignIn();
     useSessionStore.setState({status: 'signed_in', user});
   }
 
