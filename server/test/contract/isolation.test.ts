@@ -30,6 +30,10 @@ async function selectForeignRows() {
 function listInputs(operation, fixture) {
   const input = getExampleInput(operation, fixture);
   const foreignInput = getExampleInput(operation, foreignFixture);
+  // The organisations of earlier operations would fill a default page of a list that is not restricted.
+  if (operation.fields.some(field => field.name === 'limit')) {
+    input.query = {...input.query, limit: 200};
+  }
   if (operation.operationId in foreignClientIds) {
     foreignInput.body.clientId = foreignClientIds[operation.operationId];
   }
@@ -40,12 +44,14 @@ function listInputs(operation, fixture) {
 
 describe.each(signedInOperations)("$operationId with another organisation's ids", operation => {
   const responses = [];
+  let inputs;
   let expectedRows;
 
   beforeAll(async () => {
     const fixture = await createFixture();
     expectedRows = await selectForeignRows();
-    for (const input of listInputs(operation, fixture)) {
+    inputs = listInputs(operation, fixture);
+    for (const input of inputs) {
       responses.push(await sendOperation(operation, input, fixture.admin.accessToken).responseType('blob'));
     }
   });
@@ -55,6 +61,22 @@ describe.each(signedInOperations)("$operationId with another organisation's ids"
 
     expect(responses.map(response => String(response.body)).filter(text => foreignText.test(text))).toEqual([]);
   });
+
+  test('returns none of its ids that the request did not hold', () => {
+    const revealedIds = responses.flatMap((response, index) =>
+      foreignIds.filter(id => String(response.body).includes(id) && !JSON.stringify(inputs[index]).includes(id)),
+    );
+
+    expect(revealedIds).toEqual([]);
+  });
+
+  if (operation.pathTemplate.includes('{id}')) {
+    test('returns 404 for its entity', () => {
+      const foreignResponses = responses.filter((_response, index) => foreignIds.includes(inputs[index].path.id));
+
+      expect(new Set(foreignResponses.map(response => response.status))).toEqual(new Set([404]));
+    });
+  }
 
   test('writes no row that belongs or refers to it', async () => {
     expect(await selectForeignRows()).toEqual(expectedRows);
