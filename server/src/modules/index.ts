@@ -15,6 +15,7 @@ import {notificationsModule} from './notifications/index.ts';
 import {organisationsModule} from './organisations/index.ts';
 import {previewsModule} from './previews/index.ts';
 import {purchaseOrdersModule} from './purchaseOrders/index.ts';
+import {searchModule} from './search/index.ts';
 import type {ServerModule} from './serverModule.ts';
 import {ssoModule} from './sso/index.ts';
 import {tasksModule} from './tasks/index.ts';
@@ -39,6 +40,7 @@ export const serverModules: ServerModule[] = [
   organisationsModule,
   previewsModule,
   purchaseOrdersModule,
+  searchModule,
   ssoModule,
   tasksModule,
   usersModule,

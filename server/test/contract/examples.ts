@@ -39,7 +39,7 @@ function getPathParameters({operationId, pathTemplate}, fixture) {
   return Object.fromEntries(Object.entries(parameters).filter(([name]) => pathTemplate.includes(`{${name}}`)));
 }
 
-function getQueries({admin, colleague, workspace}) {
+function getQueries({admin, colleague, workspace, privateText}) {
   const clientId = randomUUID();
   return {
     cancelEvent: {clientId},
@@ -53,6 +53,7 @@ function getQueries({admin, colleague, workspace}) {
     listEvents: {from: '2027-03-01T00:00:00Z', to: '2027-04-01T00:00:00Z'},
     listFolders: {workspaceId: workspace.id},
     listPurchaseOrders: {requesterId: colleague.id, approverId: admin.id},
+    listSearchResults: {query: privateText},
     listTasks: {workspaceId: workspace.id, assigneeId: admin.id, creatorId: admin.id},
     listUsers: {workspaceId: workspace.id},
     previewWidgetSeries: {metricKey: 'revenue', type: 'line', aggregation: 'sum'},
