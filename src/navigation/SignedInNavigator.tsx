@@ -12,6 +12,7 @@ import {calendarScreens} from './stacks/calendarScreens';
 import {chatScreens} from './stacks/chatScreens';
 import {dashboardScreens} from './stacks/dashboardScreens';
 import {notificationScreens} from './stacks/notificationScreens';
+import {searchScreens} from './stacks/searchScreens';
 import {settingsScreens} from './stacks/settingsScreens';
 import {taskScreens} from './stacks/taskScreens';
 import {workspaceScreens} from './stacks/workspaceScreens';
@@ -39,6 +40,7 @@ export default function SignedInNavigator(): ReactElement {
           {chatScreens}
           {dashboardScreens}
           {notificationScreens}
+          {searchScreens}
           {settingsScreens}
           {taskScreens}
           {workspaceScreens}

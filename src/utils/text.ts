@@ -20,10 +20,14 @@ export function getInitials(name: string): string {
     .toUpperCase();
 }
 
+/** Letters that Unicode does not decompose. */
+const FOLDED_LETTERS: Record<string, string> = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ'};
+
 /** Removes case and accents, for matching what the user types. */
 export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[ßæœøłđıς]/g, letter => FOLDED_LETTERS[letter] ?? letter);
 }

@@ -4,7 +4,7 @@ import IconButton from '../primitives/IconButton';
 import NotificationBell from './NotificationBell';
 import ScreenLayout, {type ScreenLayoutProps} from './ScreenLayout';
 
-/** The layout of a tab's root screen, whose header opens the drawer and the notifications. */
+/** The layout of a tab's root screen, whose header opens the drawer, the search and the notifications. */
 export default function TabScreenLayout(
   layoutProps: Omit<ScreenLayoutProps, 'leadingButton' | 'actions'>,
 ): ReactElement {
@@ -12,7 +12,17 @@ export default function TabScreenLayout(
   return (
     <ScreenLayout
       {...layoutProps}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label="Open search"
+            color="on-brand"
+            onPress={() => navigation.navigate('Search')}
+          />
+          <NotificationBell />
+        </>
+      }
       leadingButton={
         <IconButton
           icon="menu"

@@ -8,7 +8,8 @@ import Text from './Text';
 const CONTENT_CLASSES = 'min-h-[58px] flex-1 flex-row items-center gap-3 px-3.5 py-2.5';
 
 export interface ListRowProps {
-  title: string;
+  /** An element must render inline text. */
+  title: string | ReactElement;
   caption?: string;
   /** An `IconDisc` or an `Avatar`. */
   leading?: ReactNode;

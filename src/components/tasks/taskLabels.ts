@@ -18,7 +18,7 @@ export function isTaskOverdue({status, dueDate}: Pick<Task, 'status' | 'dueDate'
   return status !== 'done' && dueDate !== null && isPastDate(dueDate);
 }
 
-export function getTaskChip(task: Task): StatusChipProps {
+export function getTaskChip(task: Pick<Task, 'status' | 'dueDate'>): StatusChipProps {
   return isTaskOverdue(task) ? {label: 'Overdue', tone: 'danger'} : STATUS_CHIPS[task.status];
 }
 

@@ -14,7 +14,8 @@ export function createCacheInvalidation(queryClient: QueryClient, realtime: Real
   function flushChanges(): void {
     // A role or a membership decides what every other query may return.
     const hasAccessChanged = changedTypes.has('user') || changedTypes.has('workspace');
-    const queryKeys = hasAccessChanged ? [[]] : [...changedTypes].map(entityType => [entityType]);
+    // Search results depend on every type.
+    const queryKeys = hasAccessChanged ? [[]] : [...changedTypes, 'search'].map(rootKey => [rootKey]);
     queryKeys.forEach(queryKey => refreshQueries(queryClient, queryKey));
     resetChanges();
   }

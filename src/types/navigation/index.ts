@@ -8,6 +8,7 @@ import type {CalendarStackParams} from './calendar';
 import type {ChatStackParams} from './chat';
 import type {DashboardStackParams} from './dashboards';
 import type {NotificationStackParams} from './notifications';
+import type {SearchStackParams} from './search';
 import type {SettingsStackParams} from './settings';
 import type {TaskStackParams} from './tasks';
 import type {WorkspaceStackParams} from './workspaces';
@@ -31,6 +32,7 @@ export type RootStackParams = {Main: NavigatorScreenParams<DrawerParams> | undef
   ChatStackParams &
   DashboardStackParams &
   NotificationStackParams &
+  SearchStackParams &
   SettingsStackParams &
   TaskStackParams &
   WorkspaceStackParams;

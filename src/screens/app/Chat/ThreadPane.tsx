@@ -9,10 +9,12 @@ import Conversation from './Conversation';
 
 interface ThreadPaneProps {
   channelId: string;
+  /** The message to open at. */
+  initialSequence?: number;
 }
 
-/** The thread beside the channel list on a tablet. */
-export default function ThreadPane({channelId}: ThreadPaneProps): ReactElement {
+/** The thread beside a list on a tablet. */
+export default function ThreadPane({channelId, initialSequence}: ThreadPaneProps): ReactElement {
   return (
     <ChannelView channelId={channelId}>
       {channel => (
@@ -27,7 +29,7 @@ export default function ThreadPane({channelId}: ThreadPaneProps): ReactElement {
             </View>
             <ChannelDetailsButton channel={channel} />
           </View>
-          <Conversation channel={channel} />
+          <Conversation channel={channel} initialSequence={initialSequence} />
         </>
       )}
     </ChannelView>

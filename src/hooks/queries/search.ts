@@ -1,0 +1,46 @@
+import {useIsFocused} from '@react-navigation/native';
+import {keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {listSearchResults, type SearchResult, type SearchResultPage, type SearchTargetType} from '../../api/generated';
+import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
+
+const GROUP_RESULT_COUNT = 3;
+
+/** Results are always stale, so a screen's query runs again when it is enabled on the user's return. */
+const UNCACHED_QUERY_OPTIONS = {staleTime: 0, gcTime: 0, meta: {isTransient: true}};
+
+export interface SearchGroup {
+  id: SearchTargetType;
+  results: SearchResult[];
+  hasMore: boolean;
+}
+
+function groupResults({items}: SearchResultPage): SearchGroup[] {
+  return [...new Set(items.map(result => result.targetType))].map(targetType => {
+    const results = items.filter(result => result.targetType === targetType);
+    return {
+      id: targetType,
+      results: results.slice(0, GROUP_RESULT_COUNT),
+      hasMore: results.length > GROUP_RESULT_COUNT,
+    };
+  });
+}
+
+/** The first results of each type. Those of the previous `query` stay until the new ones arrive. */
+export function useSearchGroups(query: string): UseQueryResult<SearchGroup[]> {
+  return useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
+    queryKey: ['search', query],
+    queryFn: () => listSearchResults({query, limitPerType: GROUP_RESULT_COUNT + 1}),
+    select: groupResults,
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+}
+
+export function useSearchResults(query: string, targetType: SearchTargetType): PagedQuery<SearchResult> {
+  return useInfiniteQuery({
+    ...UNCACHED_QUERY_OPTIONS,
+    ...createPagedQueryOptions(['search', query, targetType], cursor => listSearchResults({query, targetType, cursor})),
+    enabled: useIsFocused(),
+  });
+}

@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {SearchResult} from '../../../api/generated';
+import FileTypeDisc from '../../../components/documents/FileTypeDisc';
+import Avatar from '../../../components/primitives/Avatar';
+import IconDisc from '../../../components/primitives/IconDisc';
+import ListRow from '../../../components/primitives/ListRow';
+import StatusChip from '../../../components/primitives/StatusChip';
+import Text from '../../../components/primitives/Text';
+import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import HighlightedText from './HighlightedText';
+import {formatResultCaption, getStatusChip} from './resultLabels';
+
+function renderIcon({targetType, title}: SearchResult): ReactElement {
+  switch (targetType) {
+    case 'user':
+    case 'message':
+      return <Avatar name={title} />;
+    case 'document':
+      return <FileTypeDisc name={title} />;
+    case 'task':
+      return <IconDisc icon="checkbox-marked-circle-outline" />;
+    case 'event':
+      return <IconDisc isSquare icon="calendar-clock" tone="success" />;
+    case 'purchase_order':
+      return <IconDisc icon="stamper" tone="warning" />;
+  }
+}
+
+interface ResultRowProps {
+  result: SearchResult;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export default function ResultRow({result, isSelected, onPress}: ResultRowProps): ReactElement {
+  const isCurrentUser = useCurrentUser().id === result.id && result.targetType === 'user';
+  const caption = formatResultCaption(result);
+  const statusChip = getStatusChip(result);
+  const userChip = isCurrentUser ? (
+    <StatusChip label="You" tone="neutral" />
+  ) : (
+    <StatusChip label="Message" tone="accent" icon="message-text-outline" />
+  );
+  return (
+    <ListRow
+      title={<HighlightedText text={result.title} ranges={result.titleMatches} />}
+      leading={renderIcon(result)}
+      trailing={result.targetType === 'user' && userChip}
+      isSelected={isSelected}
+      onPress={isCurrentUser ? undefined : onPress}>
+      {result.snippet ? (
+        <Text numberOfLines={result.snippetMatches.length > 0 ? 2 : 1} className="text-foreground-muted">
+          <HighlightedText text={result.snippet} ranges={result.snippetMatches} />
+        </Text>
+      ) : null}
+      {caption && (
+        <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" className="shrink">
+            {caption}
+          </Text>
+          {statusChip && <StatusChip {...statusChip} className="py-0.5" />}
+        </View>
+      )}
+    </ListRow>
+  );
+}

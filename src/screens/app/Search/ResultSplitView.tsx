@@ -1,0 +1,63 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
+import type {SearchResult} from '../../../api/generated';
+import SplitLayout from '../../../components/layout/SplitLayout';
+import EmptyState from '../../../components/states/EmptyState';
+import {useOpenDirectChannel} from '../../../hooks/queries/chat';
+import {useIsTablet} from '../../../hooks/useIsTablet';
+import {useOpenTarget} from '../../../hooks/useOpenTarget';
+import {toTarget, type Target} from '../../../utils/links';
+import ResultRow from './ResultRow';
+import TargetPane from './TargetPane';
+
+export type ResultRenderer = (result: SearchResult) => ReactElement;
+
+export interface ResultListProps {
+  query: string;
+  renderResult: ResultRenderer;
+}
+
+interface ResultSplitViewProps {
+  children: (renderResult: ResultRenderer) => ReactNode;
+}
+
+/** A list whose rows open their result: beside the list on a tablet, and as a screen on a phone. */
+export default function ResultSplitView({children}: ResultSplitViewProps): ReactElement {
+  const isTablet = useIsTablet();
+  const openTarget = useOpenTarget();
+  const openDirectChannel = useOpenDirectChannel();
+  const [selection, setSelection] = useState<{resultId: string; target: Target}>();
+
+  function openResult(result: SearchResult): void {
+    const showTarget = isTablet ? (target: Target) => setSelection({resultId: result.id, target}) : openTarget;
+    Keyboard.dismiss();
+    if (result.targetType === 'user') {
+      openDirectChannel.mutate(result.id, {onSuccess: channel => showTarget({targetType: 'channel', id: channel.id})});
+    } else {
+      // A direct message that is still being opened must not replace this result.
+      openDirectChannel.reset();
+      showTarget(toTarget(result));
+    }
+  }
+
+  const renderResult: ResultRenderer = result => (
+    <ResultRow
+      result={result}
+      isSelected={isTablet && result.id === selection?.resultId}
+      onPress={() => openResult(result)}
+    />
+  );
+
+  return (
+    <SplitLayout
+      detail={
+        selection ? (
+          <TargetPane key={selection.resultId} target={selection.target} onClose={() => setSelection(undefined)} />
+        ) : (
+          <EmptyState icon="text-box-search-outline" title="Choose a result" message="It opens here." />
+        )
+      }>
+      {children(renderResult)}
+    </SplitLayout>
+  );
+}

@@ -1,0 +1,12 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {View} from 'react-native';
+import EmptyState from '../../../components/states/EmptyState';
+
+/** An empty state at the top of its pane, where the keyboard does not cover it. */
+export default function SearchState(stateProps: ComponentProps<typeof EmptyState>): ReactElement {
+  return (
+    <View aria-live="polite" className="pt-4">
+      <EmptyState {...stateProps} />
+    </View>
+  );
+}
