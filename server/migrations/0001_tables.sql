@@ -13,6 +13,7 @@ CREATE TYPE "public"."recurrence_frequency" AS ENUM('daily', 'weekly', 'monthly'
 CREATE TYPE "public"."notification_kind" AS ENUM('mention', 'task', 'approval', 'share', 'event');--> statement-breakpoint
 CREATE TYPE "public"."purchase_order_action" AS ENUM('requested', 'reassigned', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."purchase_order_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."search_source" AS ENUM('user', 'document_name', 'document_text', 'message', 'task', 'event', 'purchase_order');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('todo', 'in_progress', 'done');--> statement-breakpoint
 CREATE TYPE "public"."permission_level" AS ENUM('view', 'edit', 'manage');--> statement-breakpoint
 CREATE TABLE "devices" (
@@ -383,6 +384,16 @@ CREATE TABLE "purchase_orders" (
 	CONSTRAINT "purchase_orders_approver_check" CHECK (approver_id <> requester_id)
 );
 --> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"target_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"sort_at" timestamp (3) with time zone NOT NULL,
+	"source" "search_source" NOT NULL,
+	"search_text" text NOT NULL,
+	CONSTRAINT "search_entries_pkey" PRIMARY KEY("target_id","source")
+);
+--> statement-breakpoint
 CREATE TABLE "saml_assertions" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
@@ -552,6 +563,14 @@ CREATE INDEX "purchase_orders_organisation_index" ON "purchase_orders" USING btr
 CREATE INDEX "purchase_orders_requester_index" ON "purchase_orders" USING btree ("requester_id","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_approver_index" ON "purchase_orders" USING btree ("approver_id","status","last_activity_at","id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_attachment_index" ON "purchase_orders" USING btree ("attachment_doc_id") WHERE attachment_doc_id is not null;--> statement-breakpoint
+CREATE INDEX "search_entries_newest_index" ON "search_entries" USING btree ("org_id","source","sort_at","target_id");--> statement-breakpoint
+CREATE INDEX "search_entries_user_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'user';--> statement-breakpoint
+CREATE INDEX "search_entries_document_name_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'document_name';--> statement-breakpoint
+CREATE INDEX "search_entries_document_text_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'document_text';--> statement-breakpoint
+CREATE INDEX "search_entries_message_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'message';--> statement-breakpoint
+CREATE INDEX "search_entries_task_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'task';--> statement-breakpoint
+CREATE INDEX "search_entries_event_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'event';--> statement-breakpoint
+CREATE INDEX "search_entries_purchase_order_index" ON "search_entries" USING gin (to_search_terms(search_text),(array[scope_id])) WITH (gin_pending_list_limit=256) WHERE source = 'purchase_order';--> statement-breakpoint
 CREATE INDEX "tasks_organisation_index" ON "tasks" USING btree ("org_id","is_done","sort_key","id");--> statement-breakpoint
 CREATE INDEX "tasks_workspace_index" ON "tasks" USING btree ("workspace_id","is_done","sort_key","id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee_index" ON "tasks" USING btree ("assignee_id","is_done","sort_key","id");--> statement-breakpoint
