@@ -1,10 +1,11 @@
 import {useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet from 'react-native-actions-sheet';
 import {FORM_MAX_WIDTH} from '../../config/theme';
 import {SheetContext} from '../../hooks/useCloseSheet';
 import {useTheme} from '../../hooks/useTheme';
 import Text from '../primitives/Text';
+import SheetScrollView from './SheetScrollView';
 
 const LIST_HEIGHT_RATIO = 0.7;
 
@@ -62,9 +63,9 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
           {children}
         </View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <SheetScrollView>
           <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
-        </ScrollView>
+        </SheetScrollView>
       )}
       {footer && <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View>}
     </ActionSheet>

@@ -1,11 +1,12 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {Pressable, ScrollView, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
 import {mergeClasses} from '../../utils/mergeClasses';
 import Button from '../primitives/Button';
 import ChoiceRow from '../primitives/ChoiceRow';
 import Text from '../primitives/Text';
 import BottomSheet from './BottomSheet';
+import SheetScrollView from './SheetScrollView';
 
 export interface FilterGroup<Filter> {
   label: string;
@@ -23,7 +24,7 @@ export function createChoiceGroup<Filter, Key extends keyof Filter>(
     label,
     isActive: filter => filter[key] !== options[0]?.value,
     renderChoices: (filter, changeFilter) => (
-      <ScrollView>
+      <SheetScrollView>
         {options.map(option => (
           <ChoiceRow
             key={option.label}
@@ -33,7 +34,7 @@ export function createChoiceGroup<Filter, Key extends keyof Filter>(
             onPress={() => changeFilter({...filter, [key]: option.value})}
           />
         ))}
-      </ScrollView>
+      </SheetScrollView>
     ),
   };
 }

@@ -7,6 +7,7 @@ import SearchField from '../forms/SearchField';
 import ChoiceRow from '../primitives/ChoiceRow';
 import EmptyState from '../states/EmptyState';
 import BottomSheet from './BottomSheet';
+import SheetScrollView from './SheetScrollView';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
@@ -71,7 +72,7 @@ export default function OptionPickerSheet<Value extends string>({
         renderItem={({item}) => renderOption(item)}
         ListEmptyComponent={<EmptyState icon="magnify" title="No matches" message="Try another word." />}
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={SheetScrollView}
       />
     </BottomSheet>
   );

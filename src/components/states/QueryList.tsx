@@ -2,9 +2,11 @@ import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useBottomInset} from '../../hooks/useBottomInset';
+import {useIsInSheet} from '../../hooks/useIsInSheet';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useTheme} from '../../hooks/useTheme';
 import RowCell from '../primitives/RowCell';
+import SheetScrollView from '../sheets/SheetScrollView';
 import RowsSkeleton from '../skeleton/RowsSkeleton';
 import {getVisibleData, type QueryState} from './queryData';
 import QueryFallback from './QueryFallback';
@@ -42,6 +44,7 @@ export default function QueryList<Item extends {id: string}>({
 }: QueryListProps<Item>): ReactElement {
   const {colors} = useTheme();
   const isOnline = useIsOnline();
+  const isInSheet = useIsInSheet();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = getVisibleData(query);
 
@@ -80,7 +83,8 @@ export default function QueryList<Item extends {id: string}>({
       }
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
       refreshing={isRefreshing && isOnline}
-      onRefresh={refreshList}
+      onRefresh={isInSheet ? undefined : refreshList}
+      renderScrollComponent={isInSheet ? SheetScrollView : undefined}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

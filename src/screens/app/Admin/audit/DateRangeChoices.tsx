@@ -1,8 +1,9 @@
 import {subDays} from 'date-fns/subDays';
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import DateTimeField from '../../../../components/forms/DateTimeField';
 import ChoiceRow from '../../../../components/primitives/ChoiceRow';
+import SheetScrollView from '../../../../components/sheets/SheetScrollView';
 import {toDate, toPlainDate} from '../../../../utils/dates';
 import type {DateRange} from './auditFilter';
 
@@ -30,7 +31,7 @@ export default function DateRangeChoices({value: {from, to}, onChange}: DateRang
   }
 
   return (
-    <ScrollView>
+    <SheetScrollView>
       {presets.map(({label, range}) => (
         <ChoiceRow
           key={label}
@@ -59,6 +60,6 @@ export default function DateRangeChoices({value: {from, to}, onChange}: DateRang
           onClear={() => onChange({from, to: undefined})}
         />
       </View>
-    </ScrollView>
+    </SheetScrollView>
   );
 }

@@ -1,0 +1,6 @@
+import {useContext} from 'react';
+import {SheetContext} from './useCloseSheet';
+
+export function useIsInSheet(): boolean {
+  return useContext(SheetContext) !== null;
+}
