@@ -1,4 +1,4 @@
-import {useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode} from 'react';
+import {useContext, useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {FORM_MAX_WIDTH} from '../../config/theme';
@@ -23,6 +23,7 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
   const controls = useContext(SheetContext);
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
+  const [layoutCount, setLayoutCount] = useState(0);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -35,39 +36,43 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
   }, [controls]);
 
   return (
-    <ActionSheet
-      ref={controls?.sheetRef}
-      onClose={controls?.onClosed}
-      isModal={false}
-      // The library's own back handler outlives a sheet that is rotated or unmounted, and would swallow later presses.
-      closeOnPressBack={false}
-      gestureEnabled={!hasList}
-      headerAlwaysVisible
-      defaultOverlayOpacity={0.6}
-      backdropProps={{role: 'button', 'aria-label': 'Close sheet'}}
-      indicatorStyle={{width: 48, height: 4, marginTop: 8, backgroundColor: colors['control-outline']}}
-      containerStyle={{
-        width: '100%',
-        maxWidth: FORM_MAX_WIDTH,
-        borderTopLeftRadius: 24,
-        borderTopRightRadius: 24,
-        backgroundColor: colors.surface,
-      }}>
-      {title && (
-        <Text role="heading" variant="sectionTitle" numberOfLines={2} className="px-4 pt-2">
-          {title}
-        </Text>
-      )}
-      {hasList ? (
-        <View className="shrink pt-2" style={{height: height * LIST_HEIGHT_RATIO}}>
-          {children}
-        </View>
-      ) : (
-        <SheetScrollView>
-          <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
-        </SheetScrollView>
-      )}
-      {footer && <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View>}
-    </ActionSheet>
+    <View className="flex-1" onLayout={() => setLayoutCount(count => count + 1)}>
+      <ActionSheet
+        ref={controls?.sheetRef}
+        onClose={controls?.onClosed}
+        isModal={false}
+        // The library's own back handler outlives a sheet that is rotated or unmounted, and would swallow later presses.
+        closeOnPressBack={false}
+        gestureEnabled={!hasList}
+        headerAlwaysVisible
+        defaultOverlayOpacity={0.6}
+        backdropProps={{role: 'button', 'aria-label': 'Close sheet'}}
+        indicatorStyle={{width: 48, height: 4, marginTop: 8, backgroundColor: colors['control-outline']}}
+        containerStyle={{
+          width: '100%',
+          maxWidth: FORM_MAX_WIDTH,
+          // The library repositions a sheet only when its own size changes, so a rotation would leave it off screen.
+          paddingTop: layoutCount % 2,
+          borderTopLeftRadius: 24,
+          borderTopRightRadius: 24,
+          backgroundColor: colors.surface,
+        }}>
+        {title && (
+          <Text role="heading" variant="sectionTitle" numberOfLines={2} className="px-4 pt-2">
+            {title}
+          </Text>
+        )}
+        {hasList ? (
+          <View className="shrink pt-2" style={{height: height * LIST_HEIGHT_RATIO}}>
+            {children}
+          </View>
+        ) : (
+          <SheetScrollView>
+            <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
+          </SheetScrollView>
+        )}
+        {footer && <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View>}
+      </ActionSheet>
+    </View>
   );
 }
