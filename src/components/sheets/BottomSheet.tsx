@@ -24,6 +24,7 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
   const [layoutCount, setLayoutCount] = useState(0);
+  const [isClosing, setIsClosing] = useState(false);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
@@ -36,9 +37,14 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
   }, [controls]);
 
   return (
-    <View className="flex-1" onLayout={() => setLayoutCount(count => count + 1)}>
+    <View
+      className="flex-1"
+      // A second press during the closing animation would repeat the action.
+      style={{pointerEvents: isClosing ? 'box-only' : 'auto'}}
+      onLayout={() => setLayoutCount(count => count + 1)}>
       <ActionSheet
         ref={controls?.sheetRef}
+        onBeforeClose={() => setIsClosing(true)}
         onClose={controls?.onClosed}
         isModal={false}
         // The library's own back handler outlives a sheet that is rotated or unmounted, and would swallow later presses.
@@ -47,12 +53,16 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
         headerAlwaysVisible
         defaultOverlayOpacity={0.6}
         backdropProps={{role: 'button', 'aria-label': 'Close sheet'}}
-        indicatorStyle={{width: 48, height: 4, marginTop: 8, backgroundColor: colors['control-outline']}}
+        // The library repositions a sheet only when its size changes, so each rotation changes that by 1 dp.
+        indicatorStyle={{
+          width: 48,
+          height: 4,
+          marginTop: 8 + (layoutCount % 2),
+          backgroundColor: colors['control-outline'],
+        }}
         containerStyle={{
           width: '100%',
           maxWidth: FORM_MAX_WIDTH,
-          // The library repositions a sheet only when its own size changes, so a rotation would leave it off screen.
-          paddingTop: layoutCount % 2,
           borderTopLeftRadius: 24,
           borderTopRightRadius: 24,
           backgroundColor: colors.surface,

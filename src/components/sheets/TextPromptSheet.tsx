@@ -55,7 +55,7 @@ export default function TextPromptSheet({
         isRequired
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={() => !submission.isPending && submitForm()}
         {...fieldProps}
       />
       <ErrorNotice error={submission.error} messages={errorMessages} />
