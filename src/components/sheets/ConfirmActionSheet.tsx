@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {ErrorMessages} from '../../api/errorMessages';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
 import ErrorNotice from '../forms/ErrorNotice';
@@ -39,6 +40,7 @@ export default function ConfirmActionSheet({
 }: ConfirmActionSheetProps): ReactElement {
   const closeSheet = useCloseSheet();
   const confirmation = useSheetAction(onConfirm);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <BottomSheet
       footer={
@@ -55,7 +57,10 @@ export default function ConfirmActionSheet({
         </>
       }>
       <View className="items-center gap-1">
-        <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={70} />
+        {/* Above the keyboard, a small phone has no room for both the disc and a field in `children`. */}
+        {!(children && isKeyboardVisible) && (
+          <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={70} />
+        )}
         <Text role="heading" variant="sectionTitle" className="mt-2 text-center">
           {title}
         </Text>
