@@ -44,7 +44,12 @@ export function isTransportError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'timeout');
 }
 
+/** The record was deleted, or the user may not read it. */
+export function isRecordUnavailable(error: unknown): boolean {
+  return hasErrorCode(error, 'forbidden', 'not_found');
+}
+
 /** After a refusal, cached data must not stand in for the response. */
 export function isAccessRefusal(error: unknown): boolean {
-  return hasErrorCode(error, 'forbidden', 'not_found', 'ip_not_allowed', 'device_revoked');
+  return isRecordUnavailable(error) || hasErrorCode(error, 'ip_not_allowed', 'device_revoked');
 }

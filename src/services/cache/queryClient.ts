@@ -1,5 +1,5 @@
-import {MutationCache, QueryClient} from '@tanstack/react-query';
-import {hasErrorCode, isTransportError} from '../../api/ApiError';
+import {MutationCache, QueryCache, QueryClient} from '@tanstack/react-query';
+import {hasErrorCode, isRecordUnavailable, isTransportError} from '../../api/ApiError';
 import {getErrorMessage} from '../../api/errorMessages';
 import type {Toast} from '../../types/nativeServices';
 
@@ -25,8 +25,25 @@ function shouldRetryQuery(retryCount: number, error: unknown): boolean {
   return retryCount < MAX_RETRY_COUNT && (isTransportError(error) || hasErrorCode(error, 'service_unavailable'));
 }
 
+/** A refetch clears the error of a query without data. This cache keeps a refusal until the server answers again. */
+function createQueryCache(): QueryCache {
+  const queryCache = new QueryCache();
+  const errorsByQuery = new WeakMap<object, unknown>();
+  queryCache.subscribe(event => {
+    const {query} = event;
+    const error = errorsByQuery.get(query);
+    if (event.type === 'updated' && event.action.type === 'fetch' && isRecordUnavailable(error)) {
+      query.setState({status: 'error', error});
+    } else if (event.type === 'updated') {
+      errorsByQuery.set(query, query.state.error);
+    }
+  });
+  return queryCache;
+}
+
 export function createQueryClient(toast: Toast): QueryClient {
   return new QueryClient({
+    queryCache: createQueryCache(),
     defaultOptions: {
       // Cached data is what the app shows offline, so time alone never evicts it.
       queries: {staleTime: STALE_TIME_MS, gcTime: Infinity, retry: shouldRetryQuery},
