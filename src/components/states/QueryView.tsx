@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {hasErrorCode} from '../../api/ApiError';
 import RowsSkeleton from '../skeleton/RowsSkeleton';
 import {getVisibleData, type QueryState} from './queryData';
 import QueryFallback from './QueryFallback';
@@ -21,6 +22,7 @@ export default function QueryView<Data>({
   skeleton = DEFAULT_SKELETON,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const data = getVisibleData(query);
+  // On a refused network `ScreenLayout` hides `children`. They stay mounted, so that a form keeps its text.
+  const data = hasErrorCode(query.error, 'ip_not_allowed') ? query.data : getVisibleData(query);
   return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }
