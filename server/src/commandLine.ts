@@ -1,12 +1,10 @@
 import {parseArgs} from 'node:util';
-import pg from 'pg';
 import {defineCommand, type Command} from './command.ts';
 import {parseConfig} from './config.ts';
 import {migrateDatabase} from './db/migrate.ts';
 import {createBaseDependencies} from './dependencies.ts';
+import {assertDatabaseReachable, assertDatabaseReady, findServiceProblems} from './diagnostics.ts';
 import {commands as moduleCommands} from './modules/index.ts';
-
-const UNDEFINED_TABLE_CODE = '42P01';
 
 const migrateCommand = defineCommand({
   name: 'migrate',
@@ -18,17 +16,26 @@ const migrateCommand = defineCommand({
   },
 });
 
-const commands = [migrateCommand, ...moduleCommands];
+const checkCommand = defineCommand({
+  name: 'check',
+  summary: 'Test the database, the file storage, ENCRYPTION_KEY and the SMTP server',
+  options: {},
+  async run(dependencies) {
+    const problems = await findServiceProblems(dependencies);
+    if (problems.length > 0) {
+      throw new Error(problems.join('\n'));
+    }
+    return 'Every check passed.';
+  },
+});
+
+const commands = [migrateCommand, checkCommand, ...moduleCommands];
 
 function formatCommandUsage({name, optionNames, summary}: Command): string {
   return `  ${[name, ...optionNames.map(optionName => `--${optionName} <value>`)].join(' ')}\n      ${summary}`;
 }
 
 const USAGE = `Usage: npm run cli -- <command>\n\n${commands.map(formatCommandUsage).join('\n')}`;
-
-function isMissingTable(error: unknown): boolean {
-  return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === UNDEFINED_TABLE_CODE;
-}
 
 /** Runs the command that `args` names with the settings in `environment`. Resolves with the text to print. */
 export async function runCommandLine(args: string[], environment: NodeJS.ProcessEnv): Promise<string> {
@@ -44,11 +51,11 @@ export async function runCommandLine(args: string[], environment: NodeJS.Process
     args: optionArgs,
     options: Object.fromEntries(command.optionNames.map(name => [name, {type: 'string'}])),
   });
-  const dependencies = createBaseDependencies(parseConfig(environment));
+  // A migration may build an index for minutes.
+  const dependencies = createBaseDependencies({...parseConfig(environment), DATABASE_TIMEOUT_MS: 0});
   try {
+    await (command === migrateCommand ? assertDatabaseReachable : assertDatabaseReady)(dependencies);
     return await command.run(dependencies, values);
-  } catch (error) {
-    throw isMissingTable(error) ? new Error('The database lacks a table. Run the migrate command first.') : error;
   } finally {
     await dependencies.pool.end();
   }

@@ -21,6 +21,10 @@ test.each([
   ['ENCRYPTION_KEY', 'c2hvcnQ='],
   ['PUBLIC_URL', 'http://portico.example'],
   ['PUBLIC_URL', 'portico'],
+  ['PUBLIC_URL', 'https://example.com/portico'],
+  ['MAIL_FROM', 'Portico'],
+  ['S3_ENDPOINT', 'storage.example:9000'],
+  ['PORT', 'https'],
   ['STORAGE_DIRECTORY', ''],
   ['TRUSTED_PROXIES', 'everyone'],
 ])('names %s when it is %j', (name, value) => {

@@ -12,7 +12,7 @@ export type BaseDependencies = Omit<Dependencies, 'eventPublisher'>;
 
 export function createBaseDependencies(config: Config): BaseDependencies {
   const logger = createLogger(config.LOG_LEVEL);
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config, logger);
   return {
     config,
     logger,

@@ -9,7 +9,7 @@ export default async function createTemplateDatabase(project) {
   const templateUrl = replaceDatabaseName(loadDatabaseUrl(), `portico_test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfMissing(templateUrl);
   const logger = createLogger('error');
-  const pool = createPool(templateUrl, logger);
+  const pool = createPool({DATABASE_URL: templateUrl, DATABASE_TIMEOUT_MS: 0}, logger);
   await migrateDatabase({pool, logger});
   await pool.end();
   project.provide('templateUrl', templateUrl);

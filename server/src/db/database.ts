@@ -1,12 +1,40 @@
+import type {Socket} from 'node:net';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from 'pino';
+import type {Config} from '../config.ts';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** A connection that is held for LISTEN must carry traffic this often, or it would reach `DATABASE_TIMEOUT_MS`. */
+export const HEARTBEAT_INTERVAL_MS = 2000;
 
 /** The pool, or a transaction on it. */
 export type Database = NodePgDatabase;
 
-export function createPool(connectionString: string, logger: Logger, maxConnectionCount = 16): pg.Pool {
-  const pool = new pg.Pool({connectionString, max: maxConnectionCount, connectionTimeoutMillis: 10_000});
+/** pg's `query_timeout` would fail the query but return its stalled connection to the pool. */
+function closeOnInactivity(client: pg.PoolClient, timeoutMs: number): void {
+  const socket = client.connection.stream as Socket;
+  socket.setTimeout(timeoutMs, () => {
+    const error = new Error(`PostgreSQL did not respond within DATABASE_TIMEOUT_MS (${timeoutMs})`);
+    socket.destroy(Object.assign(error, {code: 'ETIMEDOUT'}));
+  });
+}
+
+/** A `DATABASE_TIMEOUT_MS` of 0 means no timeout. */
+export function createPool(
+  {DATABASE_URL, DATABASE_TIMEOUT_MS}: Pick<Config, 'DATABASE_URL' | 'DATABASE_TIMEOUT_MS'>,
+  logger: Logger,
+  maxConnectionCount = 16,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: DATABASE_URL,
+    max: maxConnectionCount,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL does not see a stalled connection close, and would keep its row locks for hours.
+    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+  });
+  pool.on('connect', client => closeOnInactivity(client, DATABASE_TIMEOUT_MS));
   // Without both listeners a dropped connection, idle or checked out, is an uncaught exception.
   pool.on('error', error => logger.warn({error}, 'idle PostgreSQL connection failed'));
   pool.on('connect', client => client.on('error', error => logger.debug({error}, 'PostgreSQL connection failed')));

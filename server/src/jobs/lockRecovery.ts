@@ -1,30 +1,26 @@
 // graphile-worker leaves the jobs of a killed process locked for four hours. To release them sooner, each worker pool
 // holds an advisory lock on its own id, which PostgreSQL drops with the connection. A job whose `locked_by` has no such
 // lock was abandoned.
-import {EventEmitter} from 'node:events';
-import type {WorkerEvents} from 'graphile-worker';
+import {once} from 'node:events';
+import {setTimeout as waitFor} from 'node:timers/promises';
 import type {Pool, PoolClient} from 'pg';
-import type {Logger} from 'pino';
+import {HEARTBEAT_INTERVAL_MS} from '../db/database.ts';
 
-/** Without the keepalives PostgreSQL takes over two hours to notice a host that has lost power. */
-async function acquireLivenessLock(client: PoolClient, workerPoolId: string): Promise<void> {
+/** Holds the lock on `client`, a runner's LISTEN connection. Rejects when that connection ends. */
+export async function holdLivenessLock(client: PoolClient, workerPoolId: string): Promise<never> {
+  // The runner is about to send its LISTEN, and a client runs one query at a time.
+  await once(client, 'drain');
+  // Without the keepalives PostgreSQL takes over two hours to notice a host that has lost power.
   await client.query(
     `select pg_advisory_lock(hashtextextended($1, 0)),
       set_config('tcp_keepalives_idle', '30', false),
       set_config('tcp_keepalives_interval', '10', false)`,
     [workerPoolId],
   );
-}
-
-/** Returns the `events` option that makes a runner hold the lock on its LISTEN connection, also after a reconnection. */
-export function createLivenessEvents(logger: Logger): WorkerEvents {
-  const events: WorkerEvents = new EventEmitter();
-  return events.on('pool:listen:success', ({workerPool, client}) => {
-    // The runner is about to send its LISTEN, and a client runs one query at a time.
-    client.once('drain', () =>
-      acquireLivenessLock(client, workerPool.id).catch(error => logger.warn({error}, 'liveness lock failed')),
-    );
-  });
+  while (true) {
+    await waitFor(HEARTBEAT_INTERVAL_MS, undefined, {ref: false});
+    await client.query('select 1');
+  }
 }
 
 /** The minimum age covers a pool that has fetched its first job before taking its lock. */

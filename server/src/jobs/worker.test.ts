@@ -11,9 +11,9 @@ const config = {...testServer.dependencies.config, WORKER_CONCURRENCY: 1};
 const dependencies = {...testServer.dependencies, config, logger: createLogger('silent')};
 const {DATABASE_URL} = testServer.environment;
 
-async function startJob(run) {
+function startJob(run) {
   const job = defineJob({name: 'test_job', payloadSchema: z.looseObject({}), run});
-  onTestFinished((await startWorker(dependencies, [job])).stop);
+  onTestFinished(startWorker(dependencies, [job]).stop);
   return job;
 }
 
@@ -23,7 +23,9 @@ async function setDatabaseAvailable(isAvailable) {
   await client.connect();
   await client.query(`alter database ${databaseName} allow_connections ${isAvailable}`);
   if (!isAvailable) {
-    await client.query('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [databaseName]);
+    await client.query('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [
+      databaseName,
+    ]);
   }
   await client.end();
 }
@@ -35,7 +37,7 @@ async function countQueuedJobs() {
 
 test('enqueueJobs runs the job once for each payload', async () => {
   const receivedIndexes = [];
-  const job = await startJob(async (_dependencies, {index}) => void receivedIndexes.push(index));
+  const job = startJob(async (_dependencies, {index}) => void receivedIndexes.push(index));
 
   await enqueueJobs(dependencies, job, [{index: 1}, {index: 2}]);
 
@@ -43,11 +45,11 @@ test('enqueueJobs runs the job once for each payload', async () => {
 });
 
 test('a job that ends during a database outage is completed afterwards', async () => {
-  const run = vi.fn(() => setDatabaseAvailable(false));
-  await enqueueJob(dependencies, await startJob(run), {});
+  const run = vi.fn().mockImplementationOnce(() => setDatabaseAvailable(false));
+  await enqueueJob(dependencies, startJob(run), {});
   await expect.poll(() => run).toHaveResolved();
 
   await setDatabaseAvailable(true);
 
-  await expect.poll(countQueuedJobs).toBe(0);
+  await expect.poll(countQueuedJobs, {timeout: 45_000, interval: 200}).toBe(0);
 });

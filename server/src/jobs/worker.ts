@@ -1,17 +1,23 @@
+import {EventEmitter, once} from 'node:events';
 import {setTimeout as waitFor} from 'node:timers/promises';
-import {Logger as WorkerLogger, parseCronItems, run, type Runner, type Task, type TaskList} from 'graphile-worker';
+import {Logger as WorkerLogger, parseCronItems, run} from 'graphile-worker';
+import type {Runner, Task, TaskList, WorkerEvents} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Dependencies} from '../context.ts';
 import {createPool} from '../db/database.ts';
 import {describeError} from '../fatalError.ts';
 import type {Job} from './job.ts';
-import {createLivenessEvents, unlockAbandonedJobs} from './lockRecovery.ts';
+import {holdLivenessLock, unlockAbandonedJobs} from './lockRecovery.ts';
 import {startPeriodicTask} from './periodicTask.ts';
 
-const POLLING_CONNECTION_COUNT = 2;
-const RECONNECT_DELAY_MS = 1000;
+// One connection listens and one polls.
+const RUNNER_CONNECTION_COUNT = 2;
+const RUNNER_RESTART_DELAY_MS = 2000;
+const RUNNER_STOP_TIMEOUT_MS = 15_000;
 const RECOVERY_INTERVAL_MS = 10_000;
+/** A scheduled job that was due this recently, while no worker was running, is still added. */
+const BACKFILL_PERIOD_MS = 3_600_000;
 
 export interface Worker {
   /** Waits for the jobs in progress, whose `shutdownSignal` aborts after five seconds. */
@@ -20,19 +26,6 @@ export interface Worker {
 
 export function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => (level === 'error' ? logger.warn(message) : logger.debug(message)));
-}
-
-function pingDatabase(pool: Pool): Promise<boolean> {
-  return pool.query('select 1').then(
-    () => true,
-    () => false,
-  );
-}
-
-async function waitUntilDatabaseIsReachable(pool: Pool, shutdownSignal: AbortSignal): Promise<void> {
-  while (!shutdownSignal.aborted && !(await pingDatabase(pool))) {
-    await waitFor(RECONNECT_DELAY_MS);
-  }
 }
 
 async function runJob(
@@ -47,9 +40,6 @@ async function runJob(
     dependencies.logger.error({error, job: job.name}, 'job failed');
     // The queue logs and stores the message, so it must not be Drizzle's, which holds query parameters.
     throw new Error(describeError(error), {cause: error});
-  } finally {
-    // The queue does not await its write of the outcome, so a failure of that write would end the process.
-    await waitUntilDatabaseIsReachable(dependencies.pool, shutdownSignal);
   }
 }
 
@@ -61,39 +51,71 @@ export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskLis
   return Object.fromEntries(jobs.map(job => [job.name, createTask(job)]));
 }
 
-function startRunner(dependencies: Dependencies, queuePool: Pool, jobs: Job[]): Promise<Runner> {
+function startRunner(dependencies: Dependencies, jobs: Job[], pgPool: Pool, events: WorkerEvents): Promise<Runner> {
+  const cronOptions = {maxAttempts: 3, backfillPeriod: BACKFILL_PERIOD_MS};
   const cronItems = jobs.flatMap(({name, schedule}) =>
-    schedule ? [{task: name, match: schedule, options: {jobKey: name, maxAttempts: 3, backfillPeriod: 0}}] : [],
+    schedule ? [{task: name, match: schedule, options: {...cronOptions, jobKey: name}}] : [],
   );
   return run({
-    pgPool: queuePool,
+    pgPool,
+    events,
     concurrency: dependencies.config.WORKER_CONCURRENCY,
     logger: createWorkerLogger(dependencies.logger),
-    events: createLivenessEvents(dependencies.logger),
     noHandleSignals: true,
     taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(cronItems),
+    // Without batching, a failed write of a job's outcome is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   });
 }
 
+/** Runs `jobs` until `stopRequest` resolves. Rejects as soon as one of the queue's own queries fails. */
+async function runQueue(dependencies: Dependencies, jobs: Job[], stopRequest: Promise<unknown>): Promise<void> {
+  const pool = createPool(dependencies.config, dependencies.logger, RUNNER_CONNECTION_COUNT);
+  const events: WorkerEvents = new EventEmitter();
+  const failure = new Promise((_resolve, reject) => {
+    events.on('pool:listen:success', ({client, workerPool}) => holdLivenessLock(client, workerPool.id).catch(reject));
+    for (const eventName of ['pool:listen:error', 'pool:fatalError', 'worker:getJob:error'] as const) {
+      events.on(eventName, ({error}) => reject(error));
+    }
+  });
+  const runnerStart = startRunner(dependencies, jobs, pool, events);
+  try {
+    await Promise.race([stopRequest, failure, runnerStart.then(runner => runner.promise)]);
+  } finally {
+    // `stop` rejects for a runner that has stopped itself, and never settles after two failed outcome writes.
+    const runnerStop = Promise.allSettled([runnerStart.then(runner => runner.stop())]);
+    await Promise.race([runnerStop, waitFor(RUNNER_STOP_TIMEOUT_MS, undefined, {ref: false})]);
+    await pool.end();
+  }
+}
+
+/** A failed query may have locked a job that its runner does not know of. Replacing the runner releases that job. */
+async function superviseQueue(dependencies: Dependencies, jobs: Job[], stopSignal: AbortSignal): Promise<void> {
+  const stopRequest = once(stopSignal, 'abort');
+  while (!stopSignal.aborted) {
+    await runQueue(dependencies, jobs, stopRequest).catch(error =>
+      dependencies.logger.warn({error}, 'job queue failed'),
+    );
+    await Promise.race([stopRequest, waitFor(RUNNER_RESTART_DELAY_MS)]);
+  }
+}
+
 /** Starts `WORKER_CONCURRENCY` workers for each job with `hasOwnWorkers`, and as many for all other jobs together. */
-export async function startWorker(dependencies: Dependencies, jobs: Job[]): Promise<Worker> {
-  const {config, logger} = dependencies;
+export function startWorker(dependencies: Dependencies, jobs: Job[]): Worker {
+  const {logger, pool} = dependencies;
   const jobGroups = [
     jobs.filter(job => !job.hasOwnWorkers),
     ...jobs.filter(job => job.hasOwnWorkers).map(job => [job]),
   ];
-  // Each runner holds one connection for LISTEN, which would otherwise be lost to requests.
-  const queuePool = createPool(config.DATABASE_URL, logger, jobGroups.length + POLLING_CONNECTION_COUNT);
-  const runners = await Promise.all(jobGroups.map(jobGroup => startRunner(dependencies, queuePool, jobGroup)));
-  const stopRecovery = startPeriodicTask(logger, RECOVERY_INTERVAL_MS, () => unlockAbandonedJobs(queuePool));
+  const stopController = new AbortController();
+  const queues = jobGroups.map(jobGroup => superviseQueue(dependencies, jobGroup, stopController.signal));
+  const stopRecovery = startPeriodicTask(logger, RECOVERY_INTERVAL_MS, () => unlockAbandonedJobs(pool));
   return {
     async stop() {
       stopRecovery();
-      await Promise.all(runners.map(runner => runner.stop()));
-      // The ping queues behind the write of the last outcome, which `end` would leave without a connection.
-      await pingDatabase(queuePool);
-      await queuePool.end();
+      stopController.abort();
+      await Promise.all(queues);
     },
   };
 }

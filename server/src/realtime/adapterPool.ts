@@ -7,7 +7,7 @@ const CONNECTION_COUNT = 2;
 
 /** Creates the pool of Socket.IO's adapter. `onListenerRestored` is called when a lost LISTEN connection is back. */
 export function createAdapterPool({config, logger}: BaseDependencies, onListenerRestored: () => void): Pool {
-  const pool = createPool(config.DATABASE_URL, logger, CONNECTION_COUNT);
+  const pool = createPool(config, logger, CONNECTION_COUNT);
   const acquiredClients = new Set<PoolClient>();
   let isListenerLost = false;
 

@@ -7,6 +7,8 @@ import {getRoomName, revalidateSocket} from './rooms.ts';
 import {receiveEvents} from './socketEvents.ts';
 import type {SocketIoServer} from './socketServer.ts';
 
+export const REVALIDATION_INTERVAL_MS = 120_000;
+
 /** Handles one event from clients. Each event is answered with `replyEventName`. */
 export interface SocketHandler {
   eventName: string;
@@ -36,6 +38,9 @@ export function acceptConnections(io: SocketIoServer, dependencies: Dependencies
     void socket.join([getRoomName({userId: socket.data.userId}), getRoomName({orgId: socket.data.orgId})]);
     // A revocation between the handshake's check and the join did not find this socket in its rooms.
     void revalidateSocket(socket, dependencies);
+    // A revocation's event is lost when its instance fails between the commit and the NOTIFY.
+    const timer = setInterval(() => revalidateSocket(socket, dependencies), REVALIDATION_INTERVAL_MS);
+    socket.on('disconnect', () => clearInterval(timer));
     receiveEvents(socket, dependencies, handlers);
   });
 }

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {createChatTeam, emitMessage, sendTestMessage, waitForEvents} from '../../test/chatFactories.ts';
 import {createClient} from '../../test/clients.ts';
 import {startTestInstance, testServer} from '../../test/testServer.ts';
 import {MAX_JSON_SIZE_BYTES} from '../limits.ts';
+import {REVALIDATION_INTERVAL_MS} from './connections.ts';
 
 const RECOVERY_TIMEOUT_MS = 40_000;
 
@@ -74,6 +75,19 @@ test.each([5, 16_000])('a message of %i characters crosses to another instance',
   const message = await sendTestMessage(manager, channel, {body: 'a'.repeat(length)});
 
   expect(await waitForEvents(socket, 'message:new')).toEqual([message]);
+});
+
+test('a socket that missed its revocation is closed by the periodic check', async () => {
+  const {member, channel} = await createChatTeam();
+  vi.useFakeTimers({toFake: ['setInterval', 'clearInterval']});
+  onTestFinished(() => void vi.useRealTimers());
+  const socket = await member.connectSocket();
+  await emitMessage(socket, createPayload(channel));
+  await testServer.dependencies.pool.query(`update devices set status = 'revoked' where id = $1`, [member.deviceId]);
+
+  vi.advanceTimersByTime(REVALIDATION_INTERVAL_MS);
+
+  expect(await waitForEvents(socket, 'session:error')).toMatchObject([{code: 'device_revoked'}]);
 });
 
 // Two losses, because each unreleased client would keep one of the adapter pool's two connections.

@@ -1,5 +1,6 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server, type DefaultEventsMap} from 'socket.io';
+import {HEARTBEAT_INTERVAL_MS} from '../db/database.ts';
 import type {BaseDependencies} from '../dependencies.ts';
 import {MAX_JSON_SIZE_BYTES} from '../limits.ts';
 import {createAdapterPool} from './adapterPool.ts';
@@ -29,7 +30,10 @@ export function createSocketServer(dependencies: BaseDependencies): SocketServer
     serveClient: false,
     // Above the event limit, so that an oversized event can be answered with an error.
     maxHttpBufferSize: 2 * MAX_JSON_SIZE_BYTES,
-    adapter: createAdapter(adapterPool, {errorHandler: error => logger.warn({error}, 'socket adapter failed')}),
+    adapter: createAdapter(adapterPool, {
+      heartbeatInterval: HEARTBEAT_INTERVAL_MS,
+      errorHandler: error => logger.warn({error}, 'socket adapter failed'),
+    }),
   });
   io.on('revalidate', roomName => revalidateRoom(io, dependencies, roomName));
 

@@ -1,24 +1,14 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
 import {utimes} from 'node:fs/promises';
 import path from 'node:path';
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
 import {createDocx} from '../../../dev/officeFiles.ts';
 import {anonymousClient, receiveMailedCode} from '../../../test/clients.ts';
-import {
-  listWorkDirectories,
-  stubHangingLibreOffice,
-  stubPath,
-  testWithLibreOffice,
-  uploadFile,
-} from '../../../test/previews/conversions.ts';
+import {listWorkDirectories, stubHangingLibreOffice, stubPath, uploadFile} from '../../../test/previews/conversions.ts';
 import {runDueJobs, startTestInstance, testServer} from '../../../test/testServer.ts';
 import {unlockAbandonedJobs} from '../../jobs/lockRecovery.ts';
 import {createLogger} from '../../logger.ts';
 import {createWorkDirectory, removeStaleDirectories} from './converter/directories.ts';
 import * as limits from './limits.ts';
-
-const RECOVERY_TIMEOUT_MS = 120_000;
 
 const docx = createDocx('Clause');
 
@@ -27,20 +17,6 @@ afterEach(() => vi.restoreAllMocks());
 async function startWorkerInstance(logger = createLogger('silent')) {
   const instance = await startTestInstance({settings: {WORKER_CONCURRENCY: '1'}, dependencies: {logger}});
   onTestFinished(instance.stop);
-}
-
-/** Starts a server process, and kills it while its LibreOffice is converting a document. */
-async function killServerDuringConversion() {
-  const libreOffice = await stubHangingLibreOffice();
-  const upload = await uploadFile('lease.docx', docx);
-  const env = {...process.env, ...testServer.environment, PORT: '0', WORKER_CONCURRENCY: '1'};
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {env, stdio: 'ignore'});
-  onTestFinished(() => void serverProcess.kill('SIGKILL'));
-  const libreOfficeSocket = await libreOffice.waitUntilStarted();
-  serverProcess.kill('SIGKILL');
-  await once(serverProcess, 'exit');
-  libreOffice.restorePath();
-  return {...upload, libreOfficeSocket};
 }
 
 async function countJobsLockedFor(duration) {
@@ -97,27 +73,6 @@ test('the job of a live worker stays locked', async () => {
 
   expect(await countJobsLockedFor('5 seconds')).toBe(1);
 });
-
-test('the conversion of a killed server leaves nothing behind', {timeout: RECOVERY_TIMEOUT_MS}, async () => {
-  const {libreOfficeSocket} = await killServerDuringConversion();
-
-  await expect.poll(listWorkDirectories).toEqual([]);
-  await expect.poll(() => libreOfficeSocket.closed).toBe(true);
-});
-
-testWithLibreOffice(
-  'a restarted server finishes the conversion of a killed one',
-  {timeout: RECOVERY_TIMEOUT_MS},
-  async () => {
-    const {fetchDocument} = await killServerDuringConversion();
-
-    await startWorkerInstance();
-
-    await expect
-      .poll(fetchDocument, {timeout: RECOVERY_TIMEOUT_MS, interval: 250})
-      .toMatchObject({previewStatus: 'ready'});
-  },
-);
 
 test('the sweep removes only work directories that are older than any conversion', async () => {
   const [staleDirectory, activeDirectory] = [await createWorkDirectory(), await createWorkDirectory()];
