@@ -3,6 +3,7 @@ import {saveLayout} from '../../src/modules/dashboards/saveLayout.ts';
 import type {NewDashboard, NewWidget} from '../../src/modules/dashboards/schemas.ts';
 import {createDashboard} from '../../src/modules/dashboards/service.ts';
 import {createWidget} from '../../src/modules/dashboards/widgets.ts';
+import {createApiKey} from '../../src/modules/metrics/apiKeys.ts';
 import {
   COMPLETED_TASKS_KEY,
   getSpendKey,
@@ -18,17 +19,17 @@ const HISTORY_DAY_COUNT = 730;
 
 type DemoWidget = Pick<NewWidget, 'title' | 'type' | 'metricKey'> & Partial<NewWidget> & {pinnedBy?: DemoUsername[]};
 
-const REVENUE = {metricKey: 'finance.revenue', unit: '€'};
-const PALLETS = {metricKey: 'operations.pallets', unit: 'pallets'};
-const ON_TIME_DELIVERY = {metricKey: 'operations.on_time_delivery', unit: '%', aggregation: 'average'} as const;
+const REVENUE = {metricKey: 'Revenue', unit: '€'};
+const PALLETS = {metricKey: 'Pallets', unit: 'pallets'};
+const ON_TIME_DELIVERY = {metricKey: 'On-time delivery', unit: '%', aggregation: 'average'} as const;
 const LATEST_VALUE = {type: 'kpi', aggregation: 'last'} as const;
 
 const FINANCE_WIDGETS: DemoWidget[] = [
   {title: 'Revenue', type: 'kpi', ...REVENUE, pinnedBy: ['priya', 'amara']},
-  {title: 'Gross margin', type: 'kpi', metricKey: 'finance.gross_margin', unit: '%', aggregation: 'average'},
+  {title: 'Gross margin', type: 'kpi', metricKey: 'Gross margin', unit: '%', aggregation: 'average'},
   {title: 'Revenue trend', type: 'line', ...REVENUE},
-  {title: 'Spend by category', type: 'pie', metricKey: 'finance.spend', unit: '€', isLowerBetter: true},
-  {title: 'Net cash flow', type: 'bar', metricKey: 'finance.net_cash_flow', unit: '€'},
+  {title: 'Spend by category', type: 'pie', metricKey: 'Spend', unit: '€', isLowerBetter: true},
+  {title: 'Net cash flow', type: 'bar', metricKey: 'Net cash flow', unit: '€'},
   {title: 'Approved orders', type: 'bar', metricKey: getSpendKey('EUR'), unit: '€'},
 ];
 
@@ -41,7 +42,7 @@ const OPERATIONS_WIDGETS: DemoWidget[] = [
   {
     title: 'Wait at the dock',
     type: 'line',
-    metricKey: 'operations.dock_wait',
+    metricKey: 'Dock wait',
     unit: 'minutes',
     aggregation: 'average',
     isLowerBetter: true,
@@ -54,21 +55,21 @@ const PROJECT_WIDGETS: DemoWidget[] = [
   {
     title: 'Depot roll-out',
     ...LATEST_VALUE,
-    metricKey: 'projects.depot_roll_out',
+    metricKey: 'Depot milestones',
     unit: 'milestones',
     targetValue: 10,
     pinnedBy: ['priya', 'jonas'],
   },
-  {title: 'Electric fleet', ...LATEST_VALUE, metricKey: 'projects.electric_fleet', unit: 'vans', targetValue: 40},
-  {title: 'Safety training', ...LATEST_VALUE, metricKey: 'projects.safety_training', unit: 'people', targetValue: 86},
+  {title: 'Electric fleet', ...LATEST_VALUE, metricKey: 'Electric vans', unit: 'vans', targetValue: 40},
+  {title: 'Safety training', ...LATEST_VALUE, metricKey: 'People trained', unit: 'people', targetValue: 86},
   {title: 'Tasks completed', type: 'bar', metricKey: COMPLETED_TASKS_KEY},
 ];
 
 /** A project's values, a week apart. The last is `ageDays` old. */
 const PROJECT_PROGRESS = [
-  {metricKey: 'projects.depot_roll_out', ageDays: 1, values: [1, 2, 2, 3, 4, 5, 5, 6, 7]},
-  {metricKey: 'projects.electric_fleet', ageDays: 3, values: [2, 4, 7, 9, 12, 14, 17]},
-  {metricKey: 'projects.safety_training', ageDays: 5, values: [12, 31, 48, 63, 79, 86]},
+  {metricKey: 'Depot milestones', ageDays: 1, values: [1, 2, 2, 3, 4, 5, 5, 6, 7]},
+  {metricKey: 'Electric vans', ageDays: 3, values: [2, 4, 7, 9, 12, 14, 17]},
+  {metricKey: 'People trained', ageDays: 5, values: [12, 31, 48, 63, 79, 86]},
   {metricKey: OPEN_TASKS_KEY, ageDays: 4, values: [15, 17, 16, 19, 17, 16]},
   {metricKey: OVERDUE_TASKS_KEY, ageDays: 4, values: [2, 4, 5, 3, 4, 3]},
 ];
@@ -104,6 +105,7 @@ export async function seedDashboards(demo: DemoOrganisation): Promise<void> {
   await seedDashboard(demo, {title: 'Financial summary', minimumRole: 'manager'}, FINANCE_WIDGETS);
   await seedDashboard(demo, {title: 'Operations overview', minimumRole: 'member', workspaceId}, OPERATIONS_WIDGETS);
   await seedDashboard(demo, {title: 'Project milestones', minimumRole: 'member'}, PROJECT_WIDGETS);
+  await createApiKey(demo.createContext('priya', {days: 3}), 'Fleet tracker');
 
   const context = demo.createContext('priya');
   const now = DateTime.fromJSDate(context.clock.now(), {zone: context.organisation.timeZone});

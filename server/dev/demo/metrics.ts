@@ -11,19 +11,19 @@ interface DemoSeries {
 }
 
 const DEMO_SERIES: DemoSeries[] = [
-  {metricKey: 'finance.revenue', baseValue: 19_000, variation: 0.2},
-  {metricKey: 'finance.gross_margin', baseValue: 31, variation: 0.05, fractionDigits: 1},
-  {metricKey: 'finance.spend', label: 'Freight', baseValue: 5500, variation: 0.2},
-  {metricKey: 'finance.spend', label: 'Payroll', baseValue: 4100, variation: 0.04},
-  {metricKey: 'finance.spend', label: 'Warehousing', baseValue: 2200, variation: 0.1},
-  {metricKey: 'finance.spend', label: 'Travel', baseValue: 1200, variation: 0.3},
-  {metricKey: 'finance.net_cash_flow', baseValue: 1900, variation: 3},
-  {metricKey: 'operations.on_time_delivery', baseValue: 94, variation: 0.016, fractionDigits: 1},
-  {metricKey: 'operations.dock_wait', baseValue: 34, variation: 0.15},
-  {metricKey: 'operations.pallets', label: 'Lyon', baseValue: 410, variation: 0.22},
-  {metricKey: 'operations.pallets', label: 'Rotterdam', baseValue: 330, variation: 0.22},
-  {metricKey: 'operations.pallets', label: 'Porto', baseValue: 190, variation: 0.25},
-  {metricKey: 'operations.pallets', label: 'Gdańsk', baseValue: 120, variation: 0.3},
+  {metricKey: 'Revenue', baseValue: 19_000, variation: 0.2},
+  {metricKey: 'Gross margin', baseValue: 31, variation: 0.05, fractionDigits: 1},
+  {metricKey: 'Spend', label: 'Freight', baseValue: 5500, variation: 0.2},
+  {metricKey: 'Spend', label: 'Payroll', baseValue: 4100, variation: 0.04},
+  {metricKey: 'Spend', label: 'Warehousing', baseValue: 2200, variation: 0.1},
+  {metricKey: 'Spend', label: 'Travel', baseValue: 1200, variation: 0.3},
+  {metricKey: 'Net cash flow', baseValue: 1900, variation: 3},
+  {metricKey: 'On-time delivery', baseValue: 94, variation: 0.016, fractionDigits: 1},
+  {metricKey: 'Dock wait', baseValue: 34, variation: 0.15},
+  {metricKey: 'Pallets', label: 'Lyon', baseValue: 410, variation: 0.22},
+  {metricKey: 'Pallets', label: 'Rotterdam', baseValue: 330, variation: 0.22},
+  {metricKey: 'Pallets', label: 'Porto', baseValue: 190, variation: 0.25},
+  {metricKey: 'Pallets', label: 'Gdańsk', baseValue: 120, variation: 0.3},
 ];
 
 /** Returns a value from -1 to 1 that depends only on `seed`, so that a day keeps its figure across restarts. */

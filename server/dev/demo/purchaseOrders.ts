@@ -9,7 +9,7 @@ import {createReportPdf} from '../reportPdf.ts';
 import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
-const EARLIER_ORDER_COUNT = 133;
+const EARLIER_ORDER_COUNT = 128;
 
 type DemoOrder = [
   ageDayCount: number,
@@ -22,10 +22,15 @@ type DemoOrder = [
 ];
 
 const ORDERS: DemoOrder[] = [
+  [28, 'tomas', 'ingrid', 'Delta Packaging', 'Stretch film and strapping', '4215.50', 'EUR'],
   [24, 'amara', 'priya', 'Rhône Fleet Services', 'Winter tyres for 14 lorries', '18760.00', 'EUR'],
+  [21, 'kwame', 'tomas', 'Portalis Doors', 'Dock leveller service', '7380.00', 'EUR'],
   [17, 'jonas', 'amara', 'Sécuritex', 'Safety boots and gloves', '1342.80', 'EUR'],
+  [14, 'rafael', 'tomas', 'Frigotec', 'Cold-room compressor', '11940.00', 'EUR'],
   [11, 'jonas', 'amara', 'Baristo', 'Espresso machine for the depot', '3890.00', 'EUR'],
+  [9, 'chloe', 'tomas', 'Palettes du Rhône', '400 exchange pallets', '5600.00', 'EUR'],
   [8, 'priya', 'ingrid', 'Harbour Legal', 'Customs compliance review', '6400.00', 'GBP'],
+  [5, 'olena', 'ingrid', 'Verhoeven Audit', 'Interim stock audit', '8900.00', 'EUR'],
   [4, 'tomas', 'priya', 'Routewise', 'Route planning licences', '9600.00', 'USD'],
   [3, 'priya', 'ingrid', 'Hôtel des Quais', 'Venue for the all-hands', '2750.00', 'EUR'],
   [2, 'jonas', 'amara', 'Kansai Scan', 'Barcode scanners', '356000', 'JPY'],
@@ -33,11 +38,11 @@ const ORDERS: DemoOrder[] = [
   [0, 'mei', 'amara', 'Norrland Racking', 'Replacement racking', '12480.00', 'EUR'],
 ];
 
-const DECISIONS_BY_SUPPLIER: Record<string, Decision> = {
-  'Rhône Fleet Services': {status: 'approved'},
-  Sécuritex: {status: 'approved'},
+const MAX_PENDING_DAY_COUNT = 4;
+
+/** Every other order older than `MAX_PENDING_DAY_COUNT` is approved. */
+const REJECTIONS_BY_SUPPLIER: Record<string, Decision> = {
   Baristo: {status: 'rejected', comment: 'Not in this quarter’s budget. Please get the old one repaired.'},
-  'Harbour Legal': {status: 'approved'},
 };
 
 const ATTACHMENT_NAMES_BY_SUPPLIER: Record<string, string> = {
@@ -65,8 +70,8 @@ async function seedOrder(demo: DemoOrganisation, demoOrder: DemoOrder): Promise<
     approverId: demo.getUserId(approver),
     attachmentDocId: attachmentName && (await uploadQuote(context, attachmentName, `${supplier} quote`, quoteText)),
   });
-  const decision = DECISIONS_BY_SUPPLIER[supplier];
-  if (decision) {
+  if (ageDayCount > MAX_PENDING_DAY_COUNT) {
+    const decision = REJECTIONS_BY_SUPPLIER[supplier] ?? {status: 'approved'};
     await decideOrder(demo.createContext(approver, {days: ageDayCount - 1, minutes: 15}), order.id, decision);
   }
 }

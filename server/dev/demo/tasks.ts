@@ -30,11 +30,18 @@ const TASKS_BY_WORKSPACE: Record<keyof DemoOrganisation['workspaces'], DemoTask[
     ['Update the customs checklist', 'amara', 'chloe', 5, 'in_progress'],
     ['Repair dock door 3', 'tomas', 'kwame', 1, 'todo'],
     ['Test the cold-room alarms', 'tomas', 'rafael', -13, 'done'],
+    ['Grit the loading yard', 'tomas', 'kwame', -1, 'done'],
+    ['Calibrate the weighbridge', 'tomas', 'rafael', -4, 'done'],
+    ['File the customs declarations', 'tomas', 'chloe', -4, 'done'],
+    ['Replace the dock lights', 'tomas', 'kwame', -19, 'done'],
+    ['Count the empty pallets', 'tomas', 'mei', -24, 'done'],
   ],
   finance: [
     ['Review the quarterly budget', 'ingrid', 'amara', 0, 'todo'],
     ['Approve the fuel hedging policy', 'ingrid', 'priya', -3, 'todo'],
     ['Reconcile the fuel card statements', 'ingrid', 'olena', 4, 'in_progress'],
+    ['Send the payment reminders', 'ingrid', 'olena', -9, 'done'],
+    ['Submit the VAT return', 'ingrid', 'olena', -19, 'done'],
   ],
   company: [
     ['Prepare the all-hands slides', 'priya', 'priya', 1, 'in_progress'],
