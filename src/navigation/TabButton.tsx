@@ -4,6 +4,9 @@ import CountBadge from '../components/primitives/CountBadge';
 import Icon, {type IconName} from '../components/primitives/Icon';
 import Text from '../components/primitives/Text';
 
+// The largest scale at which five labels fit a window of 360 dp.
+const MAX_LABEL_FONT_SCALE = 1.25;
+
 interface TabButtonProps {
   label: string;
   icon: IconName;
@@ -28,6 +31,7 @@ export default function TabButton({label, icon, isActive, unreadCount = 0, onPre
         variant="caption"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className={isActive ? 'font-bold text-accent' : undefined}>
         {label}
       </Text>

@@ -4,6 +4,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon from '../primitives/Icon';
 import Text from '../primitives/Text';
 
+// The title stops growing at the size that body text has at 200%.
+const MAX_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -27,12 +30,21 @@ export default function ScreenHeader({
       <View className="min-h-14 flex-row items-center px-1">
         {leadingButton}
         <View className="min-h-12 flex-1 justify-center px-1 py-1">
-          <Text role="heading" variant="screenTitle" numberOfLines={1} className="text-on-brand">
+          <Text
+            role="heading"
+            variant="screenTitle"
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="text-on-brand">
             {title}
           </Text>
           {subtitle ? (
             <View className="flex-row items-center gap-0.5">
-              <Text variant="caption" numberOfLines={1} className="shrink text-on-brand-muted">
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                className="shrink text-on-brand-muted">
                 {subtitle}
               </Text>
               {subtitleAction && <Icon name="chevron-down" size={16} color="on-brand-muted" />}

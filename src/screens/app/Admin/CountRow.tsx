@@ -9,9 +9,9 @@ interface CountRowProps {
 
 export default function CountRow({counts}: CountRowProps): ReactElement {
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {counts.map(({label, count}) => (
-        <View key={label} accessible className="flex-1 items-center rounded-xl bg-surface-muted px-1 py-2">
+        <View key={label} accessible className="min-w-[30%] grow items-center rounded-xl bg-surface-muted px-1 py-2">
           <Text variant="sectionTitle">{count?.toLocaleString('en') ?? '–'}</Text>
           <Text variant="caption" className="text-center">
             {label}

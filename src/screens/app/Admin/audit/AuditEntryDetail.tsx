@@ -25,9 +25,12 @@ export default function AuditEntryDetail({entry}: AuditEntryDetailProps): ReactE
         {entry.description}
       </Text>
       {fields.map(({label, value}) => (
-        <View key={label} accessible className="flex-row gap-3 border-t border-divider pt-3">
+        <View
+          key={label}
+          accessible
+          className="flex-row flex-wrap justify-between gap-x-3 border-t border-divider pt-3">
           <Text className="text-foreground-muted">{label}</Text>
-          <Text variant="rowTitle" selectable className="flex-1 text-right">
+          <Text variant="rowTitle" selectable className="max-w-full">
             {value}
           </Text>
         </View>

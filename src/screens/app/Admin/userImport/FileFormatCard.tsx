@@ -15,9 +15,9 @@ export default function FileFormatCard(): ReactElement {
       <Text role="heading" variant="cardTitle">
         One row for each person
       </Text>
-      <View className="flex-row overflow-hidden rounded-lg border border-divider">
+      <View className="flex-row flex-wrap overflow-hidden rounded-lg border border-divider">
         {EXAMPLE_COLUMNS.map(({heading, cells}) => (
-          <View key={heading} accessible className="shrink grow">
+          <View key={heading} accessible className="grow">
             <Text variant="caption" numberOfLines={1} className="bg-surface-muted p-2 font-bold text-foreground">
               {heading}
             </Text>
