@@ -13,12 +13,15 @@ export interface ScreenLayoutProps extends Omit<ScreenHeaderProps, 'leadingButto
   leadingButton?: ReactNode;
   /** Follows "Offline ·" in the banner. */
   offlineNote?: string;
+  /** Centres the content at a form's width on a tablet, for a list without a detail pane. */
+  isNarrow?: boolean;
   children: ReactNode;
 }
 
 export default function ScreenLayout({
   leadingButton,
   offlineNote,
+  isNarrow = false,
   children,
   ...headerProps
 }: ScreenLayoutProps): ReactElement {
@@ -37,7 +40,11 @@ export default function ScreenLayout({
         <OfflineBanner note={offlineNote} />
         {isNetworkRefused && <NetworkRefusedState />}
         {/* Hidden instead of unmounted, so that a form keeps what was typed. */}
-        <View style={{flex: 1, display: isNetworkRefused ? 'none' : 'flex'}}>{children}</View>
+        <View
+          className={isNarrow ? 'w-full max-w-form self-center' : undefined}
+          style={{flex: 1, display: isNetworkRefused ? 'none' : 'flex'}}>
+          {children}
+        </View>
       </View>
     </View>
   );

@@ -52,7 +52,7 @@ export default function DeletedDocumentsScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout title="Deleted documents" subtitle="Erased for good after 30 days">
+    <ScreenLayout title="Deleted documents" subtitle="Erased for good after 30 days" isNarrow>
       <QueryList
         query={useDeletedDocuments()}
         emptyState={

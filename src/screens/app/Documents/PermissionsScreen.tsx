@@ -16,13 +16,11 @@ export default function PermissionsScreen({route}: RootScreenProps<'DocumentPerm
   const {documentId} = route.params;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('grants');
   return (
-    <ScreenLayout title="Permissions" subtitle={useDocument(documentId).data?.name}>
-      <View className="w-full max-w-form flex-1 self-center">
-        <View className="px-3 pt-3">
-          <SegmentedControl segments={VIEWS} value={view} onChange={setView} />
-        </View>
-        {view === 'grants' ? <GrantList documentId={documentId} /> : <EffectiveAccessList documentId={documentId} />}
+    <ScreenLayout title="Permissions" subtitle={useDocument(documentId).data?.name} isNarrow>
+      <View className="px-3 pt-3">
+        <SegmentedControl segments={VIEWS} value={view} onChange={setView} />
       </View>
+      {view === 'grants' ? <GrantList documentId={documentId} /> : <EffectiveAccessList documentId={documentId} />}
     </ScreenLayout>
   );
 }

@@ -39,7 +39,7 @@ export default function UnmanagedDocumentsScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout title="Documents without a manager">
+    <ScreenLayout title="Documents without a manager" isNarrow>
       <QueryList
         query={documentsQuery}
         header={

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import DeviceCard from '../../../components/devices/DeviceCard';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import Notice from '../../../components/primitives/Notice';
@@ -10,16 +9,14 @@ export default function MyDevicesScreen(): ReactElement {
   const devicesQuery = useMyDevices();
   const revokeDevice = useRevokeMyDevice();
   return (
-    <ScreenLayout title="My devices">
-      <View className="w-full max-w-form flex-1 self-center">
-        <QueryList
-          query={devicesQuery}
-          variant="cards"
-          header={<Notice message="Revoke a device that you have lost or do not recognise." />}
-          emptyState={null}
-          renderItem={device => <DeviceCard device={device} onRevoke={revokeDevice.mutateAsync} />}
-        />
-      </View>
+    <ScreenLayout title="My devices" isNarrow>
+      <QueryList
+        query={devicesQuery}
+        variant="cards"
+        header={<Notice message="Revoke a device that you have lost or do not recognise." />}
+        emptyState={null}
+        renderItem={device => <DeviceCard device={device} onRevoke={revokeDevice.mutateAsync} />}
+      />
     </ScreenLayout>
   );
 }

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import type {DeviceStatus} from '../../../../api/generated';
 import SearchField from '../../../../components/forms/SearchField';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
@@ -16,29 +15,27 @@ export default function AdminDevicesScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<DeviceStatus>('active');
   return (
-    <ScreenLayout title="Devices">
-      <View className="w-full max-w-form flex-1 self-center">
-        <DeviceList
-          filter={{query, status}}
-          header={
-            <>
-              <SearchField label="Search by person or model" onSearch={setQuery} />
-              <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
-            </>
-          }
-          emptyState={
-            query ? (
-              <EmptyState icon="cellphone-off" title="No devices found" message="Try another name, address or model." />
-            ) : (
-              <EmptyState
-                icon="cellphone-check"
-                title="No revoked devices"
-                message="Revoking a device signs it out and erases its offline files."
-              />
-            )
-          }
-        />
-      </View>
+    <ScreenLayout title="Devices" isNarrow>
+      <DeviceList
+        filter={{query, status}}
+        header={
+          <>
+            <SearchField label="Search by person or model" onSearch={setQuery} />
+            <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
+          </>
+        }
+        emptyState={
+          query ? (
+            <EmptyState icon="cellphone-off" title="No devices found" message="Try another name, address or model." />
+          ) : (
+            <EmptyState
+              icon="cellphone-check"
+              title="No revoked devices"
+              message="Revoking a device signs it out and erases its offline files."
+            />
+          )
+        }
+      />
     </ScreenLayout>
   );
 }

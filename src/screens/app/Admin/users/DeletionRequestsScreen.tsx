@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
@@ -9,22 +8,20 @@ import DeletionRequestCard from './DeletionRequestCard';
 export default function DeletionRequestsScreen(): ReactElement {
   const usersQuery = useManagedUsers({deletionStatus: 'pending'});
   return (
-    <ScreenLayout title="Deletion requests">
-      <View className="w-full max-w-form flex-1 self-center">
-        <QueryList
-          query={usersQuery}
-          variant="cards"
-          emptyState={
-            <EmptyState
-              icon="account-check-outline"
-              tone="success"
-              title="Nothing to review"
-              message="When someone asks in Settings for their data to be deleted, you get an e-mail and decide here."
-            />
-          }
-          renderItem={user => <DeletionRequestCard user={user} />}
-        />
-      </View>
+    <ScreenLayout title="Deletion requests" isNarrow>
+      <QueryList
+        query={usersQuery}
+        variant="cards"
+        emptyState={
+          <EmptyState
+            icon="account-check-outline"
+            tone="success"
+            title="Nothing to review"
+            message="When someone asks in Settings for their data to be deleted, you get an e-mail and decide here."
+          />
+        }
+        renderItem={user => <DeletionRequestCard user={user} />}
+      />
     </ScreenLayout>
   );
 }

@@ -35,7 +35,7 @@ export default function ApiKeysScreen(): ReactElement {
     );
   }
   return (
-    <ScreenLayout title="API keys">
+    <ScreenLayout title="API keys" isNarrow>
       <QueryList
         query={apiKeysQuery}
         emptyState={

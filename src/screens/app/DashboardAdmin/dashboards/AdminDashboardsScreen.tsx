@@ -17,7 +17,7 @@ export default function AdminDashboardsScreen({navigation}: RootScreenProps<'Adm
     navigation.navigate('AdminDashboard', {dashboardId}),
   );
   return (
-    <ScreenLayout title="Manage dashboards">
+    <ScreenLayout title="Dashboards and widgets">
       <SplitLayout
         detail={
           selectedId ? (

@@ -71,7 +71,7 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
       )}
       {!findFieldError(updateSettings.error) && <ErrorNotice error={updateSettings.error} />}
       <Button
-        label="Save"
+        label="Save changes"
         needsConnection
         isDisabled={!formState.isDirty}
         isLoading={updateSettings.isPending}

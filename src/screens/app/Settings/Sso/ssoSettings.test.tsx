@@ -8,7 +8,7 @@ async function submitOidcSettings({issuer, clientId, clientSecret}) {
   await fillField('Issuer', issuer);
   await fillField('Client ID', clientId);
   await fillField('Client secret', clientSecret);
-  await pressButton('Save');
+  await pressButton('Save changes');
   await pressButton('Turn on');
 }
 
@@ -18,7 +18,7 @@ test("an administrator turns SAML on with the address of the provider's metadata
   await pressTab('SAML');
   await fillField('Provider metadata', (await getProviderSettings('saml')).metadataUrl);
   await pressControl('switch', 'Create members at first sign-in');
-  await pressButton('Save');
+  await pressButton('Save changes');
   await pressButton('Turn on');
 
   await screen.findByText('On, through SAML');
