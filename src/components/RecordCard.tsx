@@ -1,6 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {mergeClasses} from '../utils/mergeClasses';
+import ButtonRow from './primitives/ButtonRow';
 import Card from './primitives/Card';
 import Divider from './primitives/Divider';
 import Icon, {type IconName} from './primitives/Icon';
@@ -19,8 +21,9 @@ interface RecordCardProps {
   caption: string;
   status?: StatusChipProps;
   fields: RecordField[];
-  /** Buttons with `className="flex-1"`, shown under a divider. */
+  /** Buttons, shown under a divider. */
   actions?: ReactNode;
+  /** Makes the card a summary, which shortens long values. */
   onPress?: () => void;
   isSelected?: boolean;
 }
@@ -34,24 +37,28 @@ export default function RecordCard({
   onPress,
   isSelected,
 }: RecordCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const maxLineCount = onPress ? 2 : undefined;
   const content = (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text variant="sectionTitle">{title}</Text>
-          <Text variant="caption" numberOfLines={2}>
-            {caption}
+      <View className="gap-0.5">
+        <View className={isLargeText ? 'items-start gap-1' : 'flex-row items-start gap-3'}>
+          <Text variant="sectionTitle" className={isLargeText ? 'w-full' : 'flex-1'}>
+            {title}
           </Text>
+          {status && <StatusChip {...status} className="mt-0.5" />}
         </View>
-        {status && <StatusChip {...status} />}
+        <Text variant="caption" numberOfLines={maxLineCount}>
+          {caption}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-y-3">
         {fields.map(({icon, label, value, isAccented}) => (
-          <View key={label} className="w-1/2 flex-row gap-2 pr-2">
+          <View key={label} className={mergeClasses('flex-row gap-2 pr-1', isLargeText ? 'w-full' : 'w-1/2')}>
             <Icon name={icon} size={16} />
             <View className="flex-1">
               <Text variant="caption">{label}</Text>
-              <Text variant="rowTitle" numberOfLines={2} className={isAccented ? 'text-accent' : undefined}>
+              <Text variant="rowTitle" numberOfLines={maxLineCount} className={isAccented ? 'text-accent' : undefined}>
                 {value}
               </Text>
             </View>
@@ -70,7 +77,7 @@ export default function RecordCard({
         content
       )}
       {actions && <Divider />}
-      {actions && <View className="flex-row gap-3">{actions}</View>}
+      {actions && <ButtonRow>{actions}</ButtonRow>}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {useContext, type ReactElement} from 'react';
 import {ActivityIndicator, Pressable, View} from 'react-native';
 import type {ColorToken} from '../../config/theme';
 import {NEEDS_CONNECTION_LABEL, useIsConnectionMissing} from '../../hooks/useIsOnline';
 import {useTheme} from '../../hooks/useTheme';
 import {mergeClasses} from '../../utils/mergeClasses';
+import {ButtonSizeContext} from './ButtonRow';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';
 
@@ -11,7 +12,11 @@ export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSubtle' 
 
 const VARIANT_STYLES: Record<ButtonVariant, {backgroundClass: string; textClass: string; color: ColorToken}> = {
   primary: {backgroundClass: 'bg-action', textClass: 'text-on-brand', color: 'on-brand'},
-  secondary: {backgroundClass: 'bg-surface-muted', textClass: 'text-foreground', color: 'foreground'},
+  secondary: {
+    backgroundClass: 'border border-divider bg-surface-muted py-[7px]',
+    textClass: 'text-foreground',
+    color: 'foreground',
+  },
   danger: {backgroundClass: 'bg-danger-fill', textClass: 'text-on-brand', color: 'on-brand'},
   dangerSubtle: {backgroundClass: 'bg-danger-subtle', textClass: 'text-danger', color: 'danger'},
   link: {backgroundClass: 'bg-transparent', textClass: 'text-accent', color: 'accent'},
@@ -40,10 +45,11 @@ export default function Button({
   className,
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
+  const sizeClassName = useContext(ButtonSizeContext);
   const isConnectionMissing = useIsConnectionMissing(needsConnection);
   const {backgroundClass, textClass, color} = VARIANT_STYLES[variant];
   return (
-    <View className={className}>
+    <View className={sizeClassName ?? className}>
       <Pressable
         role="button"
         aria-label={label}

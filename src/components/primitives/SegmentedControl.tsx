@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {mergeClasses} from '../../utils/mergeClasses';
 import Card from './Card';
 import Text from './Text';
 
@@ -23,11 +25,13 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** With large text the segments are as wide as their labels and wrap, so the selected one draws its own pill. */
 export default function SegmentedControl<Value extends string>({
   segments,
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   const selectedIndex = segments.findIndex(segment => segment.value === value);
   const percentPerWeight = 100 / sumWeights(segments);
   const widthPercent = percentPerWeight * (segments[selectedIndex]?.weight ?? 1);
@@ -37,19 +41,25 @@ export default function SegmentedControl<Value extends string>({
     [leftPercent],
   );
   return (
-    <Card className="px-1.5 py-0">
-      <View role="tablist" className="flex-row">
-        <Animated.View style={[{position: 'absolute', top: 6, bottom: 6, width: `${widthPercent}%`}, pillStyle]}>
-          <View className="flex-1 rounded-xl bg-selection" />
-        </Animated.View>
+    <Card className={isLargeText ? 'p-1.5' : 'px-1.5 py-0'}>
+      <View role="tablist" className={mergeClasses('flex-row', isLargeText && 'flex-wrap')}>
+        {!isLargeText && (
+          <Animated.View style={[{position: 'absolute', top: 6, bottom: 6, width: `${widthPercent}%`}, pillStyle]}>
+            <View className="flex-1 rounded-xl bg-selection" />
+          </Animated.View>
+        )}
         {segments.map(segment => (
           <Pressable
             key={segment.value}
             role="tab"
             aria-selected={segment.value === value}
             onPress={() => onChange(segment.value)}
-            style={{flex: segment.weight ?? 1}}
-            className="min-h-12 items-center justify-center px-1 py-2 active:opacity-70">
+            style={isLargeText ? {flexGrow: 1} : {flex: segment.weight ?? 1}}
+            className={mergeClasses(
+              'min-h-12 max-w-full items-center justify-center rounded-xl p-1 active:opacity-70',
+              isLargeText && 'px-2',
+              isLargeText && segment.value === value ? 'bg-selection' : 'bg-selection/0',
+            )}>
             <Text
               variant="rowTitle"
               className={segment.value === value ? 'text-center text-on-brand' : 'text-center text-foreground-muted'}>

@@ -15,7 +15,12 @@ export interface StatusChipProps {
 export default function StatusChip({label, tone, icon, className}: StatusChipProps): ReactElement {
   const {backgroundClass, textClass, color} = TONE_STYLES[tone];
   return (
-    <View className={mergeClasses('flex-row items-center gap-1 rounded-full px-2.5 py-1', backgroundClass, className)}>
+    <View
+      className={mergeClasses(
+        'max-w-full flex-row items-center gap-1 rounded-[20px] px-2.5 py-1',
+        backgroundClass,
+        className,
+      )}>
       {icon && <Icon name={icon} size={14} color={color} />}
       <Text variant="caption" className={mergeClasses('shrink font-semibold', textClass)}>
         {label}

@@ -9,7 +9,6 @@ import {mergeClasses} from '../../utils/mergeClasses';
 import {joinCaption} from '../../utils/text';
 import Icon, {type IconName} from '../primitives/Icon';
 import ListRow from '../primitives/ListRow';
-import StatusChip from '../primitives/StatusChip';
 import UnsentChangeChip from '../records/UnsentChangeChip';
 import {formatDueDate, getTaskChip} from './taskLabels';
 import {useChangeTaskStatus} from './useChangeTaskStatus';
@@ -46,7 +45,7 @@ export default function TaskRow({task, onPress, isSelected}: TaskRowProps): Reac
         caption={joinCaption(task.dueDate && formatDueDate(task.dueDate), formatColleague(task, user.id))}
         // Leaves room for the checkbox, which is a control of its own.
         leading={<View className="w-7" />}
-        trailing={<StatusChip {...getTaskChip(task)} className="max-w-[40%]" />}
+        status={getTaskChip(task)}
         isSelected={isSelected}
         onPress={onPress}>
         <UnsentChangeChip entries={entries} />

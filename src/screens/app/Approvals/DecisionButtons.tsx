@@ -41,15 +41,8 @@ export default function DecisionButtons({order}: DecisionButtonsProps): ReactEle
 
   return (
     <>
-      <Button
-        className="flex-1"
-        variant="dangerSubtle"
-        icon="close"
-        label="Reject"
-        needsConnection
-        onPress={confirmRejection}
-      />
-      <Button className="flex-1" icon="check" label="Approve" needsConnection onPress={confirmApproval} />
+      <Button variant="dangerSubtle" icon="close" label="Reject" needsConnection onPress={confirmRejection} />
+      <Button icon="check" label="Approve" needsConnection onPress={confirmApproval} />
     </>
   );
 }

@@ -39,8 +39,8 @@ export default function EventCard({event, onEdit, onCancel}: EventCardProps): Re
       actions={
         event.capabilities.canEdit && (
           <>
-            <Button className="flex-1" variant="dangerSubtle" label="Cancel event" onPress={onCancel} />
-            <Button className="flex-1" icon="pencil-outline" label="Edit" onPress={onEdit} />
+            <Button variant="dangerSubtle" label="Cancel event" onPress={onCancel} />
+            <Button icon="pencil-outline" label="Edit" onPress={onEdit} />
           </>
         )
       }

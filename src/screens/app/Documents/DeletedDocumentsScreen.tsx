@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import type {DeletedDocument} from '../../../api/generated';
 import FileTypeDisc from '../../../components/documents/FileTypeDisc';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
-import Button from '../../../components/primitives/Button';
 import ListRow from '../../../components/primitives/ListRow';
 import StatusChip from '../../../components/primitives/StatusChip';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
@@ -70,9 +69,7 @@ export default function DeletedDocumentsScreen(): ReactElement {
               document.deletedByName && `Deleted by ${document.deletedByName}`,
             )}
             leading={<FileTypeDisc name={document.name} />}
-            accessory={
-              <Button variant="link" label="Restore" needsConnection onPress={() => confirmRestoration(document)} />
-            }>
+            link={{label: 'Restore', needsConnection: true, onPress: () => confirmRestoration(document)}}>
             <RemainingDaysChip purgeAt={document.purgeAt} />
           </ListRow>
         )}

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {Task} from '../../../api/generated';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
@@ -74,6 +73,25 @@ export default function TaskDetail({taskId, onClose}: TaskDetailProps): ReactEle
             caption={workspaces.find(workspace => workspace.id === task.workspaceId)?.name ?? ''}
             status={getTaskChip(task)}
             fields={listTaskFields(task)}
+            actions={
+              task.capabilities.canEdit && (
+                <>
+                  {task.capabilities.canDelete && (
+                    <Button
+                      variant="dangerSubtle"
+                      icon="trash-can-outline"
+                      label="Delete"
+                      onPress={() => confirmDeletion(task)}
+                    />
+                  )}
+                  <Button
+                    icon="pencil-outline"
+                    label="Edit"
+                    onPress={() => navigation.navigate('EditTask', {taskId})}
+                  />
+                </>
+              )
+            }
           />
           {task.capabilities.canEdit && (
             <SegmentedControl
@@ -84,25 +102,6 @@ export default function TaskDetail({taskId, onClose}: TaskDetailProps): ReactEle
           )}
           <TextCard title="Description" text={task.description} />
           {task.documentId && <LinkedDocumentCard documentId={task.documentId} />}
-          {task.capabilities.canEdit && (
-            <View className="flex-row gap-3">
-              {task.capabilities.canDelete && (
-                <Button
-                  className="flex-1"
-                  variant="dangerSubtle"
-                  icon="trash-can-outline"
-                  label="Delete"
-                  onPress={() => confirmDeletion(task)}
-                />
-              )}
-              <Button
-                className="flex-1"
-                icon="pencil-outline"
-                label="Edit"
-                onPress={() => navigation.navigate('EditTask', {taskId})}
-              />
-            </View>
-          )}
         </ScrollContent>
       )}
     </QueryView>

@@ -4,7 +4,6 @@ import {View} from 'react-native';
 import type {Document, DocumentVersion} from '../../../../api/generated';
 import IconButton from '../../../../components/primitives/IconButton';
 import ListRow from '../../../../components/primitives/ListRow';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import Text from '../../../../components/primitives/Text';
 import {TONE_STYLES} from '../../../../components/primitives/tones';
 import {openSheet} from '../../../../stores/useSheetStore';
@@ -42,7 +41,7 @@ export default function VersionRow({document, version}: VersionRowProps): ReactE
           </Text>
         </View>
       }
-      trailing={isCurrent && <StatusChip label="Current" tone="success" />}
+      status={isCurrent && {label: 'Current', tone: 'success'}}
       accessory={
         !isCurrent && (
           <IconButton icon="dots-vertical" label={`Actions for version ${version.number}`} onPress={openMenu} />

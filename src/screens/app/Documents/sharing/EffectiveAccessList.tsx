@@ -5,8 +5,7 @@ import ListRow from '../../../../components/primitives/ListRow';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
 import {useEffectiveAccess} from '../../../../hooks/queries/documentAccess';
-import {formatAccessReason} from './accessLabels';
-import LevelChip from './LevelChip';
+import {formatAccessReason, LEVEL_CHIPS} from './accessLabels';
 
 interface EffectiveAccessListProps {
   documentId: string;
@@ -30,7 +29,7 @@ export default function EffectiveAccessList({documentId}: EffectiveAccessListPro
           title={access.name}
           caption={formatAccessReason(access)}
           leading={<Avatar name={access.name} />}
-          trailing={<LevelChip level={access.level} />}
+          status={LEVEL_CHIPS[access.level]}
         />
       )}
     />

@@ -10,10 +10,9 @@ import QueryList from '../../../../components/states/QueryList';
 import {usePermissions} from '../../../../hooks/queries/documentAccess';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {openSheet} from '../../../../stores/useSheetStore';
-import {formatPrincipalTitle, PRINCIPAL_ICONS} from './accessLabels';
+import {formatPrincipalTitle, LEVEL_CHIPS, PRINCIPAL_ICONS} from './accessLabels';
 import AddGrantSheet from './AddGrantSheet';
 import GrantLevelSheet from './GrantLevelSheet';
-import LevelChip from './LevelChip';
 
 interface GrantListProps {
   documentId: string;
@@ -37,7 +36,7 @@ export default function GrantList({documentId}: GrantListProps): ReactElement {
             <IconDisc icon={PRINCIPAL_ICONS[principalType]} />
           )
         }
-        trailing={<LevelChip level={level} />}
+        status={LEVEL_CHIPS[level]}
         hasChevron
         needsConnection
         onPress={() => openSheet(<GrantLevelSheet documentId={documentId} principals={[grant]} currentLevel={level} />)}

@@ -1,5 +1,6 @@
 import type {Permission, PermissionLevel, Role} from '../../../../api/generated';
 import {ROLE_LABELS} from '../../../../api/labels';
+import type {StatusChipProps} from '../../../../components/primitives/StatusChip';
 
 export type NamedPrincipal = Pick<Permission, 'principalType' | 'principalId' | 'principalName'>;
 type PrincipalName = Omit<NamedPrincipal, 'principalId'>;
@@ -11,6 +12,12 @@ export const PRINCIPAL_ICONS = {
 } as const;
 
 export const LEVEL_LABELS: Record<PermissionLevel, string> = {view: 'Can view', edit: 'Can edit', manage: 'Can manage'};
+
+export const LEVEL_CHIPS: Record<PermissionLevel, StatusChipProps> = {
+  view: {label: LEVEL_LABELS.view, tone: 'neutral'},
+  edit: {label: LEVEL_LABELS.edit, tone: 'accent'},
+  manage: {label: LEVEL_LABELS.manage, tone: 'success'},
+};
 
 export const LEVEL_CAPTIONS: Record<PermissionLevel, string> = {
   view: 'Preview, download, keep offline and comment',
