@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {hasErrorCode} from '../../api/ApiError';
+import {isRecordUnavailable} from '../../api/ApiError';
 import {getErrorMessage} from '../../api/errorMessages';
 import EmptyState from './EmptyState';
+import UnavailableState from './UnavailableState';
 
 interface ErrorStateProps {
   error: unknown;
@@ -9,15 +10,8 @@ interface ErrorStateProps {
 }
 
 export default function ErrorState({error, onRetry}: ErrorStateProps): ReactElement {
-  if (hasErrorCode(error, 'not_found', 'forbidden')) {
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        tone="warning"
-        title="No longer available"
-        message="It was deleted, or you no longer have access to it."
-      />
-    );
+  if (isRecordUnavailable(error)) {
+    return <UnavailableState message="It was deleted, or you no longer have access to it." />;
   }
   return (
     <EmptyState

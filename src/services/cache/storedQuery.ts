@@ -1,5 +1,5 @@
 import type {DehydratedState, InfiniteData, Query} from '@tanstack/react-query';
-import {hasErrorCode} from '../../api/ApiError';
+import {isRecordUnavailable} from '../../api/ApiError';
 
 export const MAX_STORED_PAGE_COUNT = 4;
 
@@ -18,7 +18,7 @@ function truncatePages(data: unknown): unknown {
 
 /** Returns what is stored for `query`, or undefined when nothing may be. */
 export function toStoredQuery({queryKey, queryHash, state, meta}: Query): StoredQuery | undefined {
-  if (state.data === undefined || meta?.isTransient || hasErrorCode(state.error, 'forbidden', 'not_found')) {
+  if (state.data === undefined || meta?.isTransient || isRecordUnavailable(state.error)) {
     return undefined;
   }
   return {

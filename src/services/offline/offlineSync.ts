@@ -1,5 +1,5 @@
 import type {QueryCacheNotifyEvent} from '@tanstack/react-query';
-import {hasErrorCode} from '../../api/ApiError';
+import {isRecordUnavailable} from '../../api/ApiError';
 import {getDocument, type EntityChange} from '../../api/generated';
 import {findOfflineItem, listOfflineItems, setOfflineItem} from '../../stores/useOfflineStore';
 import type {CoreServices} from '../coreServices';
@@ -8,10 +8,6 @@ import type {OfflineCopies} from './offlineCopies';
 export interface OfflineSync {
   /** Asks the server about every offline document. It notes newer versions and removes what is no longer readable. */
   syncCopies(): Promise<void>;
-}
-
-function isAccessWithdrawn(error: unknown): boolean {
-  return hasErrorCode(error, 'not_found', 'forbidden');
 }
 
 export function createOfflineSync({realtime, queryClient}: CoreServices, offlineCopies: OfflineCopies): OfflineSync {
@@ -27,7 +23,7 @@ export function createOfflineSync({realtime, queryClient}: CoreServices, offline
         setOfflineItem({...item, document});
       }
     } catch (error) {
-      if (isAccessWithdrawn(error)) {
+      if (isRecordUnavailable(error)) {
         await offlineCopies.removeCopy(documentId);
       }
     }
@@ -50,7 +46,7 @@ export function createOfflineSync({realtime, queryClient}: CoreServices, offline
   function handleQueryEvent(event: QueryCacheNotifyEvent): void {
     const [entityType, entityId] = event.query.queryKey;
     const isRefusal =
-      event.type === 'updated' && event.action.type === 'error' && isAccessWithdrawn(event.action.error);
+      event.type === 'updated' && event.action.type === 'error' && isRecordUnavailable(event.action.error);
     if (isRefusal && entityType === 'document') {
       void syncCopy(entityId);
     }

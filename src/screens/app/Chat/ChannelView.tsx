@@ -1,17 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {Channel} from '../../../api/generated';
-import EmptyState from '../../../components/states/EmptyState';
 import QueryView from '../../../components/states/QueryView';
+import UnavailableState from '../../../components/states/UnavailableState';
 import {useChannel} from '../../../hooks/queries/chat';
 
-const NOT_A_MEMBER_STATE = (
-  <EmptyState
-    icon="eye-off-outline"
-    tone="warning"
-    title="No longer available"
-    message="You are not a member of this conversation."
-  />
-);
+const NOT_A_MEMBER_STATE = <UnavailableState message="You are not a member of this conversation." />;
 
 interface ChannelViewProps {
   channelId: string;

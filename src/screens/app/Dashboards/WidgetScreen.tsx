@@ -1,9 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import PinButton from '../../../components/dashboards/PinButton';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
-import EmptyState from '../../../components/states/EmptyState';
 import {getVisibleData} from '../../../components/states/queryData';
 import QueryView from '../../../components/states/QueryView';
+import UnavailableState from '../../../components/states/UnavailableState';
 import {useDashboard, useLastUpdatedNote} from '../../../hooks/queries/dashboards';
 import {DEFAULT_RANGE} from '../../../services/dashboards/dashboardQueries';
 import type {RootScreenProps} from '../../../types/navigation';
@@ -25,12 +25,7 @@ export default function WidgetScreen({route: {params}}: RootScreenProps<'Widget'
           widget ? (
             <WidgetDetail widget={widget} range={range} onRangeChange={setRange} />
           ) : (
-            <EmptyState
-              icon="eye-off-outline"
-              tone="warning"
-              title="No longer available"
-              message="An administrator deleted this widget."
-            />
+            <UnavailableState message="An administrator deleted this widget." />
           )
         }
       </QueryView>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import SectionTitle from '../../../components/primitives/SectionTitle';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
+import UnavailableState from '../../../components/states/UnavailableState';
 import {useWorkspaceMembers, useWorkspaces} from '../../../hooks/queries/workspaces';
 import {formatCount} from '../../../utils/text';
 import WorkspaceMemberRow from './WorkspaceMemberRow';
@@ -15,14 +16,7 @@ export default function WorkspaceDetail({workspaceId}: WorkspaceDetailProps): Re
   const workspace = useWorkspaces().data?.find(({id}) => id === workspaceId);
   const membersQuery = useWorkspaceMembers(workspaceId);
   if (!workspace) {
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        tone="warning"
-        title="No longer available"
-        message="You are no longer a member of this workspace."
-      />
-    );
+    return <UnavailableState message="You are no longer a member of this workspace." />;
   }
   return (
     <QueryList
