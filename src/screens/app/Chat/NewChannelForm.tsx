@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import type {Channel, UserReference} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
 import SelectField from '../../../components/forms/SelectField';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import UsersField from '../../../components/forms/UsersField';
-import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
 import OptionPickerSheet from '../../../components/sheets/OptionPickerSheet';
@@ -30,12 +30,13 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
   const user = useCurrentUser();
   const workspaces = useJoinedWorkspaces();
   const createChannel = useCreateChannel();
-  const {control, handleSubmit, formState} = useForm<ChannelForm>({
-    defaultValues: {name: '', workspaceId: initialWorkspaceId, members: []},
+  const {control, handleSubmit, markSaved} = useEditorForm<ChannelForm>({
+    name: '',
+    workspaceId: initialWorkspaceId,
+    members: [],
   });
   const workspaceField = useController({control, name: 'workspaceId'}).field;
   const membersField = useController({control, name: 'members'}).field;
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
 
   function changeWorkspace(workspaceId: string): void {
     if (workspaceId !== workspaceField.value) {

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {hasErrorCode} from '../../../api/ApiError';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
 import {PASSWORD_INPUT_PROPS} from '../../../components/forms/secretInputProps';
-import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
@@ -16,10 +15,7 @@ import {createRequiredRule, validateNewPassword} from '../../../utils/fieldRules
 
 export default function ChangePasswordScreen({navigation}: RootScreenProps<'ChangePassword'>): ReactElement {
   const changePassword = useChangePassword();
-  const {control, handleSubmit, setFocus, setError, formState} = useForm({
-    defaultValues: {currentPassword: '', newPassword: ''},
-  });
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+  const {control, handleSubmit, setFocus, setError, markSaved} = useEditorForm({currentPassword: '', newPassword: ''});
 
   const submitForm = handleSubmit(passwords =>
     changePassword.mutate(passwords, {

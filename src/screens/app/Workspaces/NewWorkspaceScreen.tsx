@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import type {UserReference, Workspace} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
+import {useEditorForm} from '../../../components/forms/useEditorForm';
 import UsersField from '../../../components/forms/UsersField';
-import {useUnsavedChangesGuard} from '../../../components/forms/useUnsavedChangesGuard';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
@@ -22,8 +22,7 @@ interface WorkspaceForm {
 export default function NewWorkspaceScreen({navigation}: RootScreenProps<'NewWorkspace'>): ReactElement {
   const user = useCurrentUser();
   const createWorkspace = useCreateWorkspace();
-  const {control, handleSubmit, formState} = useForm<WorkspaceForm>({defaultValues: {name: '', members: []}});
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+  const {control, handleSubmit, markSaved} = useEditorForm<WorkspaceForm>({name: '', members: []});
 
   function enterWorkspace(workspace: Workspace): void {
     selectWorkspace(workspace.id);

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import type {Organisation, TimeZoneOption} from '../../../../api/generated';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import FormTextField from '../../../../components/forms/FormTextField';
-import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
 import IconDisc from '../../../../components/primitives/IconDisc';
@@ -24,10 +24,9 @@ export default function OrganisationForm({organisation, timeZones}: Organisation
   const {name, domain, timeZone, mfaRequired} = organisation;
   const navigation = useNavigation();
   const updateOrganisation = useUpdateOrganisation();
-  const {control, handleSubmit, formState} = useForm({defaultValues: {name, timeZone, mfaRequired}});
+  const {control, handleSubmit, markSaved} = useEditorForm({name, timeZone, mfaRequired});
   const timeZoneField = useController({control, name: 'timeZone'}).field;
   const mfaField = useController({control, name: 'mfaRequired'}).field;
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
 
   function closeForm(): void {
     markSaved();

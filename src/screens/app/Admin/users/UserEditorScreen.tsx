@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import {hasErrorCode, hasFieldError} from '../../../../api/ApiError';
 import type {NewUser} from '../../../../api/generated';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import FieldFrame from '../../../../components/forms/FieldFrame';
 import FormTextField from '../../../../components/forms/FormTextField';
-import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
@@ -19,8 +19,7 @@ const EMPTY_USER: NewUser = {name: '', email: '', role: 'member'};
 export default function UserEditorScreen({navigation, route}: RootScreenProps<'UserEditor'>): ReactElement {
   const {user} = route.params;
   const saveUser = useSaveUser(user?.id);
-  const {control, handleSubmit, formState, setError, setFocus} = useForm<NewUser>({defaultValues: user ?? EMPTY_USER});
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+  const {control, handleSubmit, markSaved, setError, setFocus} = useEditorForm<NewUser>(user ?? EMPTY_USER);
 
   function closeEditor(): void {
     markSaved();

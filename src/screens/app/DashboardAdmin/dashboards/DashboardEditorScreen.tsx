@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import {Role, type Dashboard} from '../../../../api/generated';
 import {AUDIENCE_LABELS} from '../../../../components/dashboards/widgetLabels';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import FormTextField from '../../../../components/forms/FormTextField';
-import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
@@ -22,8 +22,7 @@ export default function DashboardEditorScreen({navigation, route}: RootScreenPro
   const {id: dashboardId, title = '', minimumRole = 'member', workspaceId = null} = route.params.dashboard ?? {};
   const workspaceOptions = useWorkspaces().data?.map(({id, name}) => ({value: id, label: name})) ?? [];
   const saveDashboard = useSaveDashboard(dashboardId);
-  const {control, handleSubmit, formState} = useForm<DashboardForm>({defaultValues: {title, minimumRole, workspaceId}});
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
+  const {control, handleSubmit, markSaved} = useEditorForm<DashboardForm>({title, minimumRole, workspaceId});
 
   function leaveEditor(savedDashboard: Dashboard): void {
     markSaved();

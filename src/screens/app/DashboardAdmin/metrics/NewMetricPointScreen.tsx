@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller} from 'react-hook-form';
 import {Platform} from 'react-native';
 import type {NewMetricPoint} from '../../../../api/generated';
 import DateTimeField from '../../../../components/forms/DateTimeField';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import FormTextField from '../../../../components/forms/FormTextField';
-import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
@@ -39,16 +39,13 @@ function toNewPoint({metricKey, valueText, date, time, label}: PointForm): NewMe
 
 export default function NewMetricPointScreen({navigation, route}: RootScreenProps<'NewMetricPoint'>): ReactElement {
   const addPoint = useAddMetricPoint();
-  const {control, handleSubmit, formState} = useForm<PointForm>({
-    defaultValues: {
-      metricKey: route.params.metricKey ?? '',
-      valueText: '',
-      date: toPlainDate(new Date()),
-      time: null,
-      label: '',
-    },
+  const {control, handleSubmit, markSaved} = useEditorForm<PointForm>({
+    metricKey: route.params.metricKey ?? '',
+    valueText: '',
+    date: toPlainDate(new Date()),
+    time: null,
+    label: '',
   });
-  const markSaved = useUnsavedChangesGuard(formState.isDirty);
 
   function leaveScreen(): void {
     markSaved();

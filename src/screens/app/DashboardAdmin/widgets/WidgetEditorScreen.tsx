@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
-import {useUnsavedChangesGuard} from '../../../../components/forms/useUnsavedChangesGuard';
+import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
@@ -15,11 +14,10 @@ export default function WidgetEditorScreen({navigation, route}: RootScreenProps<
   const {dashboardId, widget} = route.params;
   const saveWidget = useSaveWidget(dashboardId, widget?.id);
   const deleteWidget = useDeleteWidget();
-  const form = useForm({defaultValues: toWidgetForm(widget)});
-  const markSaved = useUnsavedChangesGuard(form.formState.isDirty);
+  const form = useEditorForm(toWidgetForm(widget));
 
   function leaveEditor(): void {
-    markSaved();
+    form.markSaved();
     navigation.goBack();
   }
 
