@@ -2,13 +2,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {ErrorMessages} from '../../api/errorMessages';
-import {useCloseSheet} from '../../hooks/useCloseSheet';
 import ErrorNotice from '../forms/ErrorNotice';
-import Button from '../primitives/Button';
 import type {IconName} from '../primitives/Icon';
 import IconDisc from '../primitives/IconDisc';
 import Text from '../primitives/Text';
 import BottomSheet from './BottomSheet';
+import SheetButtons from './SheetButtons';
 import {useSheetAction} from './useSheetAction';
 
 interface ConfirmActionSheetProps {
@@ -31,30 +30,26 @@ export default function ConfirmActionSheet({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   onConfirm,
   isDestructive,
   needsConnection,
   errorMessages,
   children,
 }: ConfirmActionSheetProps): ReactElement {
-  const closeSheet = useCloseSheet();
   const confirmation = useSheetAction(onConfirm);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <BottomSheet
       footer={
-        <>
-          <Button className="flex-1" variant="secondary" label={cancelLabel} onPress={closeSheet} />
-          <Button
-            className="flex-1"
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={confirmLabel}
-            needsConnection={needsConnection}
-            isLoading={confirmation.isPending}
-            onPress={confirmation.mutate}
-          />
-        </>
+        <SheetButtons
+          cancelLabel={cancelLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          needsConnection={needsConnection}
+          isLoading={confirmation.isPending}
+          onPress={confirmation.mutate}
+        />
       }>
       <View className="items-center gap-1">
         {/* Above the keyboard, a small phone has no room for both the disc and a field in `children`. */}

@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import type {ErrorMessages} from '../../api/errorMessages';
-import {useCloseSheet} from '../../hooks/useCloseSheet';
 import {createRequiredRule, type TextRule} from '../../utils/fieldRules';
 import ErrorNotice from '../forms/ErrorNotice';
 import FormTextField from '../forms/FormTextField';
 import type {TextFieldProps} from '../forms/TextField';
-import Button from '../primitives/Button';
 import BottomSheet from './BottomSheet';
+import SheetButtons from './SheetButtons';
 import {useSheetAction} from './useSheetAction';
 
 interface TextPromptSheetProps extends TextFieldProps {
@@ -29,7 +28,6 @@ export default function TextPromptSheet({
   errorMessages,
   ...fieldProps
 }: TextPromptSheetProps): ReactElement {
-  const closeSheet = useCloseSheet();
   const {control, handleSubmit} = useForm({defaultValues: {text: initialValue}});
   const submission = useSheetAction(onSubmit);
   const submitForm = handleSubmit(({text}) => submission.mutate(text.trim()));
@@ -37,16 +35,7 @@ export default function TextPromptSheet({
     <BottomSheet
       title={title}
       footer={
-        <>
-          <Button className="flex-1" variant="secondary" label="Cancel" onPress={closeSheet} />
-          <Button
-            className="flex-1"
-            label={submitLabel}
-            needsConnection
-            isLoading={submission.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SheetButtons label={submitLabel} needsConnection isLoading={submission.isPending} onPress={submitForm} />
       }>
       <FormTextField
         control={control}

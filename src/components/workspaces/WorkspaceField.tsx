@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Workspace} from '../../api/generated';
 import {useJoinedWorkspaces} from '../../hooks/queries/workspaces';
-import {openSheet} from '../../stores/useSheetStore';
-import SelectField from '../forms/SelectField';
-import OptionPickerSheet from '../sheets/OptionPickerSheet';
+import OptionField from '../forms/OptionField';
 
 interface WorkspaceFieldProps {
   value: string;
@@ -27,14 +25,13 @@ export default function WorkspaceField({value, hint, onChange}: WorkspaceFieldPr
   }
 
   return (
-    <SelectField
+    <OptionField
       label="Workspace"
       icon="account-group-outline"
       hint={hint}
-      valueLabel={options.find(option => option.value === value)?.label}
-      onPress={() =>
-        openSheet(<OptionPickerSheet title="Workspace" options={options} value={value} onPick={pickWorkspace} />)
-      }
+      options={options}
+      value={value}
+      onChange={pickWorkspace}
     />
   );
 }

@@ -3,16 +3,14 @@ import {useController} from 'react-hook-form';
 import type {Channel, UserReference} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
-import SelectField from '../../../components/forms/SelectField';
+import OptionField from '../../../components/forms/OptionField';
 import {useEditorForm} from '../../../components/forms/useEditorForm';
 import UsersField from '../../../components/forms/UsersField';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
-import OptionPickerSheet from '../../../components/sheets/OptionPickerSheet';
 import {useCreateChannel} from '../../../hooks/queries/chat';
 import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import {openSheet} from '../../../stores/useSheetStore';
 import {createRequiredRule} from '../../../utils/fieldRules';
 
 interface ChannelForm {
@@ -45,13 +43,6 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
     }
   }
 
-  function openWorkspacePicker(): void {
-    const options = workspaces.map(({id, name}) => ({value: id, label: name}));
-    openSheet(
-      <OptionPickerSheet title="Workspace" options={options} value={workspaceField.value} onPick={changeWorkspace} />,
-    );
-  }
-
   function enterChannel(channel: Channel): void {
     markSaved();
     onCreated(channel.id);
@@ -73,12 +64,13 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
         placeholder="Such as spring-launch"
         autoCapitalize="none"
       />
-      <SelectField
+      <OptionField
         label="Workspace"
         isRequired
         icon="account-group-outline"
-        valueLabel={workspaces.find(workspace => workspace.id === workspaceField.value)?.name}
-        onPress={openWorkspacePicker}
+        options={workspaces.map(({id, name}) => ({value: id, label: name}))}
+        value={workspaceField.value}
+        onChange={changeWorkspace}
       />
       <UsersField
         label="Members"

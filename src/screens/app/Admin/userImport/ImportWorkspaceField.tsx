@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
-import SelectField from '../../../../components/forms/SelectField';
-import OptionPickerSheet from '../../../../components/sheets/OptionPickerSheet';
+import OptionField from '../../../../components/forms/OptionField';
 import {useWorkspaces} from '../../../../hooks/queries/workspaces';
-import {openSheet} from '../../../../stores/useSheetStore';
 
 interface ImportWorkspaceFieldProps {
   value: string | undefined;
@@ -15,15 +13,14 @@ export default function ImportWorkspaceField({value, onChange}: ImportWorkspaceF
     return null;
   }
   return (
-    <SelectField
+    <OptionField
       label="Workspace"
       hint="Everyone in the file joins it, also those who are already here."
       icon="account-group-outline"
       placeholder="None"
-      valueLabel={options.find(option => option.value === value)?.label}
-      onPress={() =>
-        openSheet(<OptionPickerSheet title="Workspace" options={options} value={value} onPick={onChange} />)
-      }
+      options={options}
+      value={value ?? null}
+      onChange={onChange}
       onClear={() => onChange(undefined)}
     />
   );

@@ -4,6 +4,7 @@ import {Role, type Dashboard} from '../../../../api/generated';
 import {AUDIENCE_LABELS} from '../../../../components/dashboards/widgetLabels';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import FormTextField from '../../../../components/forms/FormTextField';
+import OptionField from '../../../../components/forms/OptionField';
 import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
@@ -12,7 +13,6 @@ import {useSaveDashboard} from '../../../../hooks/queries/managedDashboards';
 import {useWorkspaces} from '../../../../hooks/queries/workspaces';
 import type {RootScreenProps} from '../../../../types/navigation';
 import {createRequiredRule} from '../../../../utils/fieldRules';
-import OptionField from '../OptionField';
 
 const ROLE_OPTIONS = Object.values(Role).map(role => ({value: role, label: AUDIENCE_LABELS[role]}));
 

@@ -4,6 +4,7 @@ import {WidgetType, type Aggregation} from '../../../../api/generated';
 import {AGGREGATION_LABELS, WIDGET_TYPES} from '../../../../components/dashboards/widgetLabels';
 import FieldFrame from '../../../../components/forms/FieldFrame';
 import FormTextField from '../../../../components/forms/FormTextField';
+import OptionField from '../../../../components/forms/OptionField';
 import RowGroup from '../../../../components/primitives/RowGroup';
 import SegmentedControl from '../../../../components/primitives/SegmentedControl';
 import SwitchRow from '../../../../components/primitives/SwitchRow';
@@ -11,7 +12,6 @@ import type {PickerOption} from '../../../../components/sheets/OptionPickerSheet
 import {createRequiredRule} from '../../../../utils/fieldRules';
 import {findBuiltInMetric, formatMetricName} from '../builtInMetrics';
 import MetricField, {METRIC_FIELD_RULES} from '../MetricField';
-import OptionField from '../OptionField';
 import {validateTarget, type WidgetForm} from './widgetForm';
 import WidgetPreview from './WidgetPreview';
 

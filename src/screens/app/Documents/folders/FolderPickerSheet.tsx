@@ -4,11 +4,11 @@ import type {ErrorMessages} from '../../../../api/errorMessages';
 import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import ListRow from '../../../../components/primitives/ListRow';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
+import SheetButtons from '../../../../components/sheets/SheetButtons';
 import {useSheetAction} from '../../../../components/sheets/useSheetAction';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
 import {useFolderTree} from '../../../../hooks/queries/folders';
-import SheetButtons from '../SheetButtons';
 import Breadcrumbs from './Breadcrumbs';
 import FolderDisc from './FolderDisc';
 

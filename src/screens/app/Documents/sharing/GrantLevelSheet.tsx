@@ -6,12 +6,12 @@ import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import ChoiceRow from '../../../../components/primitives/ChoiceRow';
 import Notice from '../../../../components/primitives/Notice';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
+import SheetButtons from '../../../../components/sheets/SheetButtons';
 import {useSheetAction} from '../../../../components/sheets/useSheetAction';
 import {useChangeGrants, usePermissions} from '../../../../hooks/queries/documentAccess';
 import {useJoinedWorkspaces} from '../../../../hooks/queries/workspaces';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {applyGrantChange, hasManageGrant} from '../../../../utils/grants';
-import SheetButtons from '../SheetButtons';
 import {formatPrincipalTitle, LEVEL_CAPTIONS, LEVEL_LABELS, type NamedPrincipal} from './accessLabels';
 
 interface GrantLevelSheetProps {

@@ -8,12 +8,12 @@ import ChoiceRow from '../../../../components/primitives/ChoiceRow';
 import SegmentedControl from '../../../../components/primitives/SegmentedControl';
 import Text from '../../../../components/primitives/Text';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
+import SheetButtons from '../../../../components/sheets/SheetButtons';
 import {useSheetAction} from '../../../../components/sheets/useSheetAction';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
 import {useShareCandidates, useShareDocument} from '../../../../hooks/queries/documentAccess';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
-import SheetButtons from '../SheetButtons';
 import {LEVEL_LABELS} from './accessLabels';
 
 const LEVEL_SEGMENTS = Object.values(PermissionLevel).map(value => ({value, label: LEVEL_LABELS[value]}));

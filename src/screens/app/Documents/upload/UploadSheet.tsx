@@ -5,6 +5,7 @@ import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
 import Notice from '../../../../components/primitives/Notice';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
+import SheetButtons from '../../../../components/sheets/SheetButtons';
 import {useSheetAction} from '../../../../components/sheets/useSheetAction';
 import {useSameNameDocument} from '../../../../hooks/queries/documents';
 import {useFolderTree} from '../../../../hooks/queries/folders';
@@ -16,7 +17,6 @@ import {createDocumentNameRule, keepExtension} from '../../../../utils/documentN
 import {formatFolderPath} from '../../../../utils/folderTree';
 import {joinCaption} from '../../../../utils/text';
 import FolderPickerSheet from '../folders/FolderPickerSheet';
-import SheetButtons from '../SheetButtons';
 import PrivacySwitch from './PrivacySwitch';
 import {describeUpload, NAME_TAKEN_MESSAGE} from './uploadLabels';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import SelectField, {type SelectFieldProps} from '../../../components/forms/SelectField';
-import OptionPickerSheet, {type PickerOption} from '../../../components/sheets/OptionPickerSheet';
-import {openSheet} from '../../../stores/useSheetStore';
+import SelectField, {type SelectFieldProps} from './SelectField';
+import OptionPickerSheet, {type PickerOption} from '../sheets/OptionPickerSheet';
+import {openSheet} from '../../stores/useSheetStore';
 
 interface OptionFieldProps<Value extends string> extends Omit<SelectFieldProps, 'valueLabel' | 'onPress'> {
   options: PickerOption<Value>[];

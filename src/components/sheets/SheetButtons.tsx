@@ -1,0 +1,17 @@
+import type {ReactElement} from 'react';
+import Button, {type ButtonProps} from '../primitives/Button';
+import {useCloseSheet} from '../../hooks/useCloseSheet';
+
+interface SheetButtonsProps extends ButtonProps {
+  cancelLabel?: string;
+}
+
+/** A sheet's footer: Cancel, and the main button. */
+export default function SheetButtons({cancelLabel = 'Cancel', ...mainButtonProps}: SheetButtonsProps): ReactElement {
+  return (
+    <>
+      <Button className="flex-1" variant="secondary" label={cancelLabel} onPress={useCloseSheet()} />
+      <Button className="flex-1" {...mainButtonProps} />
+    </>
+  );
+}
