@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useDashboards, usePinnedWidgets} from '../../hooks/queries/dashboards';
+import {useOpenTab} from '../../hooks/useOpenTab';
 import {DEFAULT_RANGE} from '../../services/dashboards/dashboardQueries';
 import IconDisc from '../primitives/IconDisc';
 import ListRow from '../primitives/ListRow';
@@ -12,7 +12,7 @@ import WidgetGrid from './WidgetGrid';
 
 /** Home's section of pinned widgets, over the last 30 days. It is absent while there is nothing to pin. */
 export default function PinnedWidgets(): ReactElement | null {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const widgets = getVisibleData(usePinnedWidgets());
   const canPin = useDashboards().data?.some(dashboard => dashboard.widgetIds.length > 0);
   if (!widgets || (widgets.length === 0 && !canPin)) {
@@ -30,7 +30,7 @@ export default function PinnedWidgets(): ReactElement | null {
             caption="They appear here, and stay available offline"
             leading={<IconDisc icon="pin-outline" />}
             hasChevron
-            onPress={() => navigation.navigate('Main', {screen: 'Tabs', params: {screen: 'Dashboards'}})}
+            onPress={() => openTab('Dashboards')}
           />
         </RowGroup>
       )}

@@ -1,9 +1,8 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {formatAge} from '../../utils/metricDates';
 import {joinCaption} from '../../utils/text';
 import Text from '../primitives/Text';
-
-const AGE_REFRESH_INTERVAL_MS = 30_000;
 
 interface WidgetCaptionProps {
   newestPointAt: string | null | undefined;
@@ -13,11 +12,7 @@ interface WidgetCaptionProps {
 
 /** The age of the metric's newest point, which keeps counting while a feed is silent. */
 export default function WidgetCaption({newestPointAt, unitWord}: WidgetCaptionProps): ReactElement {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), AGE_REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useCurrentTime().getTime();
   return (
     <Text variant="caption" className="min-h-4">
       {newestPointAt && joinCaption(unitWord && `In ${unitWord}`, `Updated ${formatAge(newestPointAt, nowMs)}`)}

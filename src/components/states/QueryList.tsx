@@ -1,9 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useIsInSheet} from '../../hooks/useIsInSheet';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useTheme} from '../../hooks/useTheme';
 import RowCell from '../primitives/RowCell';
 import SheetScrollView from '../sheets/SheetScrollView';
@@ -45,14 +46,8 @@ export default function QueryList<Item extends {id: string}>({
   const {colors} = useTheme();
   const isOnline = useIsOnline();
   const isInSheet = useIsInSheet();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query.refetch);
   const items = getVisibleData(query);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function renderCell({item, index}: {item: Item; index: number}): ReactElement {
     if (variant === 'cards') {
@@ -82,9 +77,7 @@ export default function QueryList<Item extends {id: string}>({
         query.hasNextPage && isOnline ? <ActivityIndicator className="py-4" color={colors.accent} /> : null
       }
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
-      refreshing={isRefreshing && isOnline}
-      onRefresh={isInSheet ? undefined : refreshList}
-      renderScrollComponent={isInSheet ? SheetScrollView : undefined}
+      {...(isInSheet ? {renderScrollComponent: SheetScrollView} : refreshProps)}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {RefreshControl, ScrollView, View} from 'react-native';
 import {ROLE_LABELS} from '../../../api/labels';
 import TabScreenLayout from '../../../components/layout/TabScreenLayout';
@@ -8,7 +8,7 @@ import {useWorkspaceSwitcher} from '../../../components/workspaces/useWorkspaceS
 import {useLastUpdatedNote, usePinnedWidgets} from '../../../hooks/queries/dashboards';
 import {useHome} from '../../../hooks/queries/home';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import {useIsOnline} from '../../../hooks/useIsOnline';
+import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import {getFirstName, joinCaption} from '../../../utils/text';
 import HomeSections from './HomeSections';
 import HomeSkeleton from './HomeSkeleton';
@@ -20,14 +20,7 @@ export default function HomeScreen(): ReactElement {
   const homeQuery = useHome();
   const {subtitle, subtitleAction} = useWorkspaceSwitcher();
   const offlineNote = useLastUpdatedNote(usePinnedWidgets().data);
-  const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshHome(): Promise<void> {
-    setIsRefreshing(true);
-    await queryClient.refetchQueries({type: 'active'});
-    setIsRefreshing(false);
-  }
+  const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({type: 'active'}));
 
   return (
     <TabScreenLayout
@@ -35,9 +28,7 @@ export default function HomeScreen(): ReactElement {
       subtitle={joinCaption(ROLE_LABELS[user.role], subtitle)}
       subtitleAction={subtitleAction}
       offlineNote={offlineNote}>
-      <ScrollView
-        contentContainerStyle={{flexGrow: 1}}
-        refreshControl={<RefreshControl refreshing={isRefreshing && isOnline} onRefresh={refreshHome} />}>
+      <ScrollView contentContainerStyle={{flexGrow: 1}} refreshControl={<RefreshControl {...refreshProps} />}>
         <View className="grow gap-3 p-3">
           <UnsentChangesNotice />
           <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>

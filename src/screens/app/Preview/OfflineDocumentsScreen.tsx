@@ -5,6 +5,7 @@ import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import {useAppServices} from '../../../hooks/useAppServices';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
+import {useOpenTab} from '../../../hooks/useOpenTab';
 import {selectOfflineSizeBytes, useOfflineStore, type OfflineItem} from '../../../stores/useOfflineStore';
 import type {RootScreenProps} from '../../../types/navigation';
 import {formatFileSize} from '../../../utils/bytes';
@@ -21,6 +22,7 @@ function toSortedRows(itemsByDocumentId: Record<string, OfflineItem>): {id: stri
 
 export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'OfflineDocuments'>): ReactElement {
   const {offlineFiles} = useAppServices();
+  const openTab = useOpenTab();
   const itemsByDocumentId = useOfflineStore(state => state.itemsByDocumentId);
   const sizeBytes = useOfflineStore(selectOfflineSizeBytes);
   const rows = useMemo(() => toSortedRows(itemsByDocumentId), [itemsByDocumentId]);
@@ -55,7 +57,7 @@ export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'Of
               message="Turn on Keep offline in a document to read it without a connection."
               action={{
                 label: 'Browse documents',
-                onPress: () => navigation.popTo('Main', {screen: 'Tabs', params: {screen: 'Documents'}}),
+                onPress: () => openTab('Documents'),
               }}
             />
           }

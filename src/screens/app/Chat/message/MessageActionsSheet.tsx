@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Message} from '../../../../api/generated';
 import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
 import {useAppServices} from '../../../../hooks/useAppServices';
+import {useCopyText} from '../../../../hooks/useCopyText';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {summariseMessage} from '../../../../services/chat/channelCache';
 import {startEdit, startReply} from '../../../../stores/useDraftStore';
@@ -16,16 +17,12 @@ interface MessageActionsSheetProps {
 }
 
 export default function MessageActionsSheet({message}: MessageActionsSheetProps): ReactElement {
-  const {chat, nativeServices} = useAppServices();
+  const {chat} = useAppServices();
+  const copyText = useCopyText();
   const {channelId, sequence, body} = message;
   const isSent = message.status === 'sent';
   const canChange = useCurrentUser().id === message.authorId && isSent;
   const link = formatLink({target: {targetType: 'channel', id: channelId, sequence}});
-
-  function copyText(text: string): void {
-    nativeServices.clipboard.copyText(text);
-    nativeServices.toast.showMessage('Copied');
-  }
 
   const beginReply = (): void => confirmLeavingEdit(channelId, () => startReply(channelId, summariseMessage(message)));
   const beginEdit = (): void => confirmLeavingEdit(channelId, () => startEdit(message));

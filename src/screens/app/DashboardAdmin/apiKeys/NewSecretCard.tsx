@@ -6,7 +6,7 @@ import Button from '../../../../components/primitives/Button';
 import Card from '../../../../components/primitives/Card';
 import Notice from '../../../../components/primitives/Notice';
 import Text from '../../../../components/primitives/Text';
-import {useNativeServices} from '../../../../hooks/useAppServices';
+import {useCopyText} from '../../../../hooks/useCopyText';
 
 interface NewSecretCardProps {
   apiKey: CreatedApiKey;
@@ -14,12 +14,7 @@ interface NewSecretCardProps {
 }
 
 export default function NewSecretCard({apiKey, onDone}: NewSecretCardProps): ReactElement {
-  const {clipboard, toast} = useNativeServices();
-
-  function copySecret(): void {
-    clipboard.copyText(apiKey.secret);
-    toast.showMessage('Key copied');
-  }
+  const copyText = useCopyText();
 
   return (
     <ScrollContent isForm>
@@ -31,7 +26,7 @@ export default function NewSecretCard({apiKey, onDone}: NewSecretCardProps): Rea
         <Text selectable className="rounded-xl bg-surface-muted p-3 font-semibold">
           {apiKey.secret}
         </Text>
-        <Button icon="content-copy" label="Copy key" onPress={copySecret} />
+        <Button icon="content-copy" label="Copy key" onPress={() => copyText(apiKey.secret)} />
         <Text
           selectable
           variant="caption">{`The other system sends its values to ${getServerUrl()}/metrics/points with this key.`}</Text>
