@@ -6,6 +6,8 @@ import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import ProgressBar from '../../../components/primitives/ProgressBar';
 import Text from '../../../components/primitives/Text';
+import DiscardChangeSheet from '../../../components/records/DiscardChangeSheet';
+import FailureActions from '../../../components/records/FailureActions';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {TitledOutboxEntry} from '../../../hooks/useOutboxEntries';
 import {UPLOAD_KIND} from '../../../services/documents/uploads';
@@ -14,8 +16,6 @@ import {useUploadProgressStore} from '../../../stores/useUploadProgressStore';
 import {formatDayAndTime} from '../../../utils/dates';
 import {joinCaption} from '../../../utils/text';
 import UploadFailure from '../Documents/upload/UploadFailure';
-import DiscardChangeSheet from './DiscardChangeSheet';
-import FailureActions from './FailureActions';
 import {useEntryDetails} from './useEntryDetails';
 
 interface UnsentChangeCardProps {

@@ -1,16 +1,17 @@
 import type {ReactElement} from 'react';
-import Notice from '../../../components/primitives/Notice';
-import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
-import {useAppServices} from '../../../hooks/useAppServices';
-import {MESSAGE_KIND} from '../../../services/chat/outboxKinds';
-import {collectDependentIds, findRootId} from '../../../services/outbox/entries';
-import {useOutboxStore, type OutboxEntry} from '../../../stores/useOutboxStore';
+import Notice from '../primitives/Notice';
+import ConfirmActionSheet from '../sheets/ConfirmActionSheet';
+import {useAppServices} from '../../hooks/useAppServices';
+import {MESSAGE_KIND} from '../../services/chat/outboxKinds';
+import {collectDependentIds, findRootId} from '../../services/outbox/entries';
+import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
 
 interface DiscardChangeSheetProps {
   entry: OutboxEntry;
+  onDiscarded?: () => void;
 }
 
-export default function DiscardChangeSheet({entry}: DiscardChangeSheetProps): ReactElement {
+export default function DiscardChangeSheet({entry, onDiscarded}: DiscardChangeSheetProps): ReactElement {
   const {outbox} = useAppServices();
   const entries = useOutboxStore(state => state.entries);
   // A message's queued attachment has no use without it.
@@ -27,7 +28,10 @@ export default function DiscardChangeSheet({entry}: DiscardChangeSheetProps): Re
       title="Discard this change?"
       message="It will not be sent, and it cannot be brought back."
       confirmLabel="Discard change"
-      onConfirm={() => outbox.discardEntry(discardedId)}>
+      onConfirm={() => {
+        outbox.discardEntry(discardedId);
+        onDiscarded?.();
+      }}>
       {otherTitles.length > 0 && (
         <Notice tone="warning" message={`Also discarded: ${[...new Set(otherTitles)].join(', ')}`} />
       )}
