@@ -1,4 +1,4 @@
-import {ErrorCode, type ErrorResponse} from './generated';
+import type {ErrorCode} from './generated';
 
 export type ApiErrorCode = ErrorCode | 'network_error' | 'timeout' | 'cancelled';
 
@@ -19,17 +19,6 @@ export class ApiError extends Error {
     this.fieldErrors = fieldErrors;
     this.retryAfterMs = retryAfterMs;
   }
-}
-
-function isErrorResponse(body: unknown): body is ErrorResponse {
-  return typeof body === 'object' && body !== null && 'code' in body && String(body.code) in ErrorCode;
-}
-
-/** A body that is not our error format comes from a proxy or a captive portal, so the server was not reached. */
-export function parseErrorResponse(body: unknown, retryAfterMs?: number): ApiError {
-  return isErrorResponse(body)
-    ? new ApiError(body.code, body.message, {fieldErrors: body.fieldErrors, retryAfterMs})
-    : new ApiError('network_error', 'response did not come from the server');
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {

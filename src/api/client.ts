@@ -1,5 +1,6 @@
 import axios, {isAxiosError, type AxiosRequestConfig} from 'axios';
-import {ApiError, hasErrorCode, parseErrorResponse} from './ApiError';
+import {ApiError, hasErrorCode} from './ApiError';
+import {parseErrorResponse} from './errorResponse';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const PUBLIC_PATH = /^\/(auth\/|health$)/;

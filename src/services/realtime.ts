@@ -1,8 +1,8 @@
 import {AppState} from 'react-native';
 import {io} from 'socket.io-client';
 import {shallow} from 'zustand/shallow';
-import {parseErrorResponse} from '../api/ApiError';
 import {REQUEST_TIMEOUT_MS, sendAuthorised} from '../api/client';
+import {parseErrorResponse} from '../api/errorResponse';
 import {useConnectionStore} from '../stores/useConnectionStore';
 import type {Unsubscribe} from '../types/nativeServices';
 import {getBackoffDelayMs} from '../utils/backoff';

@@ -1,5 +1,6 @@
-import {ApiError, parseErrorResponse} from '../api/ApiError';
+import {ApiError} from '../api/ApiError';
 import {getDeviceTimeZone, getServerUrl, sendAuthorised} from '../api/client';
+import {parseErrorResponse} from '../api/errorResponse';
 import type {TransferRequest} from '../types/nativeFiles';
 import type {NativeServices} from '../types/nativeServices';
 

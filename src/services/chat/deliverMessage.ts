@@ -1,5 +1,6 @@
-import {ApiError, parseErrorResponse} from '../../api/ApiError';
+import {ApiError} from '../../api/ApiError';
 import {REQUEST_TIMEOUT_MS} from '../../api/client';
+import {parseErrorResponse} from '../../api/errorResponse';
 import {sendMessage, type Message, type MessageAcknowledgement, type SocketMessage} from '../../api/generated';
 import type {Unsubscribe} from '../../types/nativeServices';
 import type {Realtime} from '../realtime';
