@@ -54,6 +54,10 @@ export async function sendHttpRequest<Result>(config: AxiosRequestConfig, access
   };
   try {
     const response = await httpClient.request<Result>({...config, baseURL: getServerUrl(), headers});
+    // A captive portal or a proxy may answer 200 with a page of its own.
+    if (String(response.headers['content-type']).startsWith('text/html')) {
+      throw parseErrorResponse(response.data);
+    }
     return response.data;
   } catch (error) {
     throw toApiError(error);
