@@ -3,8 +3,28 @@ import {Info} from 'luxon';
 
 export const DAY_MS = 86_400_000;
 
+const MAX_CACHED_OFFSET_COUNT = 50_000;
+const cachedOffsets = new Map<string, number>();
+
+function computeOffsetMs(instantMs: number, timeZone: string): number {
+  return Math.round(Info.normalizeZone(timeZone).offset(instantMs) * 60_000);
+}
+
+function getOffsetAtUtcMidnight(dayIndex: number, timeZone: string): number {
+  if (cachedOffsets.size >= MAX_CACHED_OFFSET_COUNT) {
+    cachedOffsets.clear();
+  }
+  const cacheKey = `${timeZone} ${dayIndex}`;
+  const offsetMs = cachedOffsets.get(cacheKey) ?? computeOffsetMs(dayIndex * DAY_MS, timeZone);
+  cachedOffsets.set(cacheKey, offsetMs);
+  return offsetMs;
+}
+
+/** A look-up goes through `Intl`, which is slow, so only an instant on the day of a clock change needs its own. */
 export function getOffsetMs(instantMs: number, timeZone: string): number {
-  return Info.normalizeZone(timeZone).offset(instantMs) * 60_000;
+  const dayIndex = Math.floor(instantMs / DAY_MS);
+  const offsetMs = getOffsetAtUtcMidnight(dayIndex, timeZone);
+  return offsetMs === getOffsetAtUtcMidnight(dayIndex + 1, timeZone) ? offsetMs : computeOffsetMs(instantMs, timeZone);
 }
 
 function toUtcDate(instantMs: number): string {

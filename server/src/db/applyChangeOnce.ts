@@ -1,11 +1,11 @@
 import type {RequestContext} from '../context.ts';
+import {insertRowIfAbsent} from './insertRow.ts';
 import {appliedChanges} from './schema/appliedChanges.ts';
 import {runTransaction} from './transaction.ts';
 
 /** A simultaneous repeat waits here for the first transaction, and gets the claim only if that one rolls back. */
 async function claimClientId({db, user}: RequestContext, clientId: string): Promise<boolean> {
-  const {rowCount} = await db.insert(appliedChanges).values({userId: user.id, clientId}).onConflictDoNothing();
-  return rowCount === 1;
+  return (await insertRowIfAbsent(db, appliedChanges, {userId: user.id, clientId})) !== undefined;
 }
 
 /** Runs `applyChange` in a transaction, unless the caller has already applied a change with this `clientId`. */

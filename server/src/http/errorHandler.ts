@@ -3,8 +3,10 @@ import type {Logger} from 'pino';
 import {MAX_JSON_SIZE_BYTES} from '../limits.ts';
 import {ApiError} from './ApiError.ts';
 
-// Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57 (operator intervention).
-const UNAVAILABLE_ERROR_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3})$/;
+// Socket errors; SQLSTATE classes 08 (connection), 53 (resources) and 57 (operator intervention); 25006 (read-only,
+// as after a failover) and 25P03 (idle-in-transaction timeout).
+const UNAVAILABLE_ERROR_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EHOSTUNREACH|ENETUNREACH|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|(08|53|57)\w{3}|25006|25P03)$/;
 // pg reports these without a code.
 const UNAVAILABLE_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

@@ -61,3 +61,8 @@ export function isAfterSortKey(
   }
   return direction === 'asc' ? sql`${columns} > ${sortKey}` : sql`${columns} < ${sortKey}`;
 }
+
+/** `isAfterSortKey` for a prepared query. `columns` maps the name of each placeholder to its column, in sort order. */
+export function isAfterPlaceholders(columns: Record<string, SQLWrapper>, direction: 'asc' | 'desc'): SQL | undefined {
+  return isAfterSortKey(Object.values(columns), direction, Object.keys(columns).map(sql.placeholder));
+}

@@ -1,5 +1,5 @@
 import type {Request, Response} from 'express';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {PublicContext, RequestContext} from '../context.ts';
 import type {Role} from '../db/schema/accounts.ts';
 import {authenticateAccessToken} from '../modules/auth/authenticate.ts';
@@ -63,6 +63,7 @@ function createRoute<Context, Params, Query, Body, Result>(
   createContext: (context: PublicContext, request: Request) => Promise<Context>,
 ): Omit<Route, 'isPublic'> {
   const status = contract.status ?? (contract.response || contract.responseContentType ? 200 : 204);
+  const responseSchema = contract.response && z.compile(contract.response);
   return {
     ...contract,
     status,
@@ -75,8 +76,8 @@ function createRoute<Context, Params, Query, Body, Result>(
         request,
         response: response.status(status),
       });
-      if (contract.response) {
-        response.json(contract.response.parse(result));
+      if (responseSchema) {
+        response.json(responseSchema.parse(result));
       } else if (!contract.responseContentType) {
         response.end();
       }

@@ -1,6 +1,7 @@
 import {sql} from 'drizzle-orm';
 import type {z} from 'zod';
 import type {Dependencies} from '../context.ts';
+import {definePreparedQuery} from '../db/database.ts';
 
 const DEFAULT_MAX_ATTEMPT_COUNT = 12;
 
@@ -28,6 +29,19 @@ export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
+const getAddJobQuery = definePreparedQuery(db => {
+  const addedJob = sql`graphile_worker.add_job(
+    ${sql.placeholder('name')},
+    ${sql.placeholder('payload')}::json,
+    run_at => ${sql.placeholder('runAt')},
+    max_attempts => ${sql.placeholder('maxAttemptCount')},
+    priority => ${sql.placeholder('priority')},
+    job_key => ${sql.placeholder('jobKey')},
+    job_key_mode => 'preserve_run_at'
+  )`;
+  return db.select({}).from(addedJob).prepare('enqueue_job');
+});
+
 /** Adds `job` through `db`, so that inside a transaction it exists only if that transaction commits. */
 export async function enqueueJob<Payload>(
   {db}: Pick<Dependencies, 'db'>,
@@ -35,16 +49,14 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   {runAt, jobKey}: EnqueueOptions = {},
 ): Promise<void> {
-  await db.execute(sql`
-    select graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null},
-      max_attempts => ${job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT},
-      priority => ${job.priority ?? 0},
-      job_key => ${jobKey ?? null},
-      job_key_mode => 'preserve_run_at'
-    )`);
+  await getAddJobQuery(db).execute({
+    name: job.name,
+    payload: JSON.stringify(payload),
+    runAt,
+    maxAttemptCount: job.maxAttemptCount ?? DEFAULT_MAX_ATTEMPT_COUNT,
+    priority: job.priority ?? 0,
+    jobKey,
+  });
 }
 
 /** Adds one `job` per payload in a single statement. */

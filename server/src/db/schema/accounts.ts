@@ -27,6 +27,10 @@ export const users = pgTable(
       .notNull()
       .references(() => organisations.id),
     name: text().notNull(),
+    searchName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`fold_text(name)`),
+    /** Lower-case ASCII, so a search needs no folded copy. */
     email: text().notNull(),
     role: roleEnum().notNull(),
     active: boolean().notNull().default(true),
@@ -41,7 +45,7 @@ export const users = pgTable(
     unique('users_email_unique').on(table.orgId, table.email),
     index('users_name_index').on(table.orgId, table.name, table.id),
     index('users_role_index').on(table.orgId, table.role, table.name, table.id),
-    index('users_search_index').using('gin', sql`fold_text(name) gin_trgm_ops`, sql`fold_text(email) gin_trgm_ops`),
+    index('users_search_index').using('gin', sql`search_name gin_trgm_ops`, sql`email gin_trgm_ops`),
     check('users_erased_inactive', sql`not (active and deletion_status = 'erased')`),
   ],
 );

@@ -1,4 +1,5 @@
 import type {Dependencies, RequestContext} from '../../context.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
 import type {AuditAction, AuditDetails, AuditTargetType} from './actions.ts';
 
@@ -21,7 +22,7 @@ export async function insertAuditEntry(
   {db, clock}: Pick<Dependencies, 'db' | 'clock'>,
   entry: AuditEvent & AuditOrigin,
 ): Promise<void> {
-  await db.insert(auditEntries).values({...entry, at: clock.now()});
+  await insertRow(db, auditEntries, {...entry, at: clock.now()});
 }
 
 /** Records what the caller did. Pass the transaction that writes the change. */

@@ -36,6 +36,15 @@ const getChannelPageQuery = definePreparedQuery(db =>
     .prepare('list_channels'),
 );
 
+const getChannelQuery = definePreparedQuery(db =>
+  db
+    .select(channelColumns)
+    .from(channelMembers)
+    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
+    .where(isMembership(sql.placeholder('channelId'), sql.placeholder('userId')))
+    .prepare('get_channel'),
+);
+
 const getUnreadCountQuery = definePreparedQuery(db =>
   db
     .select({unreadCount: sql<number>`coalesce(sum(${unreadCountColumn}), 0)::int`})
@@ -60,11 +69,7 @@ export async function listChannels({db, user}: RequestContext, {cursor, limit}: 
 }
 
 export async function getChannel({db, user}: RequestContext, channelId: string): Promise<Channel> {
-  const [row] = await db
-    .select(channelColumns)
-    .from(channelMembers)
-    .innerJoin(channels, eq(channels.id, channelMembers.channelId))
-    .where(isMembership(channelId, user.id));
+  const [row] = await getChannelQuery(db).execute({channelId, userId: user.id});
   if (!row) {
     throw createNotFoundError('channel', channelId);
   }

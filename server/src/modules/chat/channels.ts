@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {insertRow, insertRowIfAbsent} from '../../db/insertRow.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {channelMembers, channels} from '../../db/schema/chat.ts';
 import {runTransaction} from '../../db/transaction.ts';
@@ -19,9 +20,7 @@ export function createChannel(context: RequestContext, newChannel: NewChannel): 
     const {workspaceId, name} = newChannel;
     const memberIds = [...new Set([user.id, ...newChannel.memberIds])];
     await assertWorkspaceMember(transaction, workspaceId);
-    const channel = getFirstRow(
-      await db.insert(channels).values({orgId: user.orgId, workspaceId, name, lastActivityAt: clock.now()}).returning(),
-    );
+    const channel = await insertRow(db, channels, {orgId: user.orgId, workspaceId, name, lastActivityAt: clock.now()});
     await insertChannelMembers(transaction, channel, memberIds, 'memberIds');
     await recordAuditEntry(transaction, {action: 'creation', targetType: 'channel', targetId: channel.id});
     publishEntityChange(transaction, memberIds, {entityType: 'channel', entityId: channel.id});
@@ -39,16 +38,18 @@ export function openDirectChannel(context: RequestContext, otherUserId: string):
     await assertActiveUsers(transaction, [otherUserId], 'userId');
     const memberIds = [user.id, otherUserId].sort();
     const directKey = memberIds.join(':');
-    const {rowCount} = await db
-      .insert(channels)
-      .values({orgId: user.orgId, kind: 'direct', name: '', directKey, lastActivityAt: clock.now()})
-      .onConflictDoNothing();
-    const {id: channelId} = getFirstRow(await db.select().from(channels).where(eq(channels.directKey, directKey)));
-    const isReplay = rowCount === 0;
-    if (!isReplay) {
-      await db.insert(channelMembers).values(memberIds.map(userId => ({channelId, userId})));
+    const newChannel = await insertRowIfAbsent(db, channels, {
+      orgId: user.orgId,
+      kind: 'direct',
+      name: '',
+      directKey,
+      lastActivityAt: clock.now(),
+    });
+    if (newChannel) {
+      await db.insert(channelMembers).values(memberIds.map(userId => ({channelId: newChannel.id, userId})));
     }
-    return {entity: await getChannel(transaction, channelId), isReplay};
+    const {id} = newChannel ?? getFirstRow(await db.select().from(channels).where(eq(channels.directKey, directKey)));
+    return {entity: await getChannel(transaction, id), isReplay: !newChannel};
   });
 }
 

@@ -1,15 +1,16 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {containsText, isAnyId} from '../../db/queries.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
+import {containsFoldedText, isAnyId} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {channelMembers, type ChannelRow} from '../../db/schema/chat.ts';
 import {workspaceMembers} from '../../db/schema/workspaces.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError, createFieldError} from '../../http/ApiError.ts';
-import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import {decodeCursor, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
-import {assertActiveUsers, userColumns} from '../users/directory.ts';
+import {assertActiveUsers, IS_AFTER_LAST_USER, userColumns} from '../users/directory.ts';
 import type {User} from '../users/schemas.ts';
 import {assertChannelMember, isMembership, lockChannel, type LockedChannel} from './membership.ts';
 import {getChannelCapabilities} from './policy.ts';
@@ -82,24 +83,40 @@ export function removeChannelMember(context: RequestContext, channelId: string, 
   });
 }
 
+const selectChannelMembers = defineFilteredQuery<User>(
+  'select_channel_members',
+  {query: containsFoldedText(users.searchName, sql.placeholder('query')), lastId: IS_AFTER_LAST_USER},
+  (db, condition) =>
+    db
+      .select(userColumns)
+      .from(channelMembers)
+      .innerJoin(users, eq(users.id, channelMembers.userId))
+      // With orgId, the page of a large channel can be read in order from users_name_index.
+      .where(
+        and(
+          eq(channelMembers.channelId, sql.placeholder('channelId')),
+          eq(users.orgId, sql.placeholder('orgId')),
+          condition,
+        ),
+      )
+      .orderBy(users.name, users.id)
+      .limit(sql.placeholder('limit')),
+);
+
 export async function listChannelMembers(
   context: RequestContext,
   channelId: string,
   {query, cursor, limit}: MemberQuery,
 ): Promise<Page<User>> {
   await assertChannelMember(context, channelId);
-  const rows = await context.db
-    .select(userColumns)
-    .from(channelMembers)
-    .innerJoin(users, eq(users.id, channelMembers.userId))
-    .where(
-      and(
-        eq(channelMembers.channelId, channelId),
-        query ? containsText(users.name, query) : undefined,
-        isAfterSortKey([users.name, users.id], 'asc', decodeCursor(nameCursorSchema, cursor)),
-      ),
-    )
-    .orderBy(users.name, users.id)
-    .limit(limit + 1);
+  const [lastName, lastId] = decodeCursor(nameCursorSchema, cursor) ?? [];
+  const rows = await selectChannelMembers(context.db, {
+    channelId,
+    orgId: context.user.orgId,
+    query,
+    lastName,
+    lastId,
+    limit: limit + 1,
+  });
   return toPage(rows, limit, member => [member.name, member.id]);
 }

@@ -1,5 +1,6 @@
-import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, eq, sql, type Placeholder, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {Dependencies, RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {channelMembers, channels, type ChannelRow} from '../../db/schema/chat.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 
@@ -12,13 +13,22 @@ export function isInChannelsOf(channelId: SQLWrapper, userId: string | SQLWrappe
   return sql`${channelId} in (select channel_id from ${channelMembers} where user_id = ${userId})`;
 }
 
-export function isMembership(channelId: string, userId: string): SQL | undefined {
+export function isMembership(channelId: string | Placeholder, userId: string | Placeholder): SQL | undefined {
   return and(eq(channelMembers.channelId, channelId), eq(channelMembers.userId, userId));
 }
 
+const getMembershipQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(channelMembers)
+    .where(isMembership(sql.placeholder('channelId'), sql.placeholder('userId')))
+    .prepare('get_channel_membership'),
+);
+
 /** Throws `not_found` unless the caller is a member. An administrator is no exception. */
 export async function assertChannelMember({db, user}: RequestContext, channelId: string): Promise<void> {
-  if ((await db.$count(channelMembers, isMembership(channelId, user.id))) === 0) {
+  const [membership] = await getMembershipQuery(db).execute({channelId, userId: user.id});
+  if (!membership) {
     throw createNotFoundError('channel', channelId);
   }
 }

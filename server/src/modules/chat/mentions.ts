@@ -1,5 +1,6 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {getFirstRow, isAnyId} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {channels} from '../../db/schema/chat.ts';
@@ -7,10 +8,26 @@ import {createFieldError} from '../../http/ApiError.ts';
 import {notifyUsers} from '../notifications/notifyUsers.ts';
 import type {Message} from './schemas.ts';
 
+const getMentionedUsersQuery = definePreparedQuery(db =>
+  db
+    .select({id: users.id})
+    .from(users)
+    .where(and(isAnyId(users.id, sql.placeholder('mentions')), eq(users.orgId, sql.placeholder('orgId'))))
+    .prepare('list_mentioned_users'),
+);
+
+const getChannelNameQuery = definePreparedQuery(db =>
+  db
+    .select({name: channels.name})
+    .from(channels)
+    .where(eq(channels.id, sql.placeholder('channelId')))
+    .prepare('get_channel_name'),
+);
+
 /** A deactivated user is accepted, because the message may have been queued before the deactivation. */
 export async function assertMentionsInOrganisation({db, user}: RequestContext, mentions: string[]): Promise<void> {
-  const userCount = await db.$count(users, and(isAnyId(users.id, mentions), eq(users.orgId, user.orgId)));
-  if (userCount < mentions.length) {
+  const mentionedUsers = await getMentionedUsersQuery(db).execute({mentions, orgId: user.orgId});
+  if (mentionedUsers.length < mentions.length) {
     throw createFieldError('mentions', 'must name only users of the organisation');
   }
 }
@@ -23,7 +40,7 @@ export async function notifyMentionedUsers(
 ): Promise<void> {
   const userIds = mentions.filter(userId => eligibleUserIds.includes(userId));
   if (userIds.length > 0) {
-    const {name: title} = getFirstRow(await transaction.db.select().from(channels).where(eq(channels.id, channelId)));
+    const {name: title} = getFirstRow(await getChannelNameQuery(transaction.db).execute({channelId}));
     await notifyUsers(transaction, userIds, {reason: 'message_mention', refId, title, channelId, sequence});
   }
 }

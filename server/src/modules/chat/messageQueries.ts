@@ -37,6 +37,14 @@ const getChangesQuery = definePreparedQuery(db =>
     .prepare('list_message_changes'),
 );
 
+const getMessageQuery = definePreparedQuery(db =>
+  db
+    .select(messageColumns)
+    .from(messages)
+    .where(eq(messages.id, sql.placeholder('messageId')))
+    .prepare('get_message'),
+);
+
 function getBeforeSequence({beforeSequence, aroundSequence, limit}: MessageQuery): number {
   return aroundSequence === undefined
     ? (beforeSequence ?? Number.MAX_SAFE_INTEGER)
@@ -78,5 +86,5 @@ export async function listMessages(
 
 /** Loads a message that the caller has just written, without an access check. */
 export async function loadMessage({db}: Dependencies, messageId: string): Promise<Message> {
-  return getFirstRow(await db.select(messageColumns).from(messages).where(eq(messages.id, messageId)));
+  return getFirstRow(await getMessageQuery(db).execute({messageId}));
 }

@@ -1,5 +1,6 @@
 import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AuthenticatedUser, Dependencies} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {isAnyId} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {dashboards, widgets} from '../../db/schema/dashboards.ts';
@@ -27,16 +28,32 @@ export function isInAudience(viewer: Viewer): SQL {
   )`;
 }
 
-/** Sends `metric:update` to the audiences of the dashboards that show each metric. */
-export async function publishMetricUpdates({db, eventPublisher}: Dependencies, metricIds: string[]): Promise<void> {
-  const audiences = await db
+const getMetricAudiencesQuery = definePreparedQuery(db =>
+  db
     .select({metricKey: metrics.key, userIds: sql<string[]>`json_agg(distinct ${users.id})`})
     .from(metrics)
     .innerJoin(widgets, eq(widgets.metricKey, metrics.key))
     .innerJoin(dashboards, and(eq(dashboards.id, widgets.dashboardId), eq(dashboards.orgId, metrics.orgId)))
     .innerJoin(users, and(users.active, isInAudience(users)))
-    .where(isAnyId(metrics.id, metricIds))
-    .groupBy(metrics.key);
+    .where(isAnyId(metrics.id, sql.placeholder('metricIds')))
+    .groupBy(metrics.key)
+    .prepare('list_metric_audiences'),
+);
+
+const getChangeRecipientsQuery = definePreparedQuery(db =>
+  db
+    .select({id: users.id})
+    .from(dashboards)
+    .innerJoin(users, eq(users.orgId, dashboards.orgId))
+    .where(
+      and(eq(dashboards.id, sql.placeholder('dashboardId')), sql`(${users.role} = 'admin' or ${isInAudience(users)})`),
+    )
+    .prepare('list_dashboard_recipients'),
+);
+
+/** Sends `metric:update` to the audiences of the dashboards that show each metric. */
+export async function publishMetricUpdates({db, eventPublisher}: Dependencies, metricIds: string[]): Promise<void> {
+  const audiences = await getMetricAudiencesQuery(db).execute({metricIds});
   for (const {metricKey, userIds} of audiences) {
     eventPublisher.publish(userIds, 'metric:update', {metricKey});
   }
@@ -44,11 +61,7 @@ export async function publishMetricUpdates({db, eventPublisher}: Dependencies, m
 
 /** Tells the dashboard's present audience and the administrators that it changed. */
 export async function publishDashboardChange(dependencies: Dependencies, dashboardId: string): Promise<void> {
-  const recipients = await dependencies.db
-    .select({id: users.id})
-    .from(dashboards)
-    .innerJoin(users, eq(users.orgId, dashboards.orgId))
-    .where(and(eq(dashboards.id, dashboardId), sql`(${users.role} = 'admin' or ${isInAudience(users)})`));
+  const recipients = await getChangeRecipientsQuery(dependencies.db).execute({dashboardId});
   const userIds = recipients.map(recipient => recipient.id);
   publishEntityChange(dependencies, userIds, {entityType: 'dashboard', entityId: dashboardId});
 }

@@ -75,6 +75,28 @@ export function restrictLayout(layout: LayoutChanges, widgetIds: string[]): Layo
   };
 }
 
+const getLayoutQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(dashboardLayouts)
+    .where(
+      and(
+        eq(dashboardLayouts.userId, sql.placeholder('userId')),
+        eq(dashboardLayouts.dashboardId, sql.placeholder('dashboardId')),
+      ),
+    )
+    .prepare('get_dashboard_layout'),
+);
+
+const getWidgetsQuery = definePreparedQuery(db =>
+  db
+    .select()
+    .from(widgets)
+    .where(eq(widgets.dashboardId, sql.placeholder('dashboardId')))
+    .orderBy(widgets.sortIndex)
+    .prepare('list_dashboard_widgets'),
+);
+
 export async function getDashboard(
   context: RequestContext,
   scope: DashboardScope,
@@ -82,13 +104,10 @@ export async function getDashboard(
 ): Promise<Dashboard> {
   const {db, user} = context;
   const summary = await getDashboardSummary(context, scope, dashboardId);
-  const [layout = DEFAULT_LAYOUT] = await db
-    .select()
-    .from(dashboardLayouts)
-    .where(and(eq(dashboardLayouts.userId, user.id), eq(dashboardLayouts.dashboardId, dashboardId)));
+  const [layout = DEFAULT_LAYOUT] = await getLayoutQuery(db).execute({userId: user.id, dashboardId});
   return {
     ...summary,
-    widgets: await db.select().from(widgets).where(eq(widgets.dashboardId, dashboardId)).orderBy(widgets.sortIndex),
+    widgets: await getWidgetsQuery(db).execute({dashboardId}),
     layout: {userId: user.id, dashboardId, ...restrictLayout(layout, summary.widgetIds)},
   };
 }

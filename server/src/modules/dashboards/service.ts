@@ -1,7 +1,7 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {LockStrength} from 'drizzle-orm/pg-core';
 import type {RequestContext} from '../../context.ts';
-import {getFirstRow} from '../../db/queries.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {dashboards, widgets} from '../../db/schema/dashboards.ts';
 import {workspaces} from '../../db/schema/workspaces.ts';
 import {runTransaction} from '../../db/transaction.ts';
@@ -50,7 +50,7 @@ export function createDashboard(context: RequestContext, newDashboard: NewDashbo
   return runTransaction(context, async transaction => {
     await assertOwnWorkspace(transaction, newDashboard.workspaceId);
     const values = {...newDashboard, orgId: context.user.orgId};
-    const {id} = getFirstRow(await transaction.db.insert(dashboards).values(values).returning());
+    const {id} = await insertRow(transaction.db, dashboards, values);
     await recordAuditEntry(transaction, {action: 'creation', targetType: 'dashboard', targetId: id});
     await publishDashboardChange(transaction, id);
     return getDashboard(transaction, 'organisation', id);

@@ -1,5 +1,6 @@
 import {and, count, eq, max} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {dashboards, widgets} from '../../db/schema/dashboards.ts';
 import {runTransaction} from '../../db/transaction.ts';
@@ -51,7 +52,7 @@ export function createWidget(context: RequestContext, dashboardId: string, newWi
       throw new ApiError('conflict', `dashboard ${dashboardId} has reached the limit of ${MAX_WIDGET_COUNT} widgets`);
     }
     const values = {...newWidget, dashboardId, sortIndex: (maxSortIndex ?? -1) + 1};
-    const widget = getFirstRow(await db.insert(widgets).values(values).returning());
+    const widget = await insertRow(db, widgets, values);
     await recordWidgetChange(transaction, widget, 'creation');
     return widget;
   });

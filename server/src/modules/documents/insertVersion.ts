@@ -1,5 +1,5 @@
 import type {RequestContext} from '../../context.ts';
-import {getFirstRow} from '../../db/queries.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {documentVersions, type DocumentRow} from '../../db/schema/documents.ts';
 import type {StoredFile} from '../../storage/fileStorage.ts';
 import {schedulePreview} from '../previews/schedulePreview.ts';
@@ -16,21 +16,18 @@ export async function insertCurrentVersion(
   {fileName, mimeType, storageKey, sizeBytes, sha256}: VersionFile,
   clientId?: string,
 ): Promise<void> {
-  const versions = await transaction.db
-    .insert(documentVersions)
-    .values({
-      documentId: document.id,
-      number: document.currentVersion,
-      clientId,
-      storageKey,
-      sizeBytes,
-      sha256,
-      fileName,
-      mimeType,
-      previewStatus: 'pending',
-      uploadedBy: transaction.user.id,
-      uploadedAt: document.updatedAt,
-    })
-    .returning();
-  await schedulePreview(transaction, getFirstRow(versions), fileName);
+  const version = await insertRow(transaction.db, documentVersions, {
+    documentId: document.id,
+    number: document.currentVersion,
+    clientId,
+    storageKey,
+    sizeBytes,
+    sha256,
+    fileName,
+    mimeType,
+    previewStatus: 'pending',
+    uploadedBy: transaction.user.id,
+    uploadedAt: document.updatedAt,
+  });
+  await schedulePreview(transaction, version, fileName);
 }

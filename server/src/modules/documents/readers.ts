@@ -1,5 +1,6 @@
-import {sql, type SQL} from 'drizzle-orm';
+import {sql, type Placeholder, type SQL} from 'drizzle-orm';
 import type {Dependencies} from '../../context.ts';
+import {definePreparedQuery, type Database} from '../../db/database.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {channelMembers, messages} from '../../db/schema/chat.ts';
 import {documents, permissions} from '../../db/schema/documents.ts';
@@ -8,7 +9,7 @@ import {workspaceMembers} from '../../db/schema/workspaces.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 
 /** Selects `user_id`, `level`, `principal_type` and `principal_id` for each grant and each user whom it covers. */
-export function selectGrantCoverage(documentId: string): SQL {
+export function selectGrantCoverage(documentId: string | Placeholder): SQL {
   return sql`(
     with grants as materialized (
       select level, principal_type, principal_id, case when principal_type <> 'role' then principal_id::uuid end as id
@@ -23,7 +24,7 @@ export function selectGrantCoverage(documentId: string): SQL {
     where principal_type = 'role' and org_id = (select org_id from ${documents} where id = ${documentId}))`;
 }
 
-function selectAttachmentReaders(documentId: string): SQL {
+function selectAttachmentReaders(documentId: Placeholder): SQL {
   return sql`(
     with attachment as (select id, org_id, owner_id from ${documents} where id = ${documentId} and folder_id is null)
     select owner_id as user_id from attachment
@@ -37,18 +38,24 @@ function selectAttachmentReaders(documentId: string): SQL {
     join ${users} on ${users.orgId} = attachment.org_id and (${users.id} = approver_id or role = 'admin'))`;
 }
 
-async function listUserIds({db}: Pick<Dependencies, 'db'>, readers: SQL): Promise<string[]> {
-  const {rows} = await db.execute<{id: string}>(sql`select distinct user_id as id from ${readers} readers`);
-  return rows.map(row => row.id);
+function defineUserIdQuery(name: string, readers: SQL): (db: Database, documentId: string) => Promise<string[]> {
+  const getQuery = definePreparedQuery(db =>
+    db
+      .selectDistinct({id: sql<string>`user_id`})
+      .from(sql`${readers} readers`)
+      .prepare(name),
+  );
+  return async (db, documentId) => (await getQuery(db).execute({documentId})).map(row => row.id);
 }
 
+const DOCUMENT_ID = sql.placeholder('documentId');
+const listGranteeIds = defineUserIdQuery('list_grantee_ids', selectGrantCoverage(DOCUMENT_ID));
+const listAttachmentReaderIds = defineUserIdQuery('list_attachment_reader_ids', selectAttachmentReaders(DOCUMENT_ID));
+
 /** Lists everyone who has a level on the document. An attachment has no grants, so its readers are derived. */
-export async function listDocumentReaderIds(
-  dependencies: Pick<Dependencies, 'db'>,
-  documentId: string,
-): Promise<string[]> {
-  const granteeIds = await listUserIds(dependencies, selectGrantCoverage(documentId));
-  return granteeIds.length > 0 ? granteeIds : listUserIds(dependencies, selectAttachmentReaders(documentId));
+export async function listDocumentReaderIds({db}: Pick<Dependencies, 'db'>, documentId: string): Promise<string[]> {
+  const granteeIds = await listGranteeIds(db, documentId);
+  return granteeIds.length > 0 ? granteeIds : listAttachmentReaderIds(db, documentId);
 }
 
 /** Makes the apps of the document's readers, and of `formerReaderIds`, refetch it. */

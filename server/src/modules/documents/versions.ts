@@ -1,14 +1,16 @@
-import {and, desc, eq, getTableColumns} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, lt, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
 import {getFirstRow} from '../../db/queries.ts';
-import {users} from '../../db/schema/accounts.ts';
 import {documents, documentVersions, type DocumentVersionRow} from '../../db/schema/documents.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
-import {decodeCursor, isAfterSortKey, toPage, type Page, type PageQuery} from '../../http/pagination.ts';
+import {decodeCursor, toPage, type Page, type PageQuery} from '../../http/pagination.ts';
 import type {DownloadableFile} from '../../http/sendFile.ts';
-import {isDocumentReadableBy} from './access.ts';
+import {selectUserName} from '../users/userName.ts';
+import {isDocumentReadableBy, READER_PLACEHOLDERS, toReaderValues} from './access.ts';
 import {recordDocumentAction} from './audit.ts';
 import {insertCurrentVersion} from './insertVersion.ts';
 import {getDocument, lockFiledDocument} from './queries.ts';
@@ -17,24 +19,35 @@ import type {Document, DocumentVersion} from './schemas.ts';
 
 const cursorSchema = z.tuple([z.int32()]);
 
+const selectVersions = defineFilteredQuery<DocumentVersion>(
+  'select_document_versions',
+  {lastNumber: lt(documentVersions.number, sql.placeholder('lastNumber'))},
+  (db, condition) =>
+    db
+      .select({...getTableColumns(documentVersions), uploaderName: selectUserName(documentVersions.uploadedBy)})
+      .from(documentVersions)
+      .where(and(eq(documentVersions.documentId, sql.placeholder('documentId')), condition))
+      .orderBy(desc(documentVersions.number))
+      .limit(sql.placeholder('limit')),
+);
+
+const getReadableVersionQuery = definePreparedQuery(db =>
+  db
+    .select({...getTableColumns(documentVersions), name: documents.name})
+    .from(documentVersions)
+    .innerJoin(documents, eq(documents.id, documentVersions.documentId))
+    .where(and(eq(documentVersions.id, sql.placeholder('versionId')), isDocumentReadableBy(READER_PLACEHOLDERS)))
+    .prepare('get_readable_version'),
+);
+
 export async function listVersions(
   context: RequestContext,
   documentId: string,
   {cursor, limit}: PageQuery,
 ): Promise<Page<DocumentVersion>> {
   await getDocument(context, documentId);
-  const rows = await context.db
-    .select({...getTableColumns(documentVersions), uploaderName: users.name})
-    .from(documentVersions)
-    .innerJoin(users, eq(users.id, documentVersions.uploadedBy))
-    .where(
-      and(
-        eq(documentVersions.documentId, documentId),
-        isAfterSortKey([documentVersions.number], 'desc', decodeCursor(cursorSchema, cursor)),
-      ),
-    )
-    .orderBy(desc(documentVersions.number))
-    .limit(limit + 1);
+  const [lastNumber] = decodeCursor(cursorSchema, cursor) ?? [];
+  const rows = await selectVersions(context.db, {documentId, lastNumber, limit: limit + 1});
   return toPage(rows, limit, version => [version.number]);
 }
 
@@ -42,11 +55,7 @@ export async function getReadableVersion(
   {db, user}: RequestContext,
   versionId: string,
 ): Promise<DocumentVersionRow & {name: string}> {
-  const [version] = await db
-    .select({...getTableColumns(documentVersions), name: documents.name})
-    .from(documentVersions)
-    .innerJoin(documents, eq(documents.id, documentVersions.documentId))
-    .where(and(eq(documentVersions.id, versionId), isDocumentReadableBy(user)));
+  const [version] = await getReadableVersionQuery(db).execute({...toReaderValues(user), versionId});
   if (!version) {
     throw createNotFoundError('version', versionId);
   }

@@ -3,6 +3,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {and, eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
+import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {isAnyId} from '../../db/queries.ts';
 import {channels} from '../../db/schema/chat.ts';
 import {eventAttendees, events} from '../../db/schema/events.ts';
@@ -56,8 +57,7 @@ export async function createEvent(context: RequestContext, newEvent: NewEvent): 
     if (channelId) {
       await assertLinkableChannel(transaction, workspaceId, channelId);
     }
-    const {rowCount} = await transaction.db.insert(events).values(event).onConflictDoNothing();
-    if (rowCount === 0) {
+    if (!(await insertRowIfAbsent(transaction.db, events, event))) {
       throw new ApiError('conflict', `clientId ${id} belongs to another event`);
     }
     await inviteAttendees(transaction, event, memberIds, attendeeIds);

@@ -2,6 +2,7 @@ import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {definePreparedQuery} from '../../db/database.ts';
 import {documents, folders} from '../../db/schema/documents.ts';
+import {getStatement} from '../../db/statements.ts';
 import {createFieldError, createNotFoundError} from '../../http/ApiError.ts';
 import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {selectGrantedLevel} from '../documents/access.ts';
@@ -51,11 +52,16 @@ export async function getFolder(
   folderId: string,
   lockStrength?: 'key share' | 'update',
 ): Promise<Folder> {
-  const query = db
-    .select()
-    .from(folders)
-    .where(and(eq(folders.id, folderId), isInWorkspacesOf(folders.workspaceId, user.id)));
-  const [folder] = await (lockStrength ? query.for(lockStrength) : query);
+  const statementName = `get_folder ${lockStrength ?? 'unlocked'}`;
+  const statement = getStatement(db, statementName, () => {
+    const isVisible = isInWorkspacesOf(folders.workspaceId, sql.placeholder('userId'));
+    const query = db
+      .select()
+      .from(folders)
+      .where(and(eq(folders.id, sql.placeholder('folderId')), isVisible));
+    return (lockStrength ? query.for(lockStrength) : query).prepare(statementName);
+  });
+  const [folder] = await statement.execute({folderId, userId: user.id});
   if (!folder) {
     throw createNotFoundError('folder', folderId);
   }

@@ -1,6 +1,6 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {getFirstRow} from '../../db/queries.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {documents, folders} from '../../db/schema/documents.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
@@ -20,9 +20,9 @@ function changeTree<Result>(
 ): Promise<Result> {
   return runTransaction(context, async transaction => {
     const {workspaceId} = await getFolder(transaction, folderId);
+    const memberIds = await listWorkspaceMemberIds(transaction, workspaceId);
     await lockFolderTree(transaction, workspaceId);
     const result = await applyChange(transaction);
-    const memberIds = await listWorkspaceMemberIds(transaction, workspaceId);
     publishEntityChange(transaction, memberIds, {entityType: 'folder', entityId: folderId});
     return result;
   });
@@ -38,12 +38,8 @@ export function createFolder(context: RequestContext, {parentId, name}: NewFolde
   return changeTree(context, parentId, async transaction => {
     const {workspaceId} = await getFolder(transaction, parentId);
     await assertValidParent(transaction, parentId);
-    const folder = getFirstRow(
-      await transaction.db
-        .insert(folders)
-        .values({workspaceId, parentId, name})
-        .returning()
-        .catch(error => throwNameConflict(error, name, parentId)),
+    const folder = await insertRow(transaction.db, folders, {workspaceId, parentId, name}).catch(error =>
+      throwNameConflict(error, name, parentId),
     );
     await recordAuditEntry(transaction, {action: 'creation', targetType: 'folder', targetId: folder.id});
     return folder;

@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import type {Dependencies} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {getFirstRow, lockKey} from '../../db/queries.ts';
 import {folders} from '../../db/schema/documents.ts';
 import {ApiError, createFieldError} from '../../http/ApiError.ts';
@@ -12,14 +13,22 @@ export function lockFolderTree({db}: Dependencies, workspaceId: string): Promise
   return lockKey(db, `folder-tree:${workspaceId}`);
 }
 
-/** Returns `folderId` and the ids of its ancestors. */
-async function listPathIds({db}: Dependencies, folderId: string): Promise<string[]> {
-  const {rows} = await db.execute<{id: string}>(sql`
+const getPathQuery = definePreparedQuery(db => {
+  const path = sql`(
     with recursive path as (
-      select id, parent_id from ${folders} where id = ${folderId}
+      select id, parent_id from ${folders} where id = ${sql.placeholder('folderId')}
       union all
       select parent.id, parent.parent_id from ${folders} parent join path on parent.id = path.parent_id)
-    select id from path`);
+    select id from path) path`;
+  return db
+    .select({id: sql<string>`id`})
+    .from(path)
+    .prepare('list_folder_path');
+});
+
+/** Returns `folderId` and the ids of its ancestors. */
+async function listPathIds({db}: Dependencies, folderId: string): Promise<string[]> {
+  const rows = await getPathQuery(db).execute({folderId});
   return rows.map(row => row.id);
 }
 

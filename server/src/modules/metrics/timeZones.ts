@@ -1,10 +1,10 @@
 import {eq} from 'drizzle-orm';
-import {DateTime, IANAZone} from 'luxon';
+import {DateTime} from 'luxon';
 import type {Dependencies} from '../../context.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {organisations} from '../../db/schema/accounts.ts';
+import {DAY_MS, getOffsetMs} from '../../plainDates.ts';
 
-const DAY_MS = 86_400_000;
 const OFFSET_WINDOW_MS = 14 * DAY_MS;
 const PLAIN_DATE_LENGTH = 'YYYY-MM-DD'.length;
 const UTC_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
@@ -34,21 +34,14 @@ export async function lockTimeZone({db}: Pick<Dependencies, 'db'>, orgId: string
 
 /** Returns a parser for valid ISO 8601 dates and date-times, which reads those without an offset in `timeZone`. */
 export function createTimeParser(timeZone: string): (isoText: string) => PointTime {
-  const zone = IANAZone.create(timeZone);
-  // An offset lookup is too slow to repeat for each row of an import, so it is cached per window.
-  const offsetsByWindow = new Map<number, number[]>();
-
   function parseLocalTime(isoText: string): Date {
     const localMs = Date.parse(`${isoText}Z`);
+    // The offsets at a window's bounds are cached, so an import needs two look-ups per window instead of one per day.
     const startMs = Math.floor(localMs / OFFSET_WINDOW_MS) * OFFSET_WINDOW_MS;
-    const offsets =
-      offsetsByWindow.get(startMs) ??
-      [startMs - DAY_MS, startMs + OFFSET_WINDOW_MS + DAY_MS].map(ms => zone.offset(ms));
-    offsetsByWindow.set(startMs, offsets);
-    const [startOffsetMinutes = 0, endOffsetMinutes] = offsets;
-    return startOffsetMinutes === endOffsetMinutes
-      ? new Date(localMs - Math.round(startOffsetMinutes * 60_000))
-      : DateTime.fromISO(isoText, {zone}).toJSDate();
+    const offsetMs = getOffsetMs(startMs - DAY_MS, timeZone);
+    return offsetMs === getOffsetMs(startMs + OFFSET_WINDOW_MS + DAY_MS, timeZone)
+      ? new Date(localMs - offsetMs)
+      : DateTime.fromISO(isoText, {zone: timeZone}).toJSDate();
   }
 
   return isoText => {
@@ -64,6 +57,6 @@ export function toLocalTime(
   {ts, plainDate}: {ts: Date; plainDate?: string | null},
   timeZone: string,
 ): {date: string; time: string | null} {
-  const localTime = DateTime.fromJSDate(ts, {zone: timeZone});
-  return {date: plainDate ?? localTime.toFormat('yyyy-MM-dd'), time: plainDate ? null : localTime.toFormat('HH:mm')};
+  const localTime = new Date(ts.getTime() + getOffsetMs(ts.getTime(), timeZone)).toISOString();
+  return {date: plainDate ?? localTime.slice(0, PLAIN_DATE_LENGTH), time: plainDate ? null : localTime.slice(11, 16)};
 }

@@ -1,9 +1,10 @@
 import {and, count, desc, eq, getTableColumns, lte, max, not, sql, type SQL} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {definePreparedQuery} from '../../db/database.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
 import {getFirstRow, isAnyId} from '../../db/queries.ts';
 import {notifications, type NotificationRow} from '../../db/schema/notifications.ts';
-import {decodeCursor, instantCursorSchema, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
+import {decodeCursor, instantCursorSchema, isAfterPlaceholders, toPage, type Page} from '../../http/pagination.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {NOTIFICATION_REASONS} from './reasons.ts';
 import type {Notification, NotificationQuery, NotificationSelection, UnreadSummary} from './schemas.ts';
@@ -14,16 +15,23 @@ const feedColumns = {
   ...getTableColumns(notifications),
   actorName: sql<string>`(select name from users where users.id = notifications.actor_id)`,
 };
-const feedOrder = [desc(notifications.createdAt), desc(notifications.id)];
 
-const getFirstPageQuery = definePreparedQuery(db =>
-  db
-    .select(feedColumns)
-    .from(notifications)
-    .where(eq(notifications.userId, sql.placeholder('userId')))
-    .orderBy(...feedOrder)
-    .limit(sql.placeholder('rowCount'))
-    .prepare('list_notifications'),
+const selectFeedRows = defineFilteredQuery<FeedRow>(
+  'select_notifications',
+  {
+    kind: eq(notifications.kind, sql.placeholder('kind')),
+    isRead: sql`${notifications.read}`,
+    // Not a comparison with a placeholder, which would rule out the partial index.
+    isUnread: not(notifications.read),
+    lastId: isAfterPlaceholders({lastCreatedAt: notifications.createdAt, lastId: notifications.id}, 'desc'),
+  },
+  (db, condition) =>
+    db
+      .select(feedColumns)
+      .from(notifications)
+      .where(and(eq(notifications.userId, sql.placeholder('userId')), condition))
+      .orderBy(desc(notifications.createdAt), desc(notifications.id))
+      .limit(sql.placeholder('limit')),
 );
 
 const getUnreadSummaryQuery = definePreparedQuery(db =>
@@ -38,32 +46,21 @@ export function toNotification(row: FeedRow): Notification {
   return {...row, targetType: NOTIFICATION_REASONS[row.reason].targetType};
 }
 
-function selectFeedRows(
+export async function listNotifications(
   {db, user}: RequestContext,
   {kind, read, cursor, limit}: NotificationQuery,
-): Promise<FeedRow[]> {
-  const filter = and(
-    kind && eq(notifications.kind, kind),
-    read === undefined ? undefined : eq(notifications.read, read),
-    isAfterSortKey([notifications.createdAt, notifications.id], 'desc', decodeCursor(instantCursorSchema, cursor)),
-  );
-  if (!filter) {
-    return getFirstPageQuery(db).execute({userId: user.id, rowCount: limit + 1});
-  }
-  return db
-    .select(feedColumns)
-    .from(notifications)
-    .where(and(eq(notifications.userId, user.id), filter))
-    .orderBy(...feedOrder)
-    .limit(limit + 1);
-}
-
-export async function listNotifications(
-  context: RequestContext,
-  query: NotificationQuery,
 ): Promise<Page<Notification>> {
-  const rows = await selectFeedRows(context, query);
-  return toPage(rows.map(toNotification), query.limit, notification => [notification.createdAt, notification.id]);
+  const [lastCreatedAt, lastId] = decodeCursor(instantCursorSchema, cursor) ?? [];
+  const rows = await selectFeedRows(db, {
+    userId: user.id,
+    kind,
+    isRead: read === true || undefined,
+    isUnread: read === false || undefined,
+    lastCreatedAt,
+    lastId,
+    limit: limit + 1,
+  });
+  return toPage(rows.map(toNotification), limit, notification => [notification.createdAt, notification.id]);
 }
 
 export async function summariseUnreadNotifications({db, user}: RequestContext): Promise<UnreadSummary> {

@@ -6,15 +6,26 @@ import {timeZoneSchema} from '../../http/schemas.ts';
 import type {TimeZoneOption} from './schemas.ts';
 
 const CITY_ZONE_PATTERN = '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/';
+const CACHE_LIFETIME_MS = 15 * 60_000;
+
+let cache: {items: TimeZoneOption[]; expiryTime: number} | undefined;
 
 /** Lists the zones that both PostgreSQL and Node.js know, because both compute dates in the organisation's zone. */
-export async function listTimeZones({db}: Dependencies): Promise<Page<TimeZoneOption>> {
+async function loadTimeZones({db}: Dependencies): Promise<TimeZoneOption[]> {
   const {rows} = await db.execute<TimeZoneOption>(sql`
     select name, (extract(epoch from utc_offset) / 60)::int as "offsetMinutes"
     from pg_timezone_names
     where name = 'UTC' or name ~ ${CITY_ZONE_PATTERN}
     order by name`);
-  return {items: rows.filter(({name}) => timeZoneSchema.safeParse(name).success), nextCursor: null};
+  return rows.filter(({name}) => timeZoneSchema.safeParse(name).success);
+}
+
+/** Cached, because `pg_timezone_names` reads every zone file. The cache expires, because offsets change. */
+export async function listTimeZones(dependencies: Dependencies): Promise<Page<TimeZoneOption>> {
+  if (!cache || cache.expiryTime < performance.now()) {
+    cache = {items: await loadTimeZones(dependencies), expiryTime: performance.now() + CACHE_LIFETIME_MS};
+  }
+  return {items: cache.items, nextCursor: null};
 }
 
 /** Returns PostgreSQL's spelling of `timeZone`. It would misread an offset or abbreviation that Node.js accepts. */

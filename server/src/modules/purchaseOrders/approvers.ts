@@ -1,7 +1,23 @@
-import {and, eq, gte} from 'drizzle-orm';
+import {and, eq, gte, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {createFieldError} from '../../http/ApiError.ts';
+
+const getApproverQuery = definePreparedQuery(db =>
+  db
+    .select({id: users.id})
+    .from(users)
+    .where(
+      and(
+        eq(users.id, sql.placeholder('approverId')),
+        eq(users.orgId, sql.placeholder('orgId')),
+        users.active,
+        gte(users.role, 'manager'),
+      ),
+    )
+    .prepare('get_approver'),
+);
 
 export async function assertEligibleApprover(
   {db, user}: RequestContext,
@@ -11,11 +27,8 @@ export async function assertEligibleApprover(
   if (approverId === requesterId) {
     throw createFieldError('approverId', 'must not be the requester');
   }
-  const approverCount = await db.$count(
-    users,
-    and(eq(users.id, approverId), eq(users.orgId, user.orgId), eq(users.active, true), gte(users.role, 'manager')),
-  );
-  if (approverCount === 0) {
+  const [approver] = await getApproverQuery(db).execute({approverId, orgId: user.orgId});
+  if (!approver) {
     throw createFieldError('approverId', `${approverId} is not an active manager or administrator of the organisation`);
   }
 }

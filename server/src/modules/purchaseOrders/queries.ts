@@ -54,6 +54,20 @@ const selectOrders = defineFilteredQuery(
       .limit(sql.placeholder('limit')),
 );
 
+const getHistoryQuery = definePreparedQuery(db =>
+  db
+    .select({
+      action: purchaseOrderHistory.action,
+      actorName: selectUserName(purchaseOrderHistory.actorId),
+      approverName: selectUserName(purchaseOrderHistory.approverId),
+      at: purchaseOrderHistory.at,
+    })
+    .from(purchaseOrderHistory)
+    .where(eq(purchaseOrderHistory.orderId, sql.placeholder('orderId')))
+    .orderBy(purchaseOrderHistory.id)
+    .prepare('list_order_history'),
+);
+
 export async function listOrders({db, user}: RequestContext, query: OrderQuery): Promise<Page<PurchaseOrder>> {
   const {cursor, limit, ...filter} = query;
   const [lastActivityAt, lastId] = decodeCursor(instantCursorSchema, cursor) ?? [];
@@ -73,16 +87,7 @@ export async function getOrder({db, user}: RequestContext, orderId: string): Pro
   if (!order) {
     throw createNotFoundError('purchase order', orderId);
   }
-  const history = await db
-    .select({
-      action: purchaseOrderHistory.action,
-      actorName: selectUserName(purchaseOrderHistory.actorId),
-      approverName: selectUserName(purchaseOrderHistory.approverId),
-      at: purchaseOrderHistory.at,
-    })
-    .from(purchaseOrderHistory)
-    .where(eq(purchaseOrderHistory.orderId, orderId))
-    .orderBy(purchaseOrderHistory.id);
+  const history = await getHistoryQuery(db).execute({orderId});
   return {...order, capabilities: getOrderCapabilities(user, order), history};
 }
 

@@ -1,12 +1,12 @@
-import {and, eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {users} from '../../db/schema/accounts.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {purchaseOrderHistory, type PurchaseOrderAction, type PurchaseOrderRow} from '../../db/schema/purchaseOrders.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import type {AuditAction} from '../audit/actions.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {notifyUsers} from '../notifications/notifyUsers.ts';
 import type {NotificationReason} from '../notifications/reasons.ts';
+import {listAdministratorIds} from '../users/administrators.ts';
 
 const AUDIT_ACTIONS: Record<PurchaseOrderAction, AuditAction> = {
   requested: 'creation',
@@ -32,17 +32,13 @@ export async function recordOrderAction(
   formerReaderIds: string[] = [],
 ): Promise<void> {
   const {db, user, clock} = transaction;
-  await db.insert(purchaseOrderHistory).values({orderId: id, action, actorId: user.id, approverId, at: clock.now()});
+  await insertRow(db, purchaseOrderHistory, {orderId: id, action, actorId: user.id, approverId, at: clock.now()});
   await recordAuditEntry(transaction, {
     action: AUDIT_ACTIONS[action],
     targetType: 'purchase_order',
     targetId: id,
     details: {status, approverId},
   });
-  const administrators = await db
-    .select({id: users.id})
-    .from(users)
-    .where(and(eq(users.orgId, user.orgId), eq(users.role, 'admin')));
-  const readerIds = [requesterId, approverId, ...formerReaderIds, ...administrators.map(row => row.id)];
+  const readerIds = [requesterId, approverId, ...formerReaderIds, ...(await listAdministratorIds(transaction))];
   publishEntityChange(transaction, readerIds, {entityType: 'purchase_order', entityId: id});
 }

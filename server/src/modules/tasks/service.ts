@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
+import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {tasks, type TaskRow} from '../../db/schema/tasks.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
@@ -40,11 +41,8 @@ export async function createTask(context: RequestContext, {clientId, ...fields}:
   const {isReplay} = await applyTaskChange(context, clientId, async transaction => {
     const memberIds = await listJoinedWorkspaceMemberIds(transaction, task.workspaceId);
     await validateTask(transaction, memberIds, task);
-    const {rowCount} = await transaction.db
-      .insert(tasks)
-      .values({...task, completedAt: task.status === 'done' ? task.createdAt : null})
-      .onConflictDoNothing();
-    if (rowCount === 0) {
+    const completedAt = task.status === 'done' ? task.createdAt : null;
+    if (!(await insertRowIfAbsent(transaction.db, tasks, {...task, completedAt}))) {
       throw new ApiError('conflict', `clientId ${task.id} belongs to another task`);
     }
     await notifyAssignee(transaction, task);

@@ -1,15 +1,21 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 
-/** Lists the active administrators of the caller's organisation. */
-export async function listAdministratorIds({db, user}: RequestContext): Promise<string[]> {
-  const rows = await db
+const getAdministratorsQuery = definePreparedQuery(db =>
+  db
     .select({id: users.id})
     .from(users)
-    .where(and(eq(users.orgId, user.orgId), eq(users.role, 'admin'), eq(users.active, true)));
+    .where(and(eq(users.orgId, sql.placeholder('orgId')), eq(users.role, 'admin'), users.active))
+    .prepare('list_administrators'),
+);
+
+/** Lists the active administrators of the caller's organisation. */
+export async function listAdministratorIds({db, user}: RequestContext): Promise<string[]> {
+  const rows = await getAdministratorsQuery(db).execute({orgId: user.orgId});
   return rows.map(row => row.id);
 }
 

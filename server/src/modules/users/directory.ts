@@ -1,11 +1,12 @@
-import {and, eq, gte, inArray, or, sql, type SQL} from 'drizzle-orm';
+import {and, eq, gte, or, sql} from 'drizzle-orm';
 import type {Dependencies, RequestContext} from '../../context.ts';
 import {definePreparedQuery} from '../../db/database.ts';
-import {containsText, getFirstRow, isAnyId} from '../../db/queries.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
+import {containsFoldedText, getFirstRow, isAnyId} from '../../db/queries.ts';
 import {organisations, users} from '../../db/schema/accounts.ts';
 import {workspaceMembers} from '../../db/schema/workspaces.ts';
 import {createFieldError} from '../../http/ApiError.ts';
-import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import {decodeCursor, isAfterPlaceholders, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {assertWorkspaceMember} from '../workspaces/membership.ts';
 import {hasMinimumRole} from './policy.ts';
 import type {CurrentUser, User, UserQuery} from './schemas.ts';
@@ -20,9 +21,14 @@ export const userColumns = {
   createdAt: users.createdAt,
 };
 
-export function matchesNameOrEmail(query: string | undefined): SQL | undefined {
-  return query ? or(containsText(users.name, query), containsText(users.email, query)) : undefined;
-}
+export const MATCHES_NAME_OR_EMAIL = or(
+  containsFoldedText(users.searchName, sql.placeholder('query')),
+  containsFoldedText(users.email, sql.placeholder('query')),
+);
+
+export const IS_AFTER_LAST_USER = isAfterPlaceholders({lastName: users.name, lastId: users.id}, 'asc');
+
+const IS_ACTIVE_IN_ORGANISATION = and(eq(users.orgId, sql.placeholder('orgId')), users.active);
 
 export async function getCurrentUser({db}: Pick<Dependencies, 'db'>, userId: string): Promise<CurrentUser> {
   const user = getFirstRow(
@@ -46,59 +52,50 @@ export async function getCurrentUser({db}: Pick<Dependencies, 'db'>, userId: str
   };
 }
 
-const getFirstPageQuery = definePreparedQuery(db =>
-  db
-    .select(userColumns)
-    .from(users)
-    .where(and(eq(users.orgId, sql.placeholder('orgId')), eq(users.active, true)))
-    .orderBy(users.name, users.id)
-    .limit(sql.placeholder('limit'))
-    .prepare('list_first_users'),
+const selectActiveUsers = defineFilteredQuery<User>(
+  'select_active_users',
+  {
+    query: MATCHES_NAME_OR_EMAIL,
+    workspaceId: sql`${users.id} in (
+      select user_id from ${workspaceMembers} where workspace_id = ${sql.placeholder('workspaceId')})`,
+    minimumRole: gte(users.role, sql.placeholder('minimumRole')),
+    lastId: IS_AFTER_LAST_USER,
+  },
+  (db, condition) =>
+    db
+      .select(userColumns)
+      .from(users)
+      .where(and(IS_ACTIVE_IN_ORGANISATION, condition))
+      .orderBy(users.name, users.id)
+      .limit(sql.placeholder('limit')),
 );
 
-function selectActiveUsers(
-  {db, user}: RequestContext,
-  {query, workspaceId, minimumRole, cursor, limit}: UserQuery,
-): Promise<User[]> {
-  if (!query && !workspaceId && !minimumRole && cursor === undefined) {
-    return getFirstPageQuery(db).execute({orgId: user.orgId, limit: limit + 1});
-  }
-  const memberIds = workspaceId
-    ? db
-        .select({id: workspaceMembers.userId})
-        .from(workspaceMembers)
-        .where(eq(workspaceMembers.workspaceId, workspaceId))
-    : undefined;
-  return db
-    .select(userColumns)
+const getActiveIdsQuery = definePreparedQuery(db =>
+  db
+    .select({id: users.id})
     .from(users)
-    .where(
-      and(
-        eq(users.orgId, user.orgId),
-        eq(users.active, true),
-        matchesNameOrEmail(query),
-        memberIds && inArray(users.id, memberIds),
-        minimumRole && gte(users.role, minimumRole),
-        isAfterSortKey([users.name, users.id], 'asc', decodeCursor(nameCursorSchema, cursor)),
-      ),
-    )
-    .orderBy(users.name, users.id)
-    .limit(limit + 1);
-}
+    .where(and(isAnyId(users.id, sql.placeholder('userIds')), IS_ACTIVE_IN_ORGANISATION))
+    .prepare('list_active_user_ids'),
+);
 
 export async function listActiveUsers(context: RequestContext, query: UserQuery): Promise<Page<User>> {
   if (query.workspaceId && context.user.role !== 'admin') {
     await assertWorkspaceMember(context, query.workspaceId);
   }
-  return toPage(await selectActiveUsers(context, query), query.limit, row => [row.name, row.id]);
+  const [lastName, lastId] = decodeCursor(nameCursorSchema, query.cursor) ?? [];
+  const rows = await selectActiveUsers(context.db, {
+    ...query,
+    orgId: context.user.orgId,
+    lastName,
+    lastId,
+    limit: query.limit + 1,
+  });
+  return toPage(rows, query.limit, row => [row.name, row.id]);
 }
 
 /** Throws a `validation_failed` on `field` unless every id is an active user of the caller's organisation. */
 export async function assertActiveUsers({db, user}: RequestContext, userIds: string[], field: string): Promise<void> {
-  const rows = await db
-    .select({id: users.id})
-    .from(users)
-    .where(and(isAnyId(users.id, userIds), eq(users.orgId, user.orgId), eq(users.active, true)));
+  const rows = await getActiveIdsQuery(db).execute({userIds, orgId: user.orgId});
   const activeIds = new Set(rows.map(row => row.id));
   const unknownId = userIds.find(userId => !activeIds.has(userId));
   if (unknownId) {

@@ -1,11 +1,12 @@
-import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {defineFilteredQuery} from '../../db/filteredQuery.ts';
 import {folders} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces} from '../../db/schema/workspaces.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
 import {
   decodeCursor,
-  isAfterSortKey,
+  isAfterPlaceholders,
   nameCursorSchema,
   toPage,
   type Page,
@@ -15,31 +16,35 @@ import {isInWorkspacesOf} from './membership.ts';
 import {canManageWorkspace} from './policy.ts';
 import type {Workspace} from './schemas.ts';
 
+const selectWorkspaces = defineFilteredQuery(
+  'select_workspaces',
+  {
+    id: eq(workspaces.id, sql.placeholder('id')),
+    memberId: isInWorkspacesOf(workspaces.id, sql.placeholder('memberId')),
+    lastId: isAfterPlaceholders({lastName: workspaces.name, lastId: workspaces.id}, 'asc'),
+  },
+  (db, condition) =>
+    db
+      .select({
+        workspace: workspaces,
+        rootFolderId: folders.id,
+        memberIds: sql<string[]>`
+          to_json(array(select user_id from ${workspaceMembers} where workspace_id = ${workspaces.id}))`,
+      })
+      .from(workspaces)
+      .innerJoin(folders, and(eq(folders.workspaceId, workspaces.id), isNull(folders.parentId)))
+      .where(and(eq(workspaces.orgId, sql.placeholder('orgId')), condition))
+      .orderBy(workspaces.name, workspaces.id)
+      .limit(sql.placeholder('limit')),
+);
+
 /** Administrators see every workspace, because they manage its members. That gives no access to its content. */
 async function selectVisibleWorkspaces(
   {db, user}: RequestContext,
-  condition: SQL | undefined,
-  limit: number,
+  values: Record<string, unknown>,
 ): Promise<Workspace[]> {
-  const rows = await db
-    .select({
-      workspace: workspaces,
-      rootFolderId: folders.id,
-      memberIds: sql<
-        string[]
-      >`to_json(array(select user_id from ${workspaceMembers} where workspace_id = ${workspaces.id}))`,
-    })
-    .from(workspaces)
-    .innerJoin(folders, and(eq(folders.workspaceId, workspaces.id), isNull(folders.parentId)))
-    .where(
-      and(
-        eq(workspaces.orgId, user.orgId),
-        user.role === 'admin' ? undefined : isInWorkspacesOf(workspaces.id, user.id),
-        condition,
-      ),
-    )
-    .orderBy(workspaces.name, workspaces.id)
-    .limit(limit);
+  const memberId = user.role === 'admin' ? undefined : user.id;
+  const rows = await selectWorkspaces(db, {...values, orgId: user.orgId, memberId});
   return rows.map(({workspace, rootFolderId, memberIds}) => {
     const isMember = memberIds.includes(user.id);
     return {
@@ -53,15 +58,13 @@ async function selectVisibleWorkspaces(
 }
 
 export async function listWorkspaces(context: RequestContext, {cursor, limit}: PageQuery): Promise<Page<Workspace>> {
-  const isAfterCursor = isAfterSortKey([workspaces.name, workspaces.id], 'asc', decodeCursor(nameCursorSchema, cursor));
-  return toPage(await selectVisibleWorkspaces(context, isAfterCursor, limit + 1), limit, workspace => [
-    workspace.name,
-    workspace.id,
-  ]);
+  const [lastName, lastId] = decodeCursor(nameCursorSchema, cursor) ?? [];
+  const rows = await selectVisibleWorkspaces(context, {lastName, lastId, limit: limit + 1});
+  return toPage(rows, limit, workspace => [workspace.name, workspace.id]);
 }
 
 export async function getWorkspace(context: RequestContext, workspaceId: string): Promise<Workspace> {
-  const [workspace] = await selectVisibleWorkspaces(context, eq(workspaces.id, workspaceId), 1);
+  const [workspace] = await selectVisibleWorkspaces(context, {id: workspaceId, limit: 1});
   if (!workspace) {
     throw createNotFoundError('workspace', workspaceId);
   }

@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {getFirstRow} from '../../db/queries.ts';
+import {insertRow} from '../../db/insertRow.ts';
 import {folders} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces} from '../../db/schema/workspaces.ts';
 import {runTransaction} from '../../db/transaction.ts';
@@ -15,9 +15,7 @@ export function createWorkspace(context: RequestContext, newWorkspace: NewWorksp
     const {db, user} = transaction;
     const memberIds = [...new Set([user.id, ...newWorkspace.memberIds])];
     await assertActiveUsers(transaction, memberIds, 'memberIds');
-    const {id: workspaceId} = getFirstRow(
-      await db.insert(workspaces).values({orgId: user.orgId, name: newWorkspace.name}).returning(),
-    );
+    const {id: workspaceId} = await insertRow(db, workspaces, {orgId: user.orgId, name: newWorkspace.name});
     await db.insert(workspaceMembers).values(memberIds.map(userId => ({workspaceId, userId})));
     await db.insert(folders).values({workspaceId, name: 'All files'});
     await recordAuditEntry(transaction, {action: 'creation', targetType: 'workspace', targetId: workspaceId});

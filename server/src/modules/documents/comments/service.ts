@@ -1,5 +1,7 @@
-import {and, desc, eq, getTableColumns, ne, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, ne, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../../context.ts';
+import {defineFilteredQuery} from '../../../db/filteredQuery.ts';
+import {insertRowIfAbsent} from '../../../db/insertRow.ts';
 import {users} from '../../../db/schema/accounts.ts';
 import {documentComments} from '../../../db/schema/documents.ts';
 import {runTransaction} from '../../../db/transaction.ts';
@@ -7,7 +9,7 @@ import {ApiError, createNotFoundError} from '../../../http/ApiError.ts';
 import {
   decodeCursor,
   instantCursorSchema,
-  isAfterSortKey,
+  isAfterPlaceholders,
   toPage,
   type Page,
   type PageQuery,
@@ -15,30 +17,40 @@ import {
 import type {CreateResult} from '../../../http/route.ts';
 import {notifyUsers} from '../../notifications/notifyUsers.ts';
 import type {UserReference} from '../../users/schemas.ts';
+import {selectUserName} from '../../users/userName.ts';
 import {recordDocumentAction} from '../audit.ts';
+import {DELETED_COMMENT_CONTENT} from '../erasure.ts';
 import {getDocument, getFiledDocument} from '../queries.ts';
 import {publishDocumentChange} from '../readers.ts';
 import {filterReaderIds} from '../sharing/effectiveAccess.ts';
-import {DELETED_COMMENT_CONTENT} from '../erasure.ts';
 import type {DocumentComment, NewComment} from './schemas.ts';
 
-function selectComments(
-  {db}: RequestContext,
-  documentId: string,
-  condition: SQL | undefined,
-  limit: number,
-): Promise<DocumentComment[]> {
-  const mentionedUsers = sql<UserReference[]>`to_json(array(
-    select json_build_object('id', id, 'name', name) from ${users} mentioned
-    where mentioned.id = any(${documentComments.mentions})))`;
-  return db
-    .select({...getTableColumns(documentComments), authorName: users.name, mentionedUsers})
-    .from(documentComments)
-    .innerJoin(users, eq(users.id, documentComments.authorId))
-    .where(and(eq(documentComments.documentId, documentId), condition))
-    .orderBy(desc(documentComments.createdAt), desc(documentComments.id))
-    .limit(limit);
-}
+const mentionedUsers = sql<UserReference[]>`case when ${documentComments.mentions} = '{}' then '[]' else to_json(array(
+  select json_build_object('id', id, 'name', name) from ${users} mentioned
+  where mentioned.id = any(${documentComments.mentions}))) end`;
+
+const selectComments = defineFilteredQuery<DocumentComment>(
+  'select_document_comments',
+  {
+    id: eq(documentComments.id, sql.placeholder('id')),
+    clientId: and(
+      eq(documentComments.authorId, sql.placeholder('authorId')),
+      eq(documentComments.clientId, sql.placeholder('clientId')),
+    ),
+    lastId: isAfterPlaceholders({lastCreatedAt: documentComments.createdAt, lastId: documentComments.id}, 'desc'),
+  },
+  (db, condition) =>
+    db
+      .select({
+        ...getTableColumns(documentComments),
+        authorName: selectUserName(documentComments.authorId),
+        mentionedUsers,
+      })
+      .from(documentComments)
+      .where(and(eq(documentComments.documentId, sql.placeholder('documentId')), condition))
+      .orderBy(desc(documentComments.createdAt), desc(documentComments.id))
+      .limit(sql.placeholder('limit')),
+);
 
 export async function listComments(
   context: RequestContext,
@@ -46,9 +58,8 @@ export async function listComments(
   {cursor, limit}: PageQuery,
 ): Promise<Page<DocumentComment>> {
   await getDocument(context, documentId);
-  const sortKey = decodeCursor(instantCursorSchema, cursor);
-  const isAfterCursor = isAfterSortKey([documentComments.createdAt, documentComments.id], 'desc', sortKey);
-  const rows = await selectComments(context, documentId, isAfterCursor, limit + 1);
+  const [lastCreatedAt, lastId] = decodeCursor(instantCursorSchema, cursor) ?? [];
+  const rows = await selectComments(context.db, {documentId, lastCreatedAt, lastId, limit: limit + 1});
   return toPage(rows, limit, comment => [comment.createdAt, comment.id]);
 }
 
@@ -63,16 +74,18 @@ export function createComment(
     const {name} = await getFiledDocument(transaction, documentId, 'canComment');
     // A tagged user may lose access while the comment is queued. That drops the mention, not the comment.
     const mentions = await filterReaderIds(transaction, documentId, newComment.mentions);
-    const {rowCount} = await db
-      .insert(documentComments)
-      .values({documentId, authorId: user.id, clientId, body, mentions, createdAt: clock.now()})
-      .onConflictDoNothing();
-    const hasClientId = and(eq(documentComments.authorId, user.id), eq(documentComments.clientId, clientId));
-    const [comment] = await selectComments(transaction, documentId, hasClientId, 1);
+    const commentKey = {documentId, authorId: user.id, clientId};
+    const newRow = await insertRowIfAbsent(db, documentComments, {
+      ...commentKey,
+      body,
+      mentions,
+      createdAt: clock.now(),
+    });
+    const [comment] = await selectComments(db, {...commentKey, limit: 1});
     if (!comment) {
       throw new ApiError('conflict', `clientId ${clientId} belongs to a comment on another document`);
     }
-    const isReplay = rowCount === 0;
+    const isReplay = !newRow;
     if (!isReplay) {
       await recordDocumentAction(transaction, 'comment', documentId, {commentId: comment.id});
       await notifyUsers(transaction, mentions, {reason: 'comment_mention', refId: documentId, title: name});
@@ -86,7 +99,7 @@ export function deleteComment(context: RequestContext, documentId: string, comme
   return runTransaction(context, async transaction => {
     await getDocument(transaction, documentId);
     const hasId = eq(documentComments.id, commentId);
-    const [comment] = await selectComments(transaction, documentId, hasId, 1);
+    const [comment] = await selectComments(transaction.db, {documentId, id: commentId, limit: 1});
     if (!comment) {
       throw createNotFoundError('comment', commentId);
     }

@@ -1,15 +1,52 @@
-import {and, eq, or, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../../context.ts';
-import {containsText, isAnyId} from '../../../db/queries.ts';
+import {defineFilteredQuery} from '../../../db/filteredQuery.ts';
+import {isAnyId} from '../../../db/queries.ts';
 import {users} from '../../../db/schema/accounts.ts';
 import type {PrincipalType} from '../../../db/schema/documents.ts';
 import type {PermissionLevel} from '../../../db/schema/workspaces.ts';
-import {decodeCursor, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../../http/pagination.ts';
+import {decodeCursor, nameCursorSchema, toPage, type Page} from '../../../http/pagination.ts';
+import {IS_AFTER_LAST_USER, MATCHES_NAME_OR_EMAIL} from '../../users/directory.ts';
 import {getFiledDocument} from '../queries.ts';
 import {selectGrantCoverage} from '../readers.ts';
 import type {DocumentCapabilities} from '../schemas.ts';
 import {selectPrincipalName} from './principals.ts';
 import type {EffectiveAccess, ReaderQuery} from './schemas.ts';
+
+const coverage = selectGrantCoverage(sql.placeholder('documentId'));
+const principalType = sql<PrincipalType>`highest.principal_type`;
+const principalId = sql<string>`highest.principal_id`;
+
+const selectEffectiveAccess = defineFilteredQuery<EffectiveAccess>(
+  'select_effective_access',
+  {query: MATCHES_NAME_OR_EMAIL, lastId: IS_AFTER_LAST_USER},
+  (db, condition) => {
+    const isReader = sql`${users.id} in (select user_id from ${coverage} coverage)`;
+    const pageIds = db
+      .select({id: users.id})
+      .from(users)
+      .where(and(eq(users.orgId, sql.placeholder('orgId')), users.active, isReader, condition))
+      .orderBy(users.name, users.id)
+      .limit(sql.placeholder('limit'));
+    // The page is cut first, so that only its users' grants are ranked.
+    const highestGrants = sql`(
+      select distinct on (user_id) * from ${coverage} coverage where user_id = any(array${pageIds})
+      order by user_id, level desc, principal_type, principal_id) highest`;
+    return db
+      .select({
+        id: users.id,
+        name: users.name,
+        email: users.email,
+        level: sql<PermissionLevel>`highest.level`,
+        principalType,
+        principalId,
+        principalName: selectPrincipalName(principalType, principalId),
+      })
+      .from(users)
+      .innerJoin(highestGrants, eq(users.id, sql`highest.user_id`))
+      .orderBy(users.name, users.id);
+  },
+);
 
 /** Lists the active users who can read the document, by name, for a caller who has `capability`. */
 export async function listEffectiveAccess(
@@ -19,32 +56,16 @@ export async function listEffectiveAccess(
   {query, cursor, limit}: ReaderQuery,
 ): Promise<Page<EffectiveAccess>> {
   await getFiledDocument(context, documentId, capability);
-  const highestGrants = sql`(
-    select distinct on (user_id) * from ${selectGrantCoverage(documentId)} coverage
-    order by user_id, level desc, principal_type, principal_id) highest`;
-  const principalType = sql<PrincipalType>`highest.principal_type`;
-  const principalId = sql<string>`highest.principal_id`;
-  const rows = await context.db
-    .select({
-      id: users.id,
-      name: users.name,
-      email: users.email,
-      level: sql<PermissionLevel>`highest.level`,
-      principalType,
-      principalId,
-      principalName: selectPrincipalName(principalType, principalId),
-    })
-    .from(users)
-    .innerJoin(highestGrants, eq(users.id, sql`highest.user_id`))
-    .where(
-      and(
-        eq(users.active, true),
-        query ? or(containsText(users.name, query), containsText(users.email, query)) : undefined,
-        isAfterSortKey([users.name, users.id], 'asc', decodeCursor(nameCursorSchema, cursor)),
-      ),
-    )
-    .orderBy(users.name, users.id)
-    .limit(limit + 1);
+  const {db, user} = context;
+  const [lastName, lastId] = decodeCursor(nameCursorSchema, cursor) ?? [];
+  const rows = await selectEffectiveAccess(db, {
+    documentId,
+    orgId: user.orgId,
+    query,
+    lastName,
+    lastId,
+    limit: limit + 1,
+  });
   return toPage(rows, limit, row => [row.name, row.id]);
 }
 
