@@ -18,4 +18,7 @@ function PreviewRoot(): ReactElement {
   return <App nativeServices={nativeServices} config={config} />;
 }
 
+// A browser fetches a font at its first use, which fails offline. On a phone the fonts are part of the app.
+document.fonts.forEach(font => font.load());
+
 createRoot(document.getElementById('root')!).render(<PreviewRoot />);

@@ -1,8 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createTestTeam} from '../../test/backend';
-import {renderAppOffline} from '../../test/offline';
+import {getQueryClient, renderAppOffline, waitForPrefetch} from '../../test/offline';
 import {waitForRemoval} from '../../test/planningScreens';
-import {createDevice} from '../../test/renderApp';
+import {createDevice, renderApp} from '../../test/renderApp';
+
+function sendPortalPage({response}) {
+  response.writeHead(200, {'Content-Type': 'text/html'}).end('<html>Accept the terms</html>');
+}
 
 test('the app is online when the server responds on a network that the OS reports as unreachable', async () => {
   const device = await createDevice((await createTestTeam()).member);
@@ -16,7 +20,7 @@ test('the app is online when the server responds on a network that the OS report
 
 test.each([
   ['the server is down', ({response}) => response.destroy()],
-  ['a captive portal answers', ({response}) => response.writeHead(511).end('<html>Accept the terms</html>')],
+  ['a captive portal answers', sendPortalPage],
 ])('the app is offline on a connected network when %s', async (_title, handleRequest) => {
   const device = await createDevice((await createTestTeam()).member);
   device.network.interceptRequests(/./, handleRequest, Infinity);
@@ -27,11 +31,11 @@ test.each([
 });
 
 test("a captive portal's page does not replace cached data", async () => {
-  const device = await renderAppOffline((await createTestTeam()).member);
-  device.network.interceptRequests(/./, ({response}) => response.end('<html>Accept the terms</html>'), Infinity);
-  await device.setAirplaneMode(false);
+  const device = await renderApp((await createTestTeam()).member);
+  await waitForPrefetch(device);
+  device.network.interceptRequests(/./, sendPortalPage, Infinity);
 
-  await device.launchApp();
+  void getQueryClient().invalidateQueries();
 
   await screen.findByText(/^Offline/);
   expect(screen.getByText('Nothing is due')).toBeVisible();

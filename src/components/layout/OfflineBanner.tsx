@@ -8,6 +8,7 @@ import Icon from '../primitives/Icon';
 import Text from '../primitives/Text';
 
 const BANNER_CLASSES = 'flex-row items-center gap-1.5 bg-warning-subtle px-3 py-2';
+const ROUTES_THAT_SHOW_UNSENT_CHANGES = ['Home', 'UnsentChanges'];
 
 interface OfflineBannerProps {
   note?: string;
@@ -29,7 +30,7 @@ export default function OfflineBanner({
       <Text variant="caption" className="flex-1 font-semibold text-warning">{`Offline · ${note}`}</Text>
     </>
   );
-  if (unsentChangeCount === 0 || route.name === 'UnsentChanges') {
+  if (unsentChangeCount === 0 || ROUTES_THAT_SHOW_UNSENT_CHANGES.includes(route.name)) {
     return (
       <View accessible aria-live="polite" className={BANNER_CLASSES}>
         {status}

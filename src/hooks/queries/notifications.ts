@@ -1,17 +1,23 @@
 import {queryOptions, useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import {summariseUnreadNotifications, type Notification} from '../../api/generated';
-import type {PagedQuery} from '../../services/cache/paging';
+import type {DerivedList} from '../../services/cache/paging';
 import {UNREAD_SUMMARY_KEY} from '../../services/notifications/notificationCache';
 import {getNotificationsQueryOptions, type NotificationFilter} from '../../services/notifications/notificationQueries';
 import {useAppServices} from '../useAppServices';
+import {useIsOnline} from '../useIsOnline';
 
 const unreadSummaryQueryOptions = queryOptions({
   queryKey: UNREAD_SUMMARY_KEY,
   queryFn: () => summariseUnreadNotifications(),
 });
 
-export function useNotifications(filter: NotificationFilter): PagedQuery<Notification> {
-  return useInfiniteQuery(getNotificationsQueryOptions(filter));
+/** Offline, `filter` is applied to the cached unfiltered feed. */
+export function useNotifications(filter: NotificationFilter): DerivedList<Notification> {
+  const isOnline = useIsOnline();
+  const feedQuery = useInfiniteQuery(getNotificationsQueryOptions(isOnline ? filter : {}));
+  const matchesFilter = ({kind, read}: Notification): boolean =>
+    kind === (filter.kind ?? kind) && read === (filter.read ?? read);
+  return isOnline ? feedQuery : {...feedQuery, data: feedQuery.data?.filter(matchesFilter)};
 }
 
 export function useUnreadNotificationCount(initialCount = 0): number {

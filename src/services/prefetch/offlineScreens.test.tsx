@@ -29,12 +29,13 @@ describe('offline, without an earlier visit', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
-  test('the notifications are listed', async () => {
+  test('the unread notifications are listed', async () => {
     const team = await createTestTeam();
     await createTestTask(team);
     await renderAppOffline(team.member);
 
     await pressButton('1 notifications');
+    await pressTab('Unread');
 
     expect(await screen.findByText(/^Amara Diallo assigned/)).toBeVisible();
   });

@@ -21,7 +21,7 @@ export default function CountButton({icon, tone, label, count, isLowerBound, onP
       role="button"
       aria-label={`${countLabel} ${label.toLowerCase()}`}
       onPress={() => onPress()}
-      className="flex-1 items-center px-1 py-3 active:opacity-60">
+      className="flex-1 items-center py-3 active:opacity-60">
       <IconDisc icon={icon} tone={tone} />
       <Text variant="sectionTitle">{countLabel}</Text>
       {/* Past this scale "Notifications" no longer fits a third of a small phone. */}

@@ -25,7 +25,7 @@ export default function CountStrip({home, dueTasks}: CountStripProps): ReactElem
   const notificationCount = useUnreadNotificationCount(home.unreadNotificationCount);
 
   return (
-    <Card className="flex-row p-0">
+    <Card className="flex-row px-1.5 py-0">
       <CountButton
         icon="message-text"
         tone="accent"

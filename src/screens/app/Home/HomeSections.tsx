@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Home} from '../../../api/generated';
 import PinnedWidgets from '../../../components/dashboards/PinnedWidgets';
-import Card from '../../../components/primitives/Card';
 import NoWorkspaceState from '../../../components/workspaces/NoWorkspaceState';
 import {useDueTasks} from '../../../hooks/queries/home';
 import {useWorkspaces} from '../../../hooks/queries/workspaces';
@@ -22,29 +21,46 @@ export default function HomeSections({home}: HomeSectionsProps): ReactElement {
   const dueTasks = useDueTasks(home);
   const firstSteps = useFirstSteps(home);
   const hasWorkspace = useWorkspaces().data?.some(workspace => workspace.isMember) ?? true;
-  const firstStepsCard = firstSteps && <FirstStepsCard steps={firstSteps} />;
 
-  return (
-    <View className={isTablet ? 'flex-row items-start gap-3' : 'gap-3'}>
-      <View className={isTablet ? 'flex-1 gap-3' : 'gap-3'}>
-        {!isTablet && firstStepsCard}
-        <CountStrip home={home} dueTasks={dueTasks} />
-        <PinnedWidgets />
-      </View>
-      <View className={isTablet ? 'w-2/5 min-w-[360px] gap-3' : 'gap-3'}>
-        {isTablet && firstStepsCard}
-        {hasWorkspace && (
-          <View>
-            <DueTasksSection dueTasks={dueTasks} />
+  function renderSections(): ReactElement {
+    if (!hasWorkspace) {
+      return (
+        <>
+          <PinnedWidgets />
+          {!firstSteps && <NoWorkspaceState />}
+        </>
+      );
+    }
+    if (isTablet) {
+      return (
+        <View className="flex-row gap-3">
+          <View className="flex-1 gap-3">
+            <PinnedWidgets />
             <NextEventSection home={home} />
           </View>
-        )}
-        {!hasWorkspace && !firstSteps && (
-          <Card>
-            <NoWorkspaceState />
-          </Card>
-        )}
-      </View>
-    </View>
+          <View className="w-2/5 min-w-[360px]">
+            <DueTasksSection dueTasks={dueTasks} />
+          </View>
+        </View>
+      );
+    }
+    return (
+      <>
+        <PinnedWidgets />
+        {/* The touch area of a card's link tab is already the gap below it. */}
+        <View>
+          <DueTasksSection dueTasks={dueTasks} />
+          <NextEventSection home={home} />
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <>
+      {firstSteps && <FirstStepsCard steps={firstSteps} />}
+      <CountStrip home={home} dueTasks={dueTasks} />
+      {renderSections()}
+    </>
   );
 }

@@ -34,7 +34,7 @@ export function useFirstSteps({firstSteps}: Home): FirstStep[] | undefined {
     {
       icon: 'account-group-outline',
       title: 'Create a workspace',
-      caption: "It holds a team's documents, channels and tasks",
+      caption: "For a team's files, channels and tasks",
       isDone: firstSteps.hasWorkspace,
       onPress: () => navigation.navigate('NewWorkspace'),
     },

@@ -32,7 +32,7 @@ async function openRefusedMessage() {
 
 test.each([
   ['the notice on Home', () => pressButton('Unsent changes')],
-  ['the offline banner', () => pressButton(/1 unsent/)],
+  ['the offline banner', () => pressTab('Chat').then(() => pressButton(/1 unsent/))],
   ['Settings', () => openFeature('Settings').then(() => pressButton('Unsent changes'))],
 ])('%s leads to the waiting message', async (_title, openUnsentChanges) => {
   await enqueueMessage();
