@@ -8,6 +8,7 @@ export default function NoDashboardsState(): ReactElement {
   const {canAdminister} = useCurrentUser().capabilities;
   const createAction = {
     label: 'Create your first dashboard',
+    icon: 'plus' as const,
     needsConnection: true,
     onPress: () => navigation.navigate('DashboardEditor', {}),
   };

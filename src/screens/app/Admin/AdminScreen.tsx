@@ -11,8 +11,8 @@ import OrganisationSummaryCard from './OrganisationSummaryCard';
 
 const SSO_CAPTIONS: Record<SsoType, string> = {
   password: 'Off: people use a password',
-  saml: 'On, with SAML',
-  oauth: 'On, with OpenID Connect',
+  saml: 'On, through SAML',
+  oauth: 'On, through OpenID Connect',
 };
 
 function formatAllowListCaption(ipAllowList: string[] | undefined): string {

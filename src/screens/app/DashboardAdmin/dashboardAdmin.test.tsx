@@ -72,7 +72,7 @@ test('a target must be above zero', async () => {
   await pressButton('Revenue');
 
   await fillField('Target', '0');
-  await pressButton('Save widget');
+  await pressButton('Save changes');
 
   expect(await screen.findByText('Enter a number above 0.')).toBeVisible();
 });

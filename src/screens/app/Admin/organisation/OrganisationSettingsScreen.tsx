@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../../components/states/QueryView';
 import {useOrganisation, useTimeZones} from '../../../../hooks/queries/organisation';
 import OrganisationForm from './OrganisationForm';
@@ -8,10 +9,10 @@ export default function OrganisationSettingsScreen(): ReactElement {
   const organisationQuery = useOrganisation();
   const timeZonesQuery = useTimeZones();
   return (
-    <ScreenLayout title="Organisation">
-      <QueryView query={organisationQuery}>
+    <ScreenLayout title="Organisation settings">
+      <QueryView query={organisationQuery} skeleton={<FormSkeleton />}>
         {organisation => (
-          <QueryView query={timeZonesQuery}>
+          <QueryView query={timeZonesQuery} skeleton={<FormSkeleton />}>
             {({items}) => <OrganisationForm organisation={organisation} timeZones={items} />}
           </QueryView>
         )}

@@ -43,7 +43,7 @@ export default function ApiKeysScreen(): ReactElement {
             icon="key-outline"
             title="No API keys yet"
             message="A key lets another system send values to your dashboards."
-            action={{label: 'Create a key', needsConnection: true, onPress: openNameSheet}}
+            action={{label: 'Create a key', icon: 'plus', needsConnection: true, onPress: openNameSheet}}
           />
         }
         renderItem={apiKey => <ApiKeyRow apiKey={apiKey} />}

@@ -76,7 +76,7 @@ export default function DashboardEditorScreen({navigation, route}: RootScreenPro
         />
         <ErrorNotice error={saveDashboard.error} />
         <Button
-          label={dashboardId ? 'Save' : 'Create dashboard'}
+          label={dashboardId ? 'Save changes' : 'Create dashboard'}
           needsConnection
           isLoading={saveDashboard.isPending}
           onPress={handleSubmit(fields => saveDashboard.mutate(fields, {onSuccess: leaveEditor}))}

@@ -35,7 +35,7 @@ export default function WidgetEditorScreen({navigation, route}: RootScreenProps<
         <WidgetFields form={form} />
         <ErrorNotice error={saveWidget.error} messages={{conflict: 'A dashboard can hold at most 60 widgets.'}} />
         <Button
-          label={widget ? 'Save widget' : 'Add widget'}
+          label={widget ? 'Save changes' : 'Add widget'}
           needsConnection
           isLoading={saveWidget.isPending}
           onPress={form.handleSubmit(fields => saveWidget.mutate(toWidgetSettings(fields), {onSuccess: leaveEditor}))}

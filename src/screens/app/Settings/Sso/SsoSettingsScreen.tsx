@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../../components/states/QueryView';
 import {useSsoSettings} from '../../../../hooks/queries/ssoSettings';
 import SsoSettingsForm from './SsoSettingsForm';
@@ -10,7 +11,9 @@ export default function SsoSettingsScreen(): ReactElement {
   const settingsQuery = useSsoSettings();
   return (
     <ScreenLayout title="Single sign-on" subtitle={settingsQuery.data && STATUS_LABELS[settingsQuery.data.ssoType]}>
-      <QueryView query={settingsQuery}>{settings => <SsoSettingsForm settings={settings} />}</QueryView>
+      <QueryView query={settingsQuery} skeleton={<FormSkeleton />}>
+        {settings => <SsoSettingsForm settings={settings} />}
+      </QueryView>
     </ScreenLayout>
   );
 }
