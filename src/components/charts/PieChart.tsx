@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Circle, Path} from 'react-native-svg';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useTheme} from '../../hooks/useTheme';
 import {formatPercentage, formatValue} from '../../utils/metricValues';
 import Text from '../primitives/Text';
@@ -22,6 +23,7 @@ interface PieChartProps {
 /** A tap on a slice shows its value. A negative value has no slice, so the legend gives it in place of a share. */
 export default function PieChart({items, unit, diameter}: PieChartProps): ReactElement {
   const {colors} = useTheme();
+  const isLargeText = useIsLargeText();
   const radius = diameter / 2;
   const getColor = useSeriesColor();
   const [selectedLabel, setSelectedLabel] = useState<string>();
@@ -55,7 +57,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
           </Svg>
         </View>
       </GestureDetector>
-      <View className="min-w-40 flex-1 gap-2">
+      <View className={isLargeText ? 'w-full gap-2' : 'min-w-40 flex-1 gap-2'}>
         {slices.map((slice, index) => {
           const valueLabel = formatValue(slice.value, unit);
           const shareLabel = formatPercentage(slice.end - slice.start);

@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {RangeName, Widget} from '../../api/generated';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useMeasuredSize} from '../charts/useMeasuredSize';
 import {distributeRows, groupIntoRows} from './arrangeWidgets';
 import LiveWidget from './LiveWidget';
 
 const MIN_COLUMN_WIDTH = 330;
 const MAX_COLUMN_COUNT = 3;
-// Above this, a figure no longer fits half a column.
-const MAX_PAIRED_FONT_SCALE = 1.4;
 
 interface WidgetGridProps {
   widgets: Widget[];
@@ -17,7 +16,7 @@ interface WidgetGridProps {
 
 export default function WidgetGrid({widgets, range}: WidgetGridProps): ReactElement {
   const {width, onLayout} = useMeasuredSize();
-  const rows = groupIntoRows(widgets, useWindowDimensions().fontScale > MAX_PAIRED_FONT_SCALE ? 1 : 2);
+  const rows = groupIntoRows(widgets, useIsLargeText() ? 1 : 2);
   const columnCount = Math.max(1, Math.min(Math.floor(width / MIN_COLUMN_WIDTH), MAX_COLUMN_COUNT, rows.length));
   return (
     <View onLayout={onLayout} className="flex-row items-start gap-3">

@@ -25,9 +25,9 @@ interface SignInLayoutProps {
 
 export default function SignInLayout({icon, title, message, onBack, children}: SignInLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_FULL_PANEL;
+  const isCompact = isKeyboardVisible || height < MIN_HEIGHT_FOR_FULL_PANEL * fontScale;
   return (
     <View className="flex-1 bg-backdrop">
       <View className="bg-brand" style={{height: insets.top}} />

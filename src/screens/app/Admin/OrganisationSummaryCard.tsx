@@ -31,9 +31,9 @@ export default function OrganisationSummaryCard({counts}: OrganisationSummaryCar
       </View>
       <CountRow
         counts={[
-          {label: 'People', count: counts?.activeUserCount},
-          {label: 'Have signed in', count: counts?.signedInUserCount},
-          {label: 'Devices', count: counts?.activeDeviceCount},
+          {singular: 'Person', plural: 'People', count: counts?.activeUserCount},
+          {singular: 'Has signed in', plural: 'Have signed in', count: counts?.signedInUserCount},
+          {singular: 'Device', plural: 'Devices', count: counts?.activeDeviceCount},
         ]}
       />
     </Card>

@@ -3,7 +3,6 @@ import type {DeletionRequest} from '../../../api/generated';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import RowGroup from '../../../components/primitives/RowGroup';
-import StatusChip from '../../../components/primitives/StatusChip';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import SignOutSheet from '../../../components/sheets/SignOutSheet';
 import {useDeletionRequest, useRequestDataDeletion} from '../../../hooks/queries/account';
@@ -39,7 +38,7 @@ export default function AccountGroup(): ReactElement {
         title="Request data deletion"
         caption={DELETION_CAPTIONS[deletionStatus]}
         leading={<IconDisc icon="account-remove-outline" tone="danger" />}
-        trailing={isPending && <StatusChip label="Pending" tone="warning" />}
+        status={isPending && {label: 'Pending', tone: 'warning'}}
         needsConnection={!isPending}
         onPress={isPending ? undefined : confirmDeletionRequest}
       />

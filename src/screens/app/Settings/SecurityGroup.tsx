@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import RowGroup from '../../../components/primitives/RowGroup';
-import StatusChip from '../../../components/primitives/StatusChip';
 import {useAccount} from '../../../hooks/queries/account';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import BiometricUnlockRow from './BiometricUnlockRow';
@@ -19,7 +18,7 @@ export default function SecurityGroup(): ReactElement {
         title="Authenticator app"
         caption="Sign-in codes without e-mail"
         leading={<IconDisc icon="shield-key-outline" tone="success" />}
-        trailing={hasAuthenticator && <StatusChip label="On" tone="success" />}
+        status={hasAuthenticator && {label: 'On', tone: 'success'}}
         hasChevron
         onPress={() => navigation.navigate('Authenticator')}
       />

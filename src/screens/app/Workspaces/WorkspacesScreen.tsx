@@ -4,7 +4,6 @@ import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
-import StatusChip from '../../../components/primitives/StatusChip';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import NoWorkspaceState from '../../../components/workspaces/NoWorkspaceState';
@@ -42,7 +41,7 @@ export default function WorkspacesScreen({navigation}: RootScreenProps<'Workspac
               title={name}
               caption={joinCaption(formatCount(memberIds.length, 'member'), !isMember && 'You are not a member')}
               leading={<IconDisc icon="account-group-outline" tone={isMember ? 'accent' : 'neutral'} />}
-              trailing={id === currentWorkspace?.id && <StatusChip label="Current" tone="success" />}
+              status={id === currentWorkspace?.id && {label: 'Current', tone: 'success'}}
               hasChevron
               isSelected={id === selectedId}
               onPress={() => openDetail(id)}

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import Button from '../../../../components/primitives/Button';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
@@ -19,10 +18,8 @@ export default function CallerAddressCard({callerIp, ranges, onChange}: CallerAd
         title={callerIp}
         caption="Your address right now"
         leading={<IconDisc icon="crosshairs-gps" />}
-        accessory={
-          !ranges.includes(callerRange) && (
-            <Button variant="link" label="Add to list" onPress={() => onChange([...ranges, callerRange])} />
-          )
+        link={
+          !ranges.includes(callerRange) && {label: 'Add to list', onPress: () => onChange([...ranges, callerRange])}
         }
       />
     </RowGroup>

@@ -4,7 +4,6 @@ import IconButton from '../../../../components/primitives/IconButton';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import TextPromptSheet from '../../../../components/sheets/TextPromptSheet';
 import {openSheet} from '../../../../stores/useSheetStore';
 import {describeIpRange, toCidr, validateIpRange} from './ipRanges';
@@ -46,7 +45,7 @@ export default function IpRangeList({ranges, saveError, onChange}: IpRangeListPr
           title={range}
           caption={describeIpRange(range)}
           leading={<IconDisc icon="ip-network-outline" tone="success" />}
-          trailing={hasFieldError(saveError, `ipAllowList.${index}`) && <StatusChip label="Not valid" tone="danger" />}
+          status={hasFieldError(saveError, `ipAllowList.${index}`) && {label: 'Not valid', tone: 'danger'}}
           accessory={
             <IconButton
               icon="close"

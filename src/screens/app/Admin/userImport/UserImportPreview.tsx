@@ -5,7 +5,6 @@ import Button from '../../../../components/primitives/Button';
 import Card from '../../../../components/primitives/Card';
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import Text from '../../../../components/primitives/Text';
 import {formatCount} from '../../../../utils/text';
 import CountRow from '../CountRow';
@@ -31,9 +30,9 @@ export default function UserImportPreview({preview, isImporting, onImport}: User
         {importedCount > 0 && (
           <CountRow
             counts={[
-              {label: 'Members', count: importedCountByRole.member},
-              {label: 'Managers', count: importedCountByRole.manager},
-              {label: 'Administrators', count: importedCountByRole.admin},
+              {singular: 'Member', plural: 'Members', count: importedCountByRole.member},
+              {singular: 'Manager', plural: 'Managers', count: importedCountByRole.manager},
+              {singular: 'Administrator', plural: 'Administrators', count: importedCountByRole.admin},
             ]}
           />
         )}
@@ -59,7 +58,7 @@ export default function UserImportPreview({preview, isImporting, onImport}: User
               title={name}
               caption={email}
               leading={<Avatar name={name} />}
-              trailing={<StatusChip {...getRoleChip(role)} />}
+              status={getRoleChip(role)}
             />
           ))}
         </RowGroup>

@@ -43,9 +43,7 @@ export default function UserImportReview({file, onChangeFile}: UserImportReviewP
           title={file.name}
           caption={formatFileSize(file.sizeBytes)}
           leading={<IconDisc icon="file-delimited-outline" tone="success" isSquare />}
-          accessory={
-            <Button variant="link" label="Change file" isDisabled={importUsers.isPending} onPress={onChangeFile} />
-          }
+          link={{label: 'Change file', isDisabled: importUsers.isPending, onPress: onChangeFile}}
         />
       </RowGroup>
       <CsvErrorList error={previewQuery.error ?? importUsers.error} />

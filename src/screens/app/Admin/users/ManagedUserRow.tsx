@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import type {ManagedUser} from '../../../../api/generated';
 import Avatar from '../../../../components/primitives/Avatar';
 import ListRow from '../../../../components/primitives/ListRow';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import {getRoleChip, getUserStatusChip} from './userChips';
 
 interface ManagedUserRowProps {
@@ -17,7 +16,7 @@ export default function ManagedUserRow({user, isSelected, onPress}: ManagedUserR
       title={user.name}
       caption={user.email}
       leading={<Avatar name={user.name} />}
-      trailing={<StatusChip {...(getUserStatusChip(user) ?? getRoleChip(user.role))} />}
+      status={getUserStatusChip(user) ?? getRoleChip(user.role)}
       isSelected={isSelected}
       onPress={onPress}
     />

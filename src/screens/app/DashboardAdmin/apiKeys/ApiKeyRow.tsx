@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import type {ApiKey} from '../../../../api/generated';
-import Button from '../../../../components/primitives/Button';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useRevokeApiKey} from '../../../../hooks/queries/metrics';
 import {openSheet} from '../../../../stores/useSheetStore';
@@ -41,10 +39,8 @@ export default function ApiKeyRow({
         lastUsedAt ? `Used ${formatAge(lastUsedAt, Date.now())}` : 'Never used',
       )}
       leading={<IconDisc icon="key-outline" tone={revokedAt ? 'neutral' : 'warning'} />}
-      trailing={revokedAt !== null && <StatusChip label="Revoked" tone="neutral" />}
-      accessory={
-        revokedAt === null && <Button variant="link" label="Revoke" needsConnection onPress={confirmRevocation} />
-      }
+      status={revokedAt !== null && {label: 'Revoked', tone: 'neutral'}}
+      link={revokedAt === null && {label: 'Revoke', needsConnection: true, onPress: confirmRevocation}}
     />
   );
 }

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
-import Button from '../../../../components/primitives/Button';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
@@ -27,7 +26,7 @@ export default function MetricImportScreen({navigation, route}: RootScreenProps<
                 title={file.name}
                 caption={formatFileSize(file.sizeBytes)}
                 leading={<IconDisc icon="file-delimited-outline" tone="success" isSquare />}
-                accessory={<Button variant="link" label="Change file" onPress={pickFile} />}
+                link={{label: 'Change file', onPress: pickFile}}
               />
             </RowGroup>
             <MetricField metricKey={metricKey} onPick={setPickedKey} />

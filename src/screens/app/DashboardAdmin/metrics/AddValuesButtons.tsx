@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import Button from '../../../../components/primitives/Button';
+import ButtonRow from '../../../../components/primitives/ButtonRow';
 
 interface AddValuesButtonsProps {
   metricKey?: string;
@@ -10,22 +10,20 @@ interface AddValuesButtonsProps {
 export default function AddValuesButtons({metricKey}: AddValuesButtonsProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className="flex-row gap-3">
+    <ButtonRow>
       <Button
-        className="flex-1"
         icon="plus"
         label="Add a value"
         needsConnection
         onPress={() => navigation.navigate('NewMetricPoint', {metricKey})}
       />
       <Button
-        className="flex-1"
         variant="secondary"
         icon="file-upload-outline"
         label="Import CSV"
         needsConnection
         onPress={() => navigation.navigate('MetricImport', {metricKey})}
       />
-    </View>
+    </ButtonRow>
   );
 }

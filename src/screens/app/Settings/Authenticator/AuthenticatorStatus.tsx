@@ -4,7 +4,6 @@ import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import Notice from '../../../../components/primitives/Notice';
 import RowGroup from '../../../../components/primitives/RowGroup';
-import StatusChip from '../../../../components/primitives/StatusChip';
 import TextPromptSheet from '../../../../components/sheets/TextPromptSheet';
 import {useRemoveAuthenticator, useReplaceRecoveryCodes} from '../../../../hooks/queries/account';
 import {openSheet} from '../../../../stores/useSheetStore';
@@ -60,12 +59,10 @@ export default function AuthenticatorStatus({
           title="Get new recovery codes"
           caption="The old ones stop working"
           leading={<IconDisc icon="key-outline" />}
-          trailing={
-            <StatusChip
-              label={`${recoveryCodeCount} left`}
-              tone={recoveryCodeCount > LOW_RECOVERY_CODE_COUNT ? 'neutral' : 'warning'}
-            />
-          }
+          status={{
+            label: `${recoveryCodeCount} left`,
+            tone: recoveryCodeCount > LOW_RECOVERY_CODE_COUNT ? 'neutral' : 'warning',
+          }}
           needsConnection
           onPress={confirmReplacement}
         />
