@@ -26,3 +26,7 @@ export function useTitledOutboxEntries(): TitledOutboxEntry[] {
 export function useUnsentChangeCount(): number {
   return useOutboxStore(state => state.entries.filter(hasTitle).length);
 }
+
+export function useOutboxEntry(clientId: string): OutboxEntry | undefined {
+  return useOutboxStore(state => state.entries.find(entry => entry.clientId === clientId));
+}

@@ -8,10 +8,16 @@ import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
 
 interface DiscardChangeSheetProps {
   entry: OutboxEntry;
+  /** What the sheet calls the entry. */
+  noun?: 'change' | 'message' | 'comment' | 'upload';
   onDiscarded?: () => void;
 }
 
-export default function DiscardChangeSheet({entry, onDiscarded}: DiscardChangeSheetProps): ReactElement {
+export default function DiscardChangeSheet({
+  entry,
+  noun = 'change',
+  onDiscarded,
+}: DiscardChangeSheetProps): ReactElement {
   const {outbox} = useAppServices();
   const entries = useOutboxStore(state => state.entries);
   // A message's queued attachment has no use without it.
@@ -25,9 +31,10 @@ export default function DiscardChangeSheet({entry, onDiscarded}: DiscardChangeSh
     <ConfirmActionSheet
       icon="trash-can-outline"
       isDestructive
-      title="Discard this change?"
-      message="It will not be sent, and it cannot be brought back."
-      confirmLabel="Discard change"
+      title={`Discard this ${noun}?`}
+      message="It will not be sent. This can't be undone."
+      cancelLabel="Keep it"
+      confirmLabel={`Discard ${noun}`}
       onConfirm={() => {
         outbox.discardEntry(discardedId);
         onDiscarded?.();

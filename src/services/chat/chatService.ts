@@ -15,8 +15,6 @@ import {addMessageToThreads, trimClosedThread} from './threadCache';
 export interface ChatService extends SessionService {
   /** If `attachmentDocId` is the `clientId` of a queued upload, the message waits for that upload. */
   enqueueMessage(channel: Channel, content: Omit<MessagePayload, 'channelId'>): void;
-  /** Discards an unsent message together with its queued upload. */
-  discardMessage(message: Message): void;
   markChannelRead(readPosition: ReadPosition): void;
   /** Puts a message from the server into its thread and the channel list. */
   storeMessage(message: Message): void;
@@ -59,13 +57,6 @@ export function createChatService({nativeServices, queryClient, realtime, outbox
         dependencyId: content.attachmentDocId ?? undefined,
         payload: {...content, channelId: channel.id},
       });
-    },
-
-    discardMessage({clientId, attachmentDocId}) {
-      outbox.discardEntry(clientId);
-      if (attachmentDocId) {
-        outbox.discardEntry(attachmentDocId);
-      }
     },
 
     markChannelRead(readPosition) {

@@ -183,8 +183,9 @@ test('Retry sends a message that failed three times', async () => {
 
 test('Discard removes a failed message', async () => {
   await renderFailedMessage();
-
   await pressButton('Discard');
+
+  await pressButton('Discard message');
 
   expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
 });

@@ -105,8 +105,8 @@ test('a deleted message leaves a placeholder', async () => {
   await renderThreadWithMessage('member', 'Wrong channel');
   await openMessageActions('Wrong channel');
 
+  await pressButton('Delete');
   await pressButton('Delete message');
-  await pressButton(/^Delete$/);
 
   expect(await screen.findByText('This message was deleted')).toBeOnTheScreen();
 });
@@ -117,7 +117,7 @@ test('an existing document can be attached', async () => {
   await renderThread(member);
 
   await pressButton('Attach');
-  await pressButton('Document in Portico');
+  await pressButton('Choose from Documents');
   await pressButton('plan.txt');
   await pressButton('Send');
 

@@ -39,12 +39,12 @@ export function useAttachmentChoice({workspaceId}: Channel): AttachmentChoice {
   function openAttachmentPicker(): void {
     openSheet(
       <FileSourceSheet
-        title="Attach"
+        title="Add an attachment"
         onPick={setAttachment}
         otherActions={[
           {
             icon: 'folder-outline',
-            label: 'Document in Portico',
+            label: 'Choose from Documents',
             caption: 'Only people who already have access can open it',
             onPress: () => openSheet(<DocumentPickerSheet workspaceId={workspaceId} onPick={setAttachment} />),
           },

@@ -14,8 +14,8 @@ export default function DeleteMessageSheet({messageId}: DeleteMessageSheetProps)
       isDestructive
       needsConnection
       title="Delete this message?"
-      message="It will be removed for everyone. This cannot be undone."
-      confirmLabel="Delete"
+      message="It will be removed for everyone. This can't be undone."
+      confirmLabel="Delete message"
       onConfirm={() => deleteMessage.mutateAsync(messageId)}
     />
   );

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import type {Message} from '../../../../api/generated';
+import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
-import {useAppServices} from '../../../../hooks/useAppServices';
 import {useCopyText} from '../../../../hooks/useCopyText';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
+import {useOutboxEntry} from '../../../../hooks/useOutboxEntries';
 import {summariseMessage} from '../../../../services/chat/channelCache';
 import {startEdit, startReply} from '../../../../stores/useDraftStore';
 import {openSheet} from '../../../../stores/useSheetStore';
@@ -17,7 +18,7 @@ interface MessageActionsSheetProps {
 }
 
 export default function MessageActionsSheet({message}: MessageActionsSheetProps): ReactElement {
-  const {chat} = useAppServices();
+  const entry = useOutboxEntry(message.clientId);
   const copyText = useCopyText();
   const {channelId, sequence, body} = message;
   const isSent = message.status === 'sent';
@@ -37,16 +38,16 @@ export default function MessageActionsSheet({message}: MessageActionsSheetProps)
         canChange && {icon: 'pencil-outline', label: 'Edit', needsConnection: true, onPress: beginEdit},
         canChange && {
           icon: 'trash-can-outline',
-          label: 'Delete message',
+          label: 'Delete',
           isDestructive: true,
           needsConnection: true,
           onPress: () => openSheet(<DeleteMessageSheet messageId={message.id} />),
         },
-        !isSent && {
+        entry !== undefined && {
           icon: 'trash-can-outline',
           label: 'Discard',
           isDestructive: true,
-          onPress: () => chat.discardMessage(message),
+          onPress: () => openSheet(<DiscardChangeSheet entry={entry} noun="message" />),
         },
       ]}
     />

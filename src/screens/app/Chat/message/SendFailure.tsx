@@ -5,8 +5,10 @@ import type {Message} from '../../../../api/generated';
 import Button from '../../../../components/primitives/Button';
 import Icon from '../../../../components/primitives/Icon';
 import Text from '../../../../components/primitives/Text';
+import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import {useAppServices} from '../../../../hooks/useAppServices';
-import {useOutboxStore} from '../../../../stores/useOutboxStore';
+import {useOutboxEntry} from '../../../../hooks/useOutboxEntries';
+import {openSheet} from '../../../../stores/useSheetStore';
 
 const FAILURE_MESSAGES = {...ERROR_MESSAGES, not_found: 'The conversation or the attachment is no longer available.'};
 
@@ -15,14 +17,14 @@ interface SendFailureProps {
 }
 
 export default function SendFailure({message}: SendFailureProps): ReactElement {
-  const {outbox, chat} = useAppServices();
+  const {outbox} = useAppServices();
   const {clientId} = message;
-  const errorCode = useOutboxStore(state => state.entries.find(entry => entry.clientId === clientId)?.errorCode);
+  const entry = useOutboxEntry(clientId);
   return (
     <View className="-mb-2">
-      {errorCode && (
+      {entry?.errorCode && (
         <Text variant="caption" className="text-foreground/75">
-          {FAILURE_MESSAGES[errorCode]}
+          {FAILURE_MESSAGES[entry.errorCode]}
         </Text>
       )}
       <View className="-mr-3 flex-row flex-wrap items-center">
@@ -32,7 +34,11 @@ export default function SendFailure({message}: SendFailureProps): ReactElement {
             Not sent
           </Text>
         </View>
-        <Button variant="link" label="Discard" onPress={() => chat.discardMessage(message)} />
+        <Button
+          variant="link"
+          label="Discard"
+          onPress={() => entry && openSheet(<DiscardChangeSheet entry={entry} noun="message" />)}
+        />
         <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />
       </View>
     </View>

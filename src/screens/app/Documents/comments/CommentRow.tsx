@@ -6,6 +6,7 @@ import Avatar from '../../../../components/primitives/Avatar';
 import Button from '../../../../components/primitives/Button';
 import IconButton from '../../../../components/primitives/IconButton';
 import Text from '../../../../components/primitives/Text';
+import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useDeleteComment, type ListedComment} from '../../../../hooks/queries/documentComments';
 import {useAppServices} from '../../../../hooks/useAppServices';
@@ -27,15 +28,19 @@ export default function CommentRow({comment}: CommentRowProps): ReactElement {
 
   function confirmDeletion(): void {
     openSheet(
-      <ConfirmActionSheet
-        icon="comment-remove-outline"
-        isDestructive
-        needsConnection={!outboxEntry}
-        title="Delete this comment?"
-        message="Its text cannot be brought back."
-        confirmLabel="Delete"
-        onConfirm={() => (outboxEntry ? outbox.discardEntry(clientId) : deleteComment.mutateAsync(id))}
-      />,
+      outboxEntry ? (
+        <DiscardChangeSheet entry={outboxEntry} noun="comment" />
+      ) : (
+        <ConfirmActionSheet
+          icon="trash-can-outline"
+          isDestructive
+          needsConnection
+          title="Delete this comment?"
+          message="It will be removed for everyone. This can't be undone."
+          confirmLabel="Delete comment"
+          onConfirm={() => deleteComment.mutateAsync(id)}
+        />
+      ),
     );
   }
 

@@ -5,10 +5,11 @@ import IconButton from '../../../../components/primitives/IconButton';
 import ListRow from '../../../../components/primitives/ListRow';
 import ProgressBar from '../../../../components/primitives/ProgressBar';
 import Text from '../../../../components/primitives/Text';
-import {useAppServices} from '../../../../hooks/useAppServices';
+import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
 import type {UploadPayload} from '../../../../services/documents/uploads';
 import type {OutboxEntry} from '../../../../stores/useOutboxStore';
+import {openSheet} from '../../../../stores/useSheetStore';
 import {useUploadProgressStore} from '../../../../stores/useUploadProgressStore';
 import UploadFailure from './UploadFailure';
 
@@ -17,7 +18,6 @@ interface UploadRowProps {
 }
 
 export default function UploadRow({entry}: UploadRowProps): ReactElement {
-  const {outbox} = useAppServices();
   const {clientId} = entry;
   const {name} = entry.payload.fields;
   const fraction = useUploadProgressStore(state => state[clientId]);
@@ -27,7 +27,11 @@ export default function UploadRow({entry}: UploadRowProps): ReactElement {
       title={name}
       leading={<FileTypeDisc name={name} />}
       accessory={
-        <IconButton icon="close" label={`Cancel upload of ${name}`} onPress={() => outbox.discardEntry(clientId)} />
+        <IconButton
+          icon="close"
+          label={`Cancel upload of ${name}`}
+          onPress={() => openSheet(<DiscardChangeSheet entry={entry} noun="upload" />)}
+        />
       }>
       {entry.status === 'failed' ? (
         <UploadFailure entry={entry} />

@@ -179,8 +179,9 @@ describe('an upload in progress', () => {
   test('can be cancelled, which leaves no file', async () => {
     const {device, transferSpy} = await startUpload();
     await screen.findByText('Uploading 62%');
-
     await pressButton('Cancel upload of Plan.txt');
+
+    await pressButton('Discard upload');
 
     expect(transferSpy.mock.calls[0][0].signal.aborted).toBe(true);
     await waitFor(() => expect(device.files.size).toBe(0));
