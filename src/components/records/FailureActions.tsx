@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import Button from '../primitives/Button';
+import ButtonRow from '../primitives/ButtonRow';
 import Notice from '../primitives/Notice';
 import {getRefusalReason} from './refusalReasons';
 import {useAppServices} from '../../hooks/useAppServices';
@@ -21,10 +21,10 @@ export default function FailureActions({
   return (
     <>
       <Notice tone="danger" icon="alert-circle-outline" message={message} />
-      <View className="flex-row gap-3">
-        <Button className="flex-1" variant="secondary" label="Discard" onPress={onDiscard} />
-        <Button className="flex-1" icon="refresh" label="Retry" onPress={() => outbox.retryEntry(entry.clientId)} />
-      </View>
+      <ButtonRow>
+        <Button variant="secondary" label="Discard" onPress={onDiscard} />
+        <Button icon="refresh" label="Retry" onPress={() => outbox.retryEntry(entry.clientId)} />
+      </ButtonRow>
     </>
   );
 }

@@ -4,6 +4,7 @@ import ActionSheet from 'react-native-actions-sheet';
 import {FORM_MAX_WIDTH} from '../../config/theme';
 import {SheetContext} from '../../hooks/useCloseSheet';
 import {useTheme} from '../../hooks/useTheme';
+import ButtonRow from '../primitives/ButtonRow';
 import Text from '../primitives/Text';
 import SheetScrollView from './SheetScrollView';
 
@@ -13,7 +14,7 @@ interface BottomSheetProps {
   title?: string;
   /** Set when `children` scroll by themselves. The sheet then has a fixed height and is not dragged. */
   hasList?: boolean;
-  /** Buttons with `className="flex-1"`. They stay visible above the keyboard. */
+  /** Buttons, which stay visible above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -81,7 +82,7 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
             <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
           </SheetScrollView>
         )}
-        {footer && <View className="flex-row gap-3 px-4 pb-4 pt-2">{footer}</View>}
+        {footer && <ButtonRow className="px-4 pb-4 pt-2">{footer}</ButtonRow>}
       </ActionSheet>
     </View>
   );

@@ -56,7 +56,7 @@ export default function ConfirmActionSheet({
         {!(children && isKeyboardVisible) && (
           <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={70} />
         )}
-        <Text role="heading" variant="sectionTitle" className="mt-2 text-center">
+        <Text role="heading" variant="sectionTitle" numberOfLines={4} className="mt-2 text-center">
           {title}
         </Text>
         <Text className="text-center text-foreground-muted">{message}</Text>

@@ -67,8 +67,8 @@ export default function ListFilterSheet<Filter>({
       hasList
       footer={
         <>
-          <Button className="flex-1" variant="secondary" label="Reset" onPress={() => applyFilter(defaultFilter)} />
-          <Button className="flex-1" label="Apply" onPress={() => applyFilter(draftFilter)} />
+          <Button variant="secondary" label="Reset" onPress={() => applyFilter(defaultFilter)} />
+          <Button label="Apply" onPress={() => applyFilter(draftFilter)} />
         </>
       }>
       <View className="flex-1 flex-row border-y border-divider">

@@ -39,7 +39,6 @@ export default function MultiUserPickerSheet({
       hasList
       footer={
         <Button
-          className="flex-1"
           label={users.length > 0 ? `${confirmLabel} (${users.length})` : confirmLabel}
           isDisabled={isChoiceEmpty}
           onPress={confirmChoice}

@@ -10,8 +10,8 @@ interface SheetButtonsProps extends ButtonProps {
 export default function SheetButtons({cancelLabel = 'Cancel', ...mainButtonProps}: SheetButtonsProps): ReactElement {
   return (
     <>
-      <Button className="flex-1" variant="secondary" label={cancelLabel} onPress={useCloseSheet()} />
-      <Button className="flex-1" {...mainButtonProps} />
+      <Button variant="secondary" label={cancelLabel} onPress={useCloseSheet()} />
+      <Button {...mainButtonProps} />
     </>
   );
 }

@@ -62,7 +62,7 @@ export default function ApprovalsScreen({navigation, route}: RootScreenProps<'Ap
         }>
         <View className="px-3 pt-3">
           <SegmentedControl
-            segments={VIEW_SEGMENTS}
+            segments={VIEW_SEGMENTS.filter(({value}) => canDecideOrders || value !== 'to_approve' || value === segment)}
             value={segment}
             onChange={newView => navigation.setParams({view: newView})}
           />

@@ -5,7 +5,7 @@ import OrderDetail from './OrderDetail';
 
 export default function OrderScreen({navigation, route}: RootScreenProps<'PurchaseOrder'>): ReactElement {
   return (
-    <ScreenLayout title="Purchase order">
+    <ScreenLayout isNarrow title="Purchase order">
       <OrderDetail orderId={route.params.orderId} onClose={navigation.goBack} />
     </ScreenLayout>
   );

@@ -34,6 +34,12 @@ test('the More sheet counts the orders to approve', async () => {
   expect(await screen.findByRole('button', {name: 'Approvals, 1 waiting'})).toBeOnTheScreen();
 });
 
+test('a member is offered no "To approve" list', async () => {
+  await openApprovals('member');
+
+  expect(screen.queryByRole('tab', {name: 'To approve'})).toBeNull();
+});
+
 describe('deciding', () => {
   test('a rejection with a blank comment is blocked', async () => {
     const {device} = await openApprovals('manager');

@@ -7,6 +7,7 @@ import IconButton from '../../../components/primitives/IconButton';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import EmptyState from '../../../components/states/EmptyState';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
+import {useCurrentWorkspace} from '../../../hooks/queries/workspaces';
 import {useIsTablet} from '../../../hooks/useIsTablet';
 import type {RootScreenProps} from '../../../types/navigation';
 import {toPlainDate} from '../../../utils/dates';
@@ -23,6 +24,7 @@ const VIEW_SEGMENTS = [
 
 export default function CalendarScreen({navigation, route}: RootScreenProps<'Calendar'>): ReactElement {
   const isTablet = useIsTablet();
+  const hasWorkspace = useCurrentWorkspace() !== undefined;
   const [view, setView] = useState<'month' | 'agenda'>('month');
   const [selectedTarget, setSelectedTarget] = useState<CalendarTarget>();
   const today = toPlainDate(new Date());
@@ -61,6 +63,7 @@ export default function CalendarScreen({navigation, route}: RootScreenProps<'Cal
     <ScreenLayout
       title="Calendar"
       actions={
+        hasWorkspace &&
         view === 'month' && (
           <IconButton
             icon="calendar-today"

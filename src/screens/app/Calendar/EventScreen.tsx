@@ -8,7 +8,7 @@ export default function EventScreen({navigation, route}: RootScreenProps<'Event'
   const [openedAt] = useState(() => startOfHour(new Date()).toISOString());
   const {eventId, occurrenceStart = openedAt} = route.params;
   return (
-    <ScreenLayout title="Event">
+    <ScreenLayout isNarrow title="Event">
       <EventDetail eventId={eventId} occurrenceStart={occurrenceStart} onClose={navigation.goBack} />
     </ScreenLayout>
   );

@@ -50,7 +50,7 @@ export default function MonthGrid({selectedDate, days, onSelectDate}: MonthGridP
   }
 
   return (
-    <Card className="rounded-3xl px-1 py-2">
+    <Card className="rounded-3xl px-0 py-2">
       <View className="flex-row items-center">
         <IconButton icon="chevron-left" label="Previous month" color="foreground" onPress={() => changeMonth(-1)} />
         <Text role="heading" aria-live="polite" variant="sectionTitle" className="flex-1 text-center">

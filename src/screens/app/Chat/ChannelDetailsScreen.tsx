@@ -13,7 +13,7 @@ export default function ChannelDetailsScreen({route, navigation}: RootScreenProp
   const {channelId} = route.params;
   const membersQuery = useChannelMembers(channelId);
   return (
-    <ScreenLayout title="Channel details">
+    <ScreenLayout isNarrow title="Channel details">
       <ChannelView channelId={channelId}>
         {channel => (
           <QueryList

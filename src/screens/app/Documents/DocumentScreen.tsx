@@ -18,6 +18,7 @@ export default function DocumentScreen({route, navigation}: RootScreenProps<'Doc
   const {baseName, extension} = splitDocumentName(document?.name ?? 'Document');
   return (
     <ScreenLayout
+      isNarrow
       title={baseName}
       subtitle={joinCaption(extension.slice(1).toUpperCase(), folder?.parentId ? folder.name : workspace?.name)}
       actions={document && <DocumentMenuButton document={document} color="on-brand" onDeleted={navigation.goBack} />}>

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {NotificationKind} from '../../../api/generated';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import IconButton from '../../../components/primitives/IconButton';
@@ -7,6 +6,7 @@ import IconDisc from '../../../components/primitives/IconDisc';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import OptionPickerSheet, {type PickerOption} from '../../../components/sheets/OptionPickerSheet';
 import EmptyState from '../../../components/states/EmptyState';
+import NoFilterMatchesState from '../../../components/states/NoFilterMatchesState';
 import QueryList from '../../../components/states/QueryList';
 import {
   useMarkAllNotificationsRead,
@@ -42,11 +42,12 @@ export default function NotificationsScreen(): ReactElement {
   const markAllRead = useMarkAllNotificationsRead();
 
   function openKindPicker(): void {
-    openSheet(<OptionPickerSheet title="Show" options={KIND_OPTIONS} value={kindChoice} onPick={setKindChoice} />);
+    openSheet(<OptionPickerSheet title="Filter" options={KIND_OPTIONS} value={kindChoice} onPick={setKindChoice} />);
   }
 
   return (
     <ScreenLayout
+      isNarrow
       title="Notifications"
       subtitle={kind && KIND_STYLES[kind].label}
       actions={
@@ -67,25 +68,27 @@ export default function NotificationsScreen(): ReactElement {
           />
         </>
       }>
-      <View className="w-full max-w-3xl flex-1 self-center">
-        <QueryList
-          query={notificationsQuery}
-          header={
-            <>
-              <PermissionBanner />
-              <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
-            </>
-          }
-          emptyState={
+      <QueryList
+        query={notificationsQuery}
+        header={
+          <>
+            <PermissionBanner />
+            <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
+          </>
+        }
+        emptyState={
+          kind ? (
+            <NoFilterMatchesState onClearFilter={() => setKindChoice('all')} />
+          ) : (
             <EmptyState
               icon="bell-check-outline"
               title={status === 'unread' ? 'You are all caught up' : 'No notifications yet'}
               message="Mentions, tasks, approvals, shared documents and events appear here."
             />
-          }
-          renderItem={notification => <NotificationRow notification={notification} />}
-        />
-      </View>
+          )
+        }
+        renderItem={notification => <NotificationRow notification={notification} />}
+      />
     </ScreenLayout>
   );
 }

@@ -27,7 +27,7 @@ export default function PreviewMenuButton({document, version}: FileSelection): R
           document.capabilities.canShare && {
             icon: 'export-variant',
             label: 'Send a copy',
-            caption: 'Through another app on this device',
+            caption: 'Through another app. This is recorded in its activity',
             needsConnection: true,
             onPress: () => sendCopy.mutate({document, version}),
           },

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import EmptyState from '../../../components/states/EmptyState';
+import NoFilterMatchesState from '../../../components/states/NoFilterMatchesState';
 import type {TaskScope} from '../../../types/navigation/tasks';
 
 const SCOPE_MESSAGES: Record<TaskScope, string> = {
@@ -18,14 +19,7 @@ interface NoTasksStateProps {
 export default function NoTasksState({scope, isFiltered, onClearFilter}: NoTasksStateProps): ReactElement {
   const navigation = useNavigation();
   if (isFiltered) {
-    return (
-      <EmptyState
-        icon="filter-variant"
-        title="No tasks match"
-        message="Nothing here fits the filter."
-        action={{label: 'Clear filter', onPress: onClearFilter}}
-      />
-    );
+    return <NoFilterMatchesState onClearFilter={onClearFilter} />;
   }
   return (
     <EmptyState

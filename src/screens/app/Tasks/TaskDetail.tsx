@@ -41,7 +41,7 @@ function listTaskFields({assigneeName, creatorName, dueDate, createdAt, complete
 
 export default function TaskDetail({taskId, onClose}: TaskDetailProps): ReactElement {
   const navigation = useNavigation();
-  const {tasks} = useAppServices();
+  const {tasks, nativeServices} = useAppServices();
   const taskQuery = useTask(taskId);
   const entries = useUnsentChanges(TASK_RECORD_TYPE, taskId);
   const workspaces = useJoinedWorkspaces();
@@ -57,6 +57,7 @@ export default function TaskDetail({taskId, onClose}: TaskDetailProps): ReactEle
         confirmLabel="Delete task"
         onConfirm={() => {
           tasks.deleteTask(task);
+          nativeServices.toast.showMessage('Task deleted');
           onClose();
         }}
       />,

@@ -5,7 +5,7 @@ import TaskDetail from './TaskDetail';
 
 export default function TaskScreen({navigation, route}: RootScreenProps<'Task'>): ReactElement {
   return (
-    <ScreenLayout title="Task">
+    <ScreenLayout isNarrow title="Task">
       <TaskDetail taskId={route.params.taskId} onClose={navigation.goBack} />
     </ScreenLayout>
   );

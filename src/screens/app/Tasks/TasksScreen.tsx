@@ -50,13 +50,15 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
     <ScreenLayout
       title="Tasks"
       actions={
-        <IconButton
-          icon="filter-variant"
-          label="Filter tasks"
-          color="on-brand"
-          hasDot={isFiltered}
-          onPress={openFilterSheet}
-        />
+        workspaces.length > 0 && (
+          <IconButton
+            icon="filter-variant"
+            label="Filter tasks"
+            color="on-brand"
+            hasDot={isFiltered}
+            onPress={openFilterSheet}
+          />
+        )
       }>
       <CurrentWorkspaceView>
         {() => (

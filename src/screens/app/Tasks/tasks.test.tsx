@@ -52,7 +52,7 @@ test('the due filter hides a later task', async () => {
   await pressControl('radio', 'Next 7 days');
   await pressButton('Apply');
 
-  expect(await screen.findByText('No tasks match')).toBeVisible();
+  expect(await screen.findByText('No matches')).toBeVisible();
 });
 
 test('the editor shows each error beside its field', async () => {

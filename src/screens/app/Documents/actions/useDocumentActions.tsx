@@ -35,7 +35,7 @@ export function useDocumentActions(document: Document, onDeleted?: () => void): 
       title="Rename document"
       label="Name"
       icon="file-outline"
-      submitLabel="Save"
+      submitLabel="Rename"
       initialValue={name}
       rule={createDocumentNameRule(name)}
       errorMessages={ERROR_MESSAGES}
@@ -58,7 +58,7 @@ export function useDocumentActions(document: Document, onDeleted?: () => void): 
       isDestructive
       needsConnection
       title={`Delete ${name}?`}
-      message="It is removed for everyone, with all its versions. An administrator can restore it for 30 days."
+      message="It will be removed for everyone, with all its versions. An administrator can restore it for 30 days."
       confirmLabel="Delete document"
       onConfirm={() => deleteDocument.mutateAsync(id).then(() => onDeleted?.())}
     />

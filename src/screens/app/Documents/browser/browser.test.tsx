@@ -90,7 +90,7 @@ test('a renamed document keeps its extension', async () => {
   await pressButton('Actions for Plan.txt');
   await pressButton('Rename');
   await fillField('Name', 'Roadmap');
-  await pressButton('Save');
+  await pressButton('Rename');
 
   expect(await screen.findByText('Roadmap.txt')).toBeVisible();
 });

@@ -44,7 +44,6 @@ export default function CommentSheet({document}: CommentSheetProps): ReactElemen
     <BottomSheet
       footer={
         <Button
-          className="flex-1"
           label="Post comment"
           isDisabled={text.trim() === '' || errorMessage !== undefined}
           onPress={postComment}

@@ -20,7 +20,7 @@ export default function FolderMenuSheet({folder}: FolderMenuSheetProps): ReactEl
   const renameSheet = (
     <FolderNameSheet
       title="Rename folder"
-      submitLabel="Save"
+      submitLabel="Rename"
       initialValue={folder.name}
       onSubmit={name => renameFolder.mutateAsync({name})}
     />
@@ -38,7 +38,7 @@ export default function FolderMenuSheet({folder}: FolderMenuSheetProps): ReactEl
   );
   const deleteSheet = (
     <ConfirmActionSheet
-      icon="folder-remove-outline"
+      icon="trash-can-outline"
       isDestructive
       needsConnection
       title={`Delete ${folder.name}?`}
