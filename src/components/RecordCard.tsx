@@ -54,7 +54,9 @@ export default function RecordCard({
       </View>
       <View className="flex-row flex-wrap gap-y-3">
         {fields.map(({icon, label, value, isAccented}) => (
-          <View key={label} className={mergeClasses('flex-row gap-2 pr-1', isLargeText ? 'w-full' : 'w-1/2')}>
+          <View
+            key={label}
+            className={mergeClasses('flex-row gap-2 pr-1', isLargeText ? 'w-full items-center' : 'w-1/2')}>
             <Icon name={icon} size={16} />
             <View className="flex-1">
               <Text variant="caption">{label}</Text>

@@ -24,7 +24,7 @@ export default function PreviewCard({document}: PreviewCardProps): ReactElement 
   const openPreview = (): void => navigation.navigate('Preview', {documentId: id});
   return (
     <Card className="p-0">
-      <View className="min-h-60 overflow-hidden rounded-xl">
+      <View className="min-h-60 overflow-hidden rounded-xl border border-divider">
         {isLargePdf && !isOnDevice ? (
           <EmptyState
             icon="file-eye-outline"

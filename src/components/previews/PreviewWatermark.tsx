@@ -26,6 +26,7 @@ export default function PreviewWatermark({size}: PreviewWatermarkProps): ReactEl
         <Text
           key={index}
           variant={variant}
+          allowFontScaling={false}
           className="text-center text-control-outline opacity-30"
           style={{transform: [{rotate: '-30deg'}]}}>
           {email}

@@ -13,6 +13,8 @@ const CONTENT_CLASSES = 'min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5'
 export interface ListRowProps {
   /** An element must render inline text. */
   title: string | ReactElement;
+  /** Lifts the line limit, for a title that is a sentence or has no screen of its own. */
+  isTitleUnabridged?: boolean;
   caption?: string;
   /** An `IconDisc` or an `Avatar`. */
   leading?: ReactNode;
@@ -38,6 +40,7 @@ export interface ListRowProps {
 
 export default function ListRow({
   title,
+  isTitleUnabridged,
   caption,
   leading,
   status,
@@ -55,6 +58,7 @@ export default function ListRow({
 }: ListRowProps): ReactElement {
   const isConnectionMissing = useIsConnectionMissing(needsConnection);
   const isLargeText = useIsLargeText();
+  const maxTitleLineCount = isLargeText ? 4 : 2;
   const isInactive = isDisabled || isConnectionMissing;
   const visibleCaption = isConnectionMissing ? NEEDS_CONNECTION_LABEL : caption;
   const contentClasses = mergeClasses(
@@ -68,7 +72,7 @@ export default function ListRow({
       <View className="flex-1">
         <Text
           variant="rowTitle"
-          numberOfLines={isLargeText ? 4 : 2}
+          numberOfLines={isTitleUnabridged ? undefined : maxTitleLineCount}
           className={isInactive ? 'text-foreground-muted' : undefined}>
           {title}
         </Text>

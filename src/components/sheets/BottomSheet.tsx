@@ -9,6 +9,8 @@ import Text from '../primitives/Text';
 import SheetScrollView from './SheetScrollView';
 
 const LIST_HEIGHT_RATIO = 0.7;
+// The title does not scroll, so at full scale it would leave little room above the keyboard.
+const MAX_TITLE_FONT_SCALE = 1.6;
 
 interface BottomSheetProps {
   title?: string;
@@ -69,7 +71,12 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
           backgroundColor: colors.surface,
         }}>
         {title && (
-          <Text role="heading" variant="sectionTitle" numberOfLines={2} className="px-4 pt-2">
+          <Text
+            role="heading"
+            variant="sectionTitle"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            className="px-4 pt-2">
             {title}
           </Text>
         )}

@@ -1,6 +1,7 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {mergeClasses} from '../../utils/mergeClasses';
 import Button from '../primitives/Button';
 import ChoiceRow from '../primitives/ChoiceRow';
@@ -53,6 +54,7 @@ export default function ListFilterSheet<Filter>({
   onApply,
 }: ListFilterSheetProps<Filter>): ReactElement {
   const closeSheet = useCloseSheet();
+  const isLargeText = useIsLargeText();
   const [draftFilter, setDraftFilter] = useState(filter);
   const [groupIndex, setGroupIndex] = useState(0);
 
@@ -71,8 +73,10 @@ export default function ListFilterSheet<Filter>({
           <Button label="Apply" onPress={() => applyFilter(draftFilter)} />
         </>
       }>
-      <View className="flex-1 flex-row border-y border-divider">
-        <View role="tablist" className="w-1/3 bg-surface-muted">
+      <View className={mergeClasses('flex-1 border-y border-divider', !isLargeText && 'flex-row')}>
+        <View
+          role="tablist"
+          className={mergeClasses('bg-surface-muted', isLargeText ? 'flex-row flex-wrap' : 'min-w-[33%]')}>
           {groups.map((group, index) => (
             <Pressable
               key={group.label}
@@ -81,6 +85,7 @@ export default function ListFilterSheet<Filter>({
               onPress={() => setGroupIndex(index)}
               className={mergeClasses(
                 'min-h-14 flex-row items-center gap-2 border-l-4 px-3 active:opacity-60',
+                isLargeText && 'grow',
                 index === groupIndex ? 'border-selection bg-surface' : 'border-surface-muted bg-surface-muted',
               )}>
               <Text variant="rowTitle" className={mergeClasses('shrink', index === groupIndex && 'text-accent')}>

@@ -35,7 +35,7 @@ export default function PdfViewer({path, onExpand, onUnreadable}: ViewerProps): 
     : undefined;
   return (
     <ViewerFrame className="bg-backdrop" indicator={indicator} onExpand={onExpand}>
-      <View className={onExpand ? 'flex-1 px-10 pt-3' : 'flex-1'}>
+      <View className={onExpand ? 'w-full max-w-md flex-1 self-center px-10 pt-3' : 'flex-1'}>
         <PdfView
           path={path}
           password={password}

@@ -35,6 +35,7 @@ export default function OrderHistory({history}: OrderHistoryProps): ReactElement
         <ListRow
           key={index}
           title={describeEntry(entry)}
+          isTitleUnabridged
           caption={formatDayAndTime(entry.at)}
           leading={<IconDisc {...ACTION_DISCS[entry.action]} />}
         />

@@ -5,6 +5,7 @@ import type {Channel} from '../../../api/generated';
 import CountBadge from '../../../components/primitives/CountBadge';
 import Text from '../../../components/primitives/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useOutboxEntries} from '../../../hooks/useOutboxEntries';
 import {MESSAGE_KIND} from '../../../services/chat/outboxKinds';
 import {useDraftStore} from '../../../stores/useDraftStore';
@@ -53,6 +54,7 @@ function useChannelPreview(channel: Channel): {text: string; className?: string}
 export default function ChannelRow({channel, isSelected, onPress}: ChannelRowProps): ReactElement {
   const {name, unreadCount, lastActivityAt} = channel;
   const preview = useChannelPreview(channel);
+  const isLargeText = useIsLargeText();
   const hasUnread = unreadCount > 0;
   const activityLabel = isToday(lastActivityAt) ? formatTime(lastActivityAt) : formatDay(lastActivityAt);
   return (
@@ -66,8 +68,11 @@ export default function ChannelRow({channel, isSelected, onPress}: ChannelRowPro
       )}>
       <ChannelAvatar channel={channel} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="rowTitle" numberOfLines={1} className={mergeClasses('flex-1', hasUnread && 'font-bold')}>
+        <View className={isLargeText ? 'gap-0.5' : 'flex-row items-center justify-between gap-2'}>
+          <Text
+            variant="rowTitle"
+            numberOfLines={isLargeText ? 2 : 1}
+            className={mergeClasses('shrink', hasUnread && 'font-bold')}>
             {name}
           </Text>
           <Text variant="caption" className={hasUnread ? 'font-semibold text-accent' : undefined}>

@@ -67,7 +67,12 @@ export default function ChannelSettings({channel, onLeft}: ChannelSettingsProps)
 
   return (
     <RowGroup>
-      <ListRow title={channel.name} caption={workspace?.name} leading={<ChannelAvatar channel={channel} size={36} />} />
+      <ListRow
+        title={channel.name}
+        isTitleUnabridged
+        caption={workspace?.name}
+        leading={<ChannelAvatar channel={channel} size={36} />}
+      />
       {canManage && (
         <ListRow
           title="Rename channel"

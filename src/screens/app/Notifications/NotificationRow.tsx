@@ -36,6 +36,7 @@ export default function NotificationRow({notification}: NotificationRowProps): R
   return (
     <ListRow
       title={title}
+      isTitleUnabridged
       leading={<IconDisc icon={icon} tone={read ? 'neutral' : tone} />}
       onPress={openNotification}
       accessory={

@@ -2,6 +2,7 @@ import {set as setDateParts} from 'date-fns/set';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import DateTimeField from '../../../../components/forms/DateTimeField';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {MIN_EVENT_DATE} from './eventRules';
 
 interface EventTimeFieldProps {
@@ -24,9 +25,10 @@ export default function EventTimeField({
   errorMessage,
   onChange,
 }: EventTimeFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row flex-wrap gap-3">
-      <View className="grow-[3] basis-48">
+      <View className={isLargeText ? 'w-full' : 'grow-[3] basis-48'}>
         <DateTimeField
           mode="date"
           label={`${label} date`}

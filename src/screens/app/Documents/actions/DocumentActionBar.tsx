@@ -5,19 +5,24 @@ import Card from '../../../../components/primitives/Card';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import Text from '../../../../components/primitives/Text';
 import type {MenuAction} from '../../../../components/sheets/ActionMenuSheet';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {NEEDS_CONNECTION_LABEL, useIsConnectionMissing} from '../../../../hooks/useIsOnline';
 import {mergeClasses} from '../../../../utils/mergeClasses';
 import {useDocumentActions} from './useDocumentActions';
 
 function ActionButton({icon, label, onPress, isDestructive, needsConnection}: MenuAction): ReactElement {
   const isConnectionMissing = useIsConnectionMissing(needsConnection);
+  const isLargeText = useIsLargeText();
   const tone = isDestructive ? 'danger' : 'accent';
   return (
     <Pressable
       role="button"
       disabled={isConnectionMissing}
       onPress={() => onPress()}
-      className="min-w-[25%] grow items-center px-1 py-1.5 active:opacity-60">
+      className={mergeClasses(
+        'grow items-center px-1 py-1.5 active:opacity-60',
+        isLargeText ? 'w-1/2' : 'min-w-[25%]',
+      )}>
       <IconDisc icon={icon} tone={isConnectionMissing ? 'neutral' : tone} />
       <Text variant="caption" className={mergeClasses('mt-1 font-semibold', !isConnectionMissing && 'text-foreground')}>
         {label}

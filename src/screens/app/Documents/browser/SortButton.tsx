@@ -4,6 +4,7 @@ import {DocumentSort} from '../../../../api/generated';
 import Icon from '../../../../components/primitives/Icon';
 import Text from '../../../../components/primitives/Text';
 import OptionPickerSheet from '../../../../components/sheets/OptionPickerSheet';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {openSheet} from '../../../../stores/useSheetStore';
 
 const SORT_LABELS: Record<DocumentSort, string> = {newest: 'Newest first', oldest: 'Oldest first', name: 'By name'};
@@ -15,6 +16,7 @@ interface SortButtonProps {
 }
 
 export default function SortButton({sort, onChange}: SortButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -22,9 +24,9 @@ export default function SortButton({sort, onChange}: SortButtonProps): ReactElem
       onPress={() =>
         openSheet(<OptionPickerSheet title="Sort documents" options={SORT_OPTIONS} value={sort} onPick={onChange} />)
       }
-      className="min-h-12 flex-row items-center gap-1 active:opacity-60">
-      <Text variant="caption">{SORT_LABELS[sort]}</Text>
-      <Icon name="sort" size={16} />
+      className="min-h-12 min-w-12 flex-row items-center justify-center gap-1 active:opacity-60">
+      {!isLargeText && <Text variant="caption">{SORT_LABELS[sort]}</Text>}
+      <Icon name="sort" size={isLargeText ? 24 : 16} />
     </Pressable>
   );
 }

@@ -50,7 +50,9 @@ export default function CommentRow({comment}: CommentRowProps): ReactElement {
         <Avatar name={authorName} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="rowTitle">{authorName}</Text>
+            <Text variant="rowTitle" className="max-w-full">
+              {authorName}
+            </Text>
             <Text variant="caption">
               {outboxEntry ? STATUS_LABELS[outboxEntry.status] : formatDayAndTime(comment.createdAt)}
             </Text>

@@ -14,6 +14,7 @@ export default function ActivityRow({activity}: ActivityRowProps): ReactElement 
   return (
     <ListRow
       title={description}
+      isTitleUnabridged
       caption={joinCaption(actorName, formatDayAndTime(at), repeatCount > 1 && `${repeatCount} times`)}
       leading={<Avatar name={actorName} />}
     />

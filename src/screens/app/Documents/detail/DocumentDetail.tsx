@@ -18,6 +18,9 @@ import CommentSheet from '../comments/CommentSheet';
 import VersionUploads from '../upload/VersionUploads';
 import {useSectionEntries} from './useSectionEntries';
 
+// A phone's header shortens a longer name, so the page repeats it in full.
+const MAX_HEADER_NAME_LENGTH = 28;
+
 const SECTIONS = [
   {value: 'versions', label: 'Versions'},
   {value: 'comments', label: 'Comments'},
@@ -56,9 +59,12 @@ function DocumentContent({
       }
       header={
         <>
+          {!hasTitle && document.name.length > MAX_HEADER_NAME_LENGTH && (
+            <Text variant="cardTitle">{document.name}</Text>
+          )}
           {hasTitle && (
             <View className="-my-2 -mr-2 flex-row items-center">
-              <Text role="heading" variant="sectionTitle" numberOfLines={2} className="flex-1">
+              <Text role="heading" variant="sectionTitle" className="flex-1">
                 {document.name}
               </Text>
               <DocumentMenuButton document={document} onDeleted={onDeleted} />

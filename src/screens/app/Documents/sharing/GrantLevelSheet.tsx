@@ -50,6 +50,13 @@ export default function GrantLevelSheet({documentId, principals, currentLevel}: 
           onPress={submission.mutate}
         />
       }>
+      {isLosingManage && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          message="You will no longer manage this document, so you cannot undo this yourself."
+        />
+      )}
       <View className="-mx-3.5">
         {Object.values(PermissionLevel).map(value => (
           <ChoiceRow
@@ -71,13 +78,6 @@ export default function GrantLevelSheet({documentId, principals, currentLevel}: 
           />
         )}
       </View>
-      {isLosingManage && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          message="You will no longer manage this document, so you cannot undo this yourself."
-        />
-      )}
       <ErrorNotice error={submission.error} />
     </BottomSheet>
   );
