@@ -76,6 +76,15 @@ test.each([
   expect(await localNotifications.getInitialUrl()).toBe(expected);
 });
 
+test('reports a press that precedes every listener as the initial URL, once', async () => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+  const [handleEvent] = notifee.onForegroundEvent.mock.lastCall;
+
+  await handleEvent({type: EventType.PRESS, detail});
+
+  expect([await localNotifications.getInitialUrl(), await localNotifications.getInitialUrl()]).toEqual([url, null]);
+});
+
 test('escapes the text where the platform renders HTML', async () => {
   await localNotifications.displayNotification({id: '1', title: 'R&D', body: '<b>now', url});
 

@@ -16,6 +16,8 @@ const PERMISSION_STORE_ID = 'notification-permission';
 const WAS_REQUESTED_KEY = 'wasRequested';
 
 const pressListeners = new Set<(url: string) => void>();
+// With iOS scenes the library reports the press that launched the app only as an event, which may precede every listener.
+let undeliveredUrl: string | null = null;
 
 function getNotificationUrl(notification?: Notification): string | null {
   const url = notification?.data?.url;
@@ -25,6 +27,7 @@ function getNotificationUrl(notification?: Notification): string | null {
 async function handleEvent({type, detail}: Event): Promise<void> {
   const url = getNotificationUrl(detail.notification);
   if (type === EventType.PRESS && url) {
+    undeliveredUrl = pressListeners.size === 0 ? url : null;
     pressListeners.forEach(listener => listener(url));
   }
 }
@@ -87,5 +90,10 @@ export const localNotifications: LocalNotifications = {
     return () => pressListeners.delete(listener);
   },
 
-  getInitialUrl: async () => getNotificationUrl((await notifee.getInitialNotification())?.notification),
+  async getInitialUrl() {
+    const initialNotification = await notifee.getInitialNotification();
+    const url = undeliveredUrl ?? getNotificationUrl(initialNotification?.notification);
+    undeliveredUrl = null;
+    return url;
+  },
 };
