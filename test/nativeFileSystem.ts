@@ -9,7 +9,7 @@ afterAll(() => fs.rmSync(containerDirectory, {recursive: true}));
 export const CachesDirectoryPath = `${containerDirectory}/Caches`;
 export const DocumentDirectoryPath = `${containerDirectory}/Documents`;
 
-export const {appendFile, readdir, readFile, stat, writeFile} = fs.promises;
+export const {appendFile, readdir, readFile, stat} = fs.promises;
 export const exists = jest.fn(async path => fs.existsSync(path));
 export const mkdir = jest.fn(path => fs.promises.mkdir(path, {recursive: true}));
 export const unlink = jest.fn(path => fs.promises.rm(path, {recursive: true}));

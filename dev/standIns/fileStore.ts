@@ -31,7 +31,6 @@ export function createStandInFileStore(contents: FileContents, containerDirector
     listDirectory: async directory => [
       ...new Set((await listPathsUnder(directory)).map(path => path.slice(directory.length + 1).split('/')[0]!)),
     ],
-    hasFile: async path => (await contents.get(path)) !== undefined,
     getSizeBytes: async path => (await readFile(path)).length,
     readBytes: async (path, offset, byteCount) => (await readFile(path)).slice(offset, offset + byteCount),
     async appendBytes(path, bytes) {
@@ -42,7 +41,6 @@ export function createStandInFileStore(contents: FileContents, containerDirector
       await contents.set(path, combinedBytes);
     },
     readText: async path => new TextDecoder().decode(await readFile(path)),
-    writeText: async (path, text) => void (await contents.set(path, new TextEncoder().encode(text))),
     async moveFile(sourcePath, destinationPath) {
       await contents.set(destinationPath, await readFile(sourcePath));
       await contents.delete(sourcePath);

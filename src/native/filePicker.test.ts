@@ -1,5 +1,5 @@
 import '../../test/nativeFileMocks';
-import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, exists} from '@dr.pogodin/react-native-fs';
 import {keepLocalCopy, pick, saveDocuments} from '@react-native-documents/picker';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {MAX_FILE_SIZE_BYTES} from '../config/limits';
@@ -20,7 +20,7 @@ describe('picking a document', () => {
   const copyDirectory = `${CachesDirectoryPath}/picker copy`;
 
   async function mockPickedDocument(metadata) {
-    await fileStore.writeText(`${copyDirectory}/document`, 'minutes');
+    await fileStore.appendBytes(`${copyDirectory}/document`, Buffer.from('minutes'));
     pick.mockResolvedValue([{uri: 'content://provider/1', name: null, type: null, size: null, ...metadata}]);
     keepLocalCopy.mockResolvedValue([{status: 'success', localUri: encodeURI(`file://${copyDirectory}/document`)}]);
   }
@@ -49,7 +49,7 @@ describe('picking a document', () => {
 
     await filePicker.pickFile('file');
 
-    expect(await fileStore.hasFile(copyDirectory)).toBe(false);
+    expect(await exists(copyDirectory)).toBe(false);
   });
 
   test('does not copy a file over the size limit', async () => {
@@ -83,7 +83,7 @@ describe('picking a document', () => {
 
 describe('picking an image', () => {
   test('names the image after the current time', async () => {
-    await fileStore.writeText(`${CachesDirectoryPath}/8F2A.jpg`, 'image');
+    await fileStore.appendBytes(`${CachesDirectoryPath}/8F2A.jpg`, Buffer.from('image'));
     launchImageLibrary.mockResolvedValue({
       assets: [{uri: `file://${CachesDirectoryPath}/8F2A.jpg`, type: 'image/jpg'}],
     });

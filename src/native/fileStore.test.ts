@@ -6,7 +6,7 @@ import {cryptography} from './cryptography';
 import {fileStore} from './fileStore';
 
 async function createFile(text, path = `${fileStore.temporaryDirectory}/${randomUUID()}`) {
-  await fileStore.writeText(path, text);
+  await fileStore.appendBytes(path, Buffer.from(text));
   return path;
 }
 

@@ -11,7 +11,6 @@ import {
   readFile,
   stat,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import type {FileStore} from '../types/nativeFiles';
@@ -57,7 +56,6 @@ export const fileStore: FileStore = {
   createDirectory,
   listDirectory,
   getSizeBytes,
-  hasFile: path => exists(path),
   readText: path => readFile(path, 'utf8'),
   computeSha256: path => hash(path, 'sha256'),
   getImageUri: async path => toFileUri(path),
@@ -71,11 +69,6 @@ export const fileStore: FileStore = {
   async appendBytes(path, bytes) {
     await createDirectory(getParentDirectory(path));
     await appendFile(path, fromByteArray(bytes), 'base64');
-  },
-
-  async writeText(path, text) {
-    await createDirectory(getParentDirectory(path));
-    await writeFile(path, text, 'utf8');
   },
 
   async moveFile(sourcePath, destinationPath) {

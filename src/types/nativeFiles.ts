@@ -8,14 +8,12 @@ export interface FileStore {
   createDirectory(path: string): Promise<void>;
   /** Returns entry names, or an empty array when the directory does not exist. */
   listDirectory(path: string): Promise<string[]>;
-  hasFile(path: string): Promise<boolean>;
   getSizeBytes(path: string): Promise<number>;
   /** Returns fewer than `byteCount` bytes at the end of the file. */
   readBytes(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   /** Creates the file when it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   readText(path: string): Promise<string>;
-  writeText(path: string, text: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   removePath(path: string): Promise<void>;

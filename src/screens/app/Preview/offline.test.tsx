@@ -209,8 +209,8 @@ test('signing out leaves no trace of an offline copy', async () => {
 test('files that a crash left behind are removed at start', async () => {
   const device = await createDevice((await createTeamDocument()).member);
   const {fileStore} = device.nativeServices;
-  await fileStore.writeText(`${fileStore.temporaryDirectory}/preview.pdf`, 'plaintext');
-  await fileStore.writeText(`${fileStore.persistentDirectory}/offline/partial`, 'ciphertext');
+  await fileStore.appendBytes(`${fileStore.temporaryDirectory}/preview.pdf`, Buffer.from('plaintext'));
+  await fileStore.appendBytes(`${fileStore.persistentDirectory}/offline/partial`, Buffer.from('ciphertext'));
 
   await device.launchApp();
 
