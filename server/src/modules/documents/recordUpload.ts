@@ -9,7 +9,7 @@ import {insertDefaultGrants} from './defaultGrants.ts';
 import {insertCurrentVersion, type VersionFile} from './insertVersion.ts';
 import {toNameKey} from './names.ts';
 import {getDocument} from './queries.ts';
-import {publishDocumentChange} from './readers.ts';
+import {listDocumentReaderIds, publishDocumentChange} from './readers.ts';
 import type {Document, UploadFields} from './schemas.ts';
 import {lockUploadFolder, type UploadFolder} from './uploadFolder.ts';
 
@@ -47,7 +47,7 @@ async function upsertDocument(
 async function assertNewVersionAllowed(
   {db, user}: RequestContext,
   documentId: string,
-  {isPrivate, baseVersion}: UploadFields,
+  isPrivate: boolean,
 ): Promise<void> {
   const isEditable = and(eq(documents.id, documentId), gte(getEffectiveLevel(user), 'edit'));
   if ((await db.$count(documents, isEditable)) === 0) {
@@ -56,8 +56,8 @@ async function assertNewVersionAllowed(
     });
   }
   // A new version is readable by the document's readers, which is not what isPrivate asks for.
-  if (isPrivate && baseVersion === undefined) {
-    throw new ApiError('version_conflict', `isPrivate cannot apply to the existing document ${documentId}`);
+  if (isPrivate && (await listDocumentReaderIds({db}, documentId)).some(readerId => readerId !== user.id)) {
+    throw new ApiError('version_conflict', `isPrivate cannot apply to document ${documentId}, which others can read`);
   }
 }
 
@@ -73,7 +73,7 @@ export async function recordUpload(
   const previousVersion = document.currentVersion - 1;
 
   if (previousVersion > 0) {
-    await assertNewVersionAllowed(transaction, document.id, fields);
+    await assertNewVersionAllowed(transaction, document.id, isPrivate);
   } else if (folder?.isMember) {
     await insertDefaultGrants(transaction, document.id, folder.workspaceId, isPrivate);
   } else if (folder) {

@@ -65,12 +65,19 @@ describe('uploading the same name', () => {
     ['baseVersion 0', {baseVersion: 0}],
     ['a baseVersion that is not current', {baseVersion: 2}],
     ['isPrivate', {isPrivate: true}],
+    ['isPrivate beside the current baseVersion', {isPrivate: true, baseVersion: 1}],
   ])('with %s gets version_conflict', async (_title, fields) => {
     const {manager, document} = await createTeamDocument();
 
     const response = await manager.upload('/documents', {folderId: document.folderId, ...fields});
 
     expect(response.body.code).toBe('version_conflict');
+  });
+
+  test('with isPrivate adds a version to a document that nobody else can read', async () => {
+    const {manager, workspace} = await createTeamDocument({isPrivate: true});
+
+    expect((await createTestDocument(manager, workspace, {isPrivate: true})).currentVersion).toBe(2);
   });
 
   test('without edit changes nothing', async () => {
