@@ -2,7 +2,8 @@ import {MAX_NAME_LENGTH} from '../../limits.ts';
 
 /** Two names are the same when their keys are equal. */
 export function toNameKey(name: string): string {
-  return name.toLowerCase().normalize('NFC');
+  // A capital sigma has two lower-case forms, and the extension after it decides which one toLowerCase gives.
+  return name.toLowerCase().replaceAll('ς', 'σ').normalize('NFC');
 }
 
 /** Returns the lower-case extension without its dot. Trailing dots and spaces are ignored, as Windows ignores them. */

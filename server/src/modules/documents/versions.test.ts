@@ -38,6 +38,12 @@ describe('uploading the same name', () => {
     });
   });
 
+  test('recognises the capital of a final sigma', async () => {
+    const {manager, workspace} = await createTeamDocument({name: 'Ισολογισμός.txt'});
+
+    expect((await createTestDocument(manager, workspace, {name: 'ΙΣΟΛΟΓΙΣΜΌΣ.txt'})).currentVersion).toBe(2);
+  });
+
   test('twenty times at once gives one document with versions 1 to 20', async () => {
     const {manager, workspace} = await createTestTeam();
     const expectedNumbers = Array.from({length: 20}, (_, index) => 20 - index);
