@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
+import {createChatTeam} from '../../../test/chatFactories.ts';
+import {createTeamDocument} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {db, runDueJobs, sentMails, testServer} from '../../../test/testServer.ts';
 import {devices} from '../../db/schema/accounts.ts';
@@ -70,6 +72,27 @@ test("an erased user's device is told to wipe", async () => {
   await eraseOnRequest(admin, member);
 
   expect((await member.get('/me')).body.code).toBe('device_revoked');
+});
+
+test.each(['workspace', 'channel'])('an erased user no longer counts as a member of a %s', async entityType => {
+  const team = await createChatTeam();
+
+  await eraseOnRequest(team.admin, team.member);
+
+  const {body} = await team.manager.get(`/${entityType}s/${team[entityType].id}`);
+  expect(body.memberIds).toEqual([team.manager.id]);
+});
+
+test("the readers of a document are told when a comment's author is erased", async () => {
+  const {admin, manager, member, document, documentPath} = await createTeamDocument();
+  await member.post(`${documentPath}/comments`, {clientId: randomUUID(), body: 'Agreed'}).expect(201);
+  const socket = await manager.connectSocket();
+
+  await eraseOnRequest(admin, member);
+
+  await expect
+    .poll(() => socket.getEvents('entity:change'))
+    .toContainEqual({entityType: 'document', entityId: document.id});
 });
 
 test("an erased user's documents remain", async () => {

@@ -6,6 +6,7 @@ import {resetMfa} from '../auth/resetMfa.ts';
 import {eraseUserMessages} from '../chat/erasure.ts';
 import {revokeUserDevices} from '../devices/revocation.ts';
 import {eraseUserComments} from '../documents/erasure.ts';
+import {removeFromAllWorkspaces} from '../workspaces/members.ts';
 import {deleteMailedCodes} from './credentials.ts';
 
 /** The user and device rows remain, anonymised: records refer to them, and the devices must still learn to wipe. */
@@ -32,4 +33,5 @@ export async function eraseUser(transaction: RequestContext, userId: string): Pr
   await db.delete(notifications).where(or(eq(notifications.userId, userId), isMentionByUser));
   await eraseUserMessages(transaction, userId);
   await eraseUserComments(transaction, userId);
+  await removeFromAllWorkspaces(transaction, userId);
 }

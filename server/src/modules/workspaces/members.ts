@@ -52,3 +52,11 @@ export function removeWorkspaceMember(context: RequestContext, workspaceId: stri
     publishEntityChange(transaction, memberIds, {entityType: 'workspace', entityId: workspaceId});
   });
 }
+
+/** The caller must be an administrator, who manages every workspace. */
+export async function removeFromAllWorkspaces(transaction: RequestContext, userId: string): Promise<void> {
+  const memberships = await transaction.db.select().from(workspaceMembers).where(eq(workspaceMembers.userId, userId));
+  for (const {workspaceId} of memberships) {
+    await removeWorkspaceMember(transaction, workspaceId, userId);
+  }
+}

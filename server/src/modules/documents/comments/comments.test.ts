@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createTeamDocument, listItems} from '../../../../test/documentFactories.ts';
-import {db, testClock} from '../../../../test/testServer.ts';
+import {db, testClock, testServer} from '../../../../test/testServer.ts';
 import {notifications} from '../../../db/schema/notifications.ts';
 import {eraseUserComments} from '../erasure.ts';
 
@@ -79,7 +79,7 @@ test("erasing a user removes the text of that user's comments only", async () =>
   await postComment(member, document);
   await postComment(manager, document, {body: 'Thanks'});
 
-  await eraseUserComments({db}, member.id);
+  await eraseUserComments(testServer.dependencies, member.id);
 
   expect((await listBodies(manager, document)).sort()).toEqual(['', 'Thanks']);
 });
