@@ -10,17 +10,19 @@ export async function insertDefaultGrants(
   workspaceId: string,
   isPrivate: boolean,
 ): Promise<void> {
-  const grants = [sql`select 'user'::principal_type, ${user.id}::text, 'manage'::permission_level`];
-  if (!isPrivate) {
-    grants.push(sql`select 'workspace', id::text, default_level from ${workspaces} where id = ${workspaceId}`);
-  }
   // A member cannot set permissions, so the workspace's managers must be able to.
-  if (user.role === 'member') {
-    grants.push(sql`
-      select 'user', id::text, 'manage' from ${workspaceMembers} join ${users} on id = user_id
-      where workspace_id = ${workspaceId} and role >= 'manager' and active and id <> ${user.id}`);
-  }
+  const isGrantee =
+    user.role === 'member' ? sql`(id = ${user.id} or (role >= 'manager' and active))` : sql`id = ${user.id}`;
+  // The lock makes a simultaneous removal from the workspace wait, and then remove the new grant.
   await db.execute(sql`
+    with grantees as (
+      select id from ${workspaceMembers} join ${users} on id = user_id
+      where workspace_id = ${workspaceId} and ${isGrantee}
+      for key share of ${workspaceMembers})
     insert into ${permissions} (document_id, workspace_id, principal_type, principal_id, level)
-    select ${documentId}::uuid, ${workspaceId}::uuid, * from (${sql.join(grants, sql` union all `)}) grants`);
+    select ${documentId}::uuid, ${workspaceId}::uuid, * from (
+      select 'user'::principal_type, id::text, 'manage'::permission_level from grantees
+      union all
+      select 'workspace', id::text, default_level from ${workspaces} where id = ${workspaceId} and not ${isPrivate}
+    ) grants`);
 }
