@@ -1,19 +1,21 @@
 import {expect, test} from 'vitest';
 import {anonymousClient, receiveMailedCode} from '../../../test/clients.ts';
-import {createDeviceDetails, createTestOrganisation, createTestUser} from '../../../test/factories.ts';
+import {createTestOrganisation, updateTestOrganisation} from '../../../test/factories.ts';
+import {createPasswordAccount} from '../../../test/passwordAccount.ts';
+import {updateTestUser} from '../../../test/planningFactories.ts';
 import {testClock} from '../../../test/testServer.ts';
 
 const NEW_PASSWORD = 'a new long password';
 
 async function startPasswordReset() {
-  const organisation = await createTestOrganisation();
-  const user = await createTestUser(organisation, 'member', {passwordHash: null});
+  const {organisation, user, submitPassword} = await createPasswordAccount();
+  await updateTestUser(user, {passwordHash: null});
   const account = {domain: organisation.domain, email: user.email};
   await anonymousClient.post('/auth/password-reset', account).expect(202);
   const resetCode = await receiveMailedCode(user.email);
   const confirmReset = overrides =>
     anonymousClient.post('/auth/password-reset/confirm', {...account, resetCode, password: NEW_PASSWORD, ...overrides});
-  return {user, account, resetCode, confirmReset};
+  return {organisation, user, resetCode, confirmReset, submitPassword};
 }
 
 test('returns 202 for an address without an account', async () => {
@@ -25,16 +27,28 @@ test('returns 202 for an address without an account', async () => {
 });
 
 test('the new password leads to the MFA step', async () => {
-  const {account, confirmReset} = await startPasswordReset();
+  const {confirmReset, submitPassword} = await startPasswordReset();
   await confirmReset().expect(204);
 
-  const response = await anonymousClient.post('/auth/password', {
-    ...account,
-    password: NEW_PASSWORD,
-    device: createDeviceDetails(),
-  });
+  const response = await submitPassword({password: NEW_PASSWORD});
 
   expect(response.body.status).toBe('mfa_required');
+});
+
+test('the new password is accepted although earlier ones were throttled', async () => {
+  const {confirmReset, submitPassword} = await startPasswordReset();
+  await Promise.all(Array.from({length: 10}, () => submitPassword()));
+
+  await confirmReset().expect(204);
+
+  expect((await submitPassword({password: NEW_PASSWORD})).status).toBe(200);
+});
+
+test('refuses a code under SSO', async () => {
+  const {organisation, confirmReset} = await startPasswordReset();
+  await updateTestOrganisation(organisation, {ssoType: 'saml'});
+
+  expect((await confirmReset()).body.code).toBe('invalid_code');
 });
 
 test('accepts the code in lower case with spaces', async () => {

@@ -10,7 +10,7 @@ import {replacePassword} from './replacePassword.ts';
 import type {PasswordResetConfirmation, PasswordResetRequest} from './schemas.ts';
 import {generateCode, hashCode, UNAMBIGUOUS_CHARACTERS} from './secrets.ts';
 import {endSessions} from './sessions.ts';
-import {countAttempt, verifyWithThrottle} from './throttle.ts';
+import {clearAttempts, countAttempt, verifyWithThrottle} from './throttle.ts';
 
 const RESET_CODE_LIFETIME_MS = 30 * 60_000;
 
@@ -83,4 +83,6 @@ export async function confirmPasswordReset(
   if (!isApplied) {
     throw new ApiError('invalid_code', 'resetCode is incorrect or has expired');
   }
+  // The counted failures were against the previous password.
+  await clearAttempts(context, 'password', accountKey);
 }

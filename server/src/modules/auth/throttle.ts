@@ -34,6 +34,10 @@ export function countAttempt(context: PublicContext, throttleName: ThrottleName,
   return consumeRateLimit(createLimiter(context, throttleName), hashKey(key));
 }
 
+export async function clearAttempts(context: PublicContext, throttleName: ThrottleName, key: string): Promise<void> {
+  await createLimiter(context, throttleName).delete(hashKey(key));
+}
+
 /**
  * Runs `verifySecret` unless `accountKey` or the caller's address has had too many failures.
  * The attempt is counted first, so that parallel guesses cannot exceed the limit. Call it outside any transaction.
@@ -48,7 +52,7 @@ export async function verifyWithThrottle(
   await countAttempt(context, 'ip', context.ip);
   const isValid = await verifySecret();
   if (isValid) {
-    await createLimiter(context, throttleName).delete(hashKey(accountKey));
+    await clearAttempts(context, throttleName, accountKey);
     await createLimiter(context, 'ip').reward(hashKey(context.ip));
   }
   return isValid;
