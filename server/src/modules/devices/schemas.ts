@@ -12,6 +12,7 @@ export const deviceSchema = z
     userName: z.string(),
     platform: z.string(),
     model: z.string(),
+    pushToken: z.string().nullable(),
     enrolledAt: instantSchema,
     lastSeenAt: instantSchema,
     status: deviceStatusSchema,

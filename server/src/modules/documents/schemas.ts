@@ -59,6 +59,8 @@ export const documentVersionSchema = z
     id: idSchema,
     documentId: idSchema,
     number: z.int(),
+    storageKey: z.string(),
+    previewKey: z.string().nullable(),
     ...fileShape,
     uploadedBy: idSchema,
     uploaderName: z.string(),
