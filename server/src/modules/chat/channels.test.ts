@@ -172,6 +172,15 @@ test('a member cannot remove someone else', async () => {
   expect((await member.delete(`/channels/${channel.id}/members/${manager.id}`)).status).toBe(403);
 });
 
+test('adding a member is audited', async () => {
+  const {manager, nonMember, workspace, channel} = await createChatTeam();
+  await manager.put(`/workspaces/${workspace.id}/members/${nonMember.id}`);
+
+  await manager.put(`/channels/${channel.id}/members/${nonMember.id}`);
+
+  expect(await findAuditEntries(channel.id, 'member_addition')).toMatchObject([{details: {userId: nonMember.id}}]);
+});
+
 test('removing a member is audited', async () => {
   const {manager, member, channel} = await createChatTeam();
 

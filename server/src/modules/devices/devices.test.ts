@@ -1,6 +1,13 @@
 import {expect, test} from 'vitest';
 import {anonymousClient} from '../../../test/clients.ts';
-import {createTestTeam, findAuditEntries, signInTestUser, updateTestOrganisation} from '../../../test/factories.ts';
+import {
+  createDeviceDetails,
+  createTestTeam,
+  findAuditEntries,
+  signInTestUser,
+  updateTestOrganisation,
+} from '../../../test/factories.ts';
+import {createPasswordAccount} from '../../../test/passwordAccount.ts';
 
 const revokeDevice = (admin, user) => admin.post(`/admin/devices/${user.deviceId}/revoke`);
 
@@ -38,6 +45,17 @@ test("revocation leaves the user's other device signed in", async () => {
   await revokeDevice(admin, member);
 
   expect((await otherDevice.get('/me')).status).toBe(200);
+});
+
+test('a revoked installation enrols as a new device at its next sign-in', async () => {
+  const {user, submitPassword} = await createPasswordAccount({mfaRequired: false});
+  const device = createDeviceDetails();
+  const {deviceId} = (await submitPassword({device})).body;
+  await user.post(`/me/devices/${deviceId}/revoke`).expect(200);
+
+  const response = await submitPassword({device}).expect(200);
+
+  expect(response.body.deviceId).not.toBe(deviceId);
 });
 
 test('a repeated revocation is audited once', async () => {

@@ -6,10 +6,7 @@ import {
   fetchValues,
   postPoints,
 } from '../../../test/dashboardFactories.ts';
-import {createTestTeam, findAuditEntries, updateTestOrganisation} from '../../../test/factories.ts';
-import {testServer} from '../../../test/testServer.ts';
-import {runTransaction} from '../../db/transaction.ts';
-import {rebuildMetricRollups} from './rebuildMetricRollups.ts';
+import {createTestTeam, findAuditEntries} from '../../../test/factories.ts';
 
 async function createChart(timeZone = 'UTC') {
   const admin = await createTestAdmin({timeZone});
@@ -17,9 +14,8 @@ async function createChart(timeZone = 'UTC') {
   return {admin, fetchChart: () => fetchValues(admin, widget)};
 }
 
-async function changeTimeZone({orgId}, timeZone) {
-  await updateTestOrganisation({id: orgId}, {timeZone});
-  await runTransaction(testServer.dependencies, transaction => rebuildMetricRollups(transaction, orgId));
+function changeTimeZone(admin, timeZone) {
+  return admin.patch('/admin/organisation', {timeZone}).expect(200);
 }
 
 function createSecondlyTuples(length) {
@@ -91,7 +87,7 @@ test.each([
 test.each([
   [5000, 204],
   [5001, 400],
-])('answers a request of %i points with %i', async (pointCount, status) => {
+])('a request of %i points returns %i', async (pointCount, status) => {
   expect((await postPoints(await createTestAdmin(), createSecondlyTuples(pointCount))).status).toBe(status);
 });
 

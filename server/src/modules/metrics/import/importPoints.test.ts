@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {createTestAdmin, createTestWidget, fetchFirstMetric, fetchValues} from '../../../../test/dashboardFactories.ts';
 import {findAuditEntries} from '../../../../test/factories.ts';
+import {MAX_CSV_SIZE_BYTES} from '../../../limits.ts';
 
 const CLEAN_FILE = 'date,value\n2026-03-02,1234.5\n2026-03-15,-20\n';
 
@@ -73,12 +74,12 @@ const AMBIGUOUS_FILES = [
   ['labelColumn', 'date,depot,team,value\n2026-03-02,Lyon,A,5\n2026-03-02,Porto,A,6\n', 'depot', {'2026-03-02': 11}],
 ];
 
-test.each(AMBIGUOUS_FILES)('a dry run asks for %s in %j', async (field, content, answer) => {
+test.each(AMBIGUOUS_FILES)('a dry run asks for %s in %j', async (field, content, fieldValue) => {
   const {body} = await importFile(content, {dryRun: true});
 
   expect(body.question).toMatchObject({
     field,
-    options: expect.arrayContaining([expect.objectContaining({value: answer})]),
+    options: expect.arrayContaining([expect.objectContaining({value: fieldValue})]),
   });
 });
 
@@ -88,8 +89,8 @@ test.each(AMBIGUOUS_FILES)('an import requires %s for %j', async (field, content
   expect(body.fieldErrors).toHaveProperty(field);
 });
 
-test.each(AMBIGUOUS_FILES)('%s decides how %j is read', async (field, content, answer, expected) => {
-  const {fetchChart} = await importFile(content, {[field]: answer});
+test.each(AMBIGUOUS_FILES)('%s decides how %j is read', async (field, content, fieldValue, expected) => {
+  const {fetchChart} = await importFile(content, {[field]: fieldValue});
 
   expect(await fetchChart()).toEqual(expected);
 });
@@ -136,6 +137,12 @@ test.each([
   const {body} = await importFile(content);
 
   expect(Object.keys(body.fieldErrors)).toEqual(['file']);
+});
+
+test('refuses a file over 20 MB', async () => {
+  const {body} = await importFile(CLEAN_FILE.padEnd(MAX_CSV_SIZE_BYTES + 1));
+
+  expect(body.code).toBe('file_too_large');
 });
 
 test('refuses a column name that the file lacks', async () => {
