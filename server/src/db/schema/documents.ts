@@ -5,7 +5,6 @@ import {
   integer,
   pgEnum,
   pgTable,
-  primaryKey,
   text,
   unique,
   uniqueIndex,
@@ -156,21 +155,6 @@ export const documentComments = pgTable(
     unique('document_comments_client_unique').on(table.authorId, table.clientId),
     index('document_comments_document_index').on(table.documentId, table.createdAt, table.id),
   ],
-);
-
-/** The `clientId` of each reported view of a local copy, so that a repeated report is audited once. */
-export const reportedViews = pgTable(
-  'reported_views',
-  {
-    documentId: uuid()
-      .notNull()
-      .references(() => documents.id, {onDelete: 'cascade'}),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    clientId: uuid().notNull(),
-  },
-  table => [primaryKey({columns: [table.documentId, table.userId, table.clientId]})],
 );
 
 export type PrincipalType = (typeof principalTypeEnum.enumValues)[number];

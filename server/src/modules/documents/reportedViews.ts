@@ -1,8 +1,8 @@
 import {and, eq, exists, inArray, or} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
-import {documents, documentVersions, reportedViews} from '../../db/schema/documents.ts';
-import {runTransaction} from '../../db/transaction.ts';
+import {documents, documentVersions} from '../../db/schema/documents.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 import {isDocumentReadableBy} from './access.ts';
 import {recordDocumentAction} from './audit.ts';
@@ -41,20 +41,14 @@ async function getViewedVersionNumber(
   return version.number;
 }
 
-export function recordReportedView(
+export async function recordReportedView(
   context: RequestContext,
   documentId: string,
   {clientId, versionId, viewedAt}: ViewReport,
 ): Promise<void> {
-  return runTransaction(context, async transaction => {
+  await applyChangeOnce(context, clientId, async transaction => {
     const versionNumber = await getViewedVersionNumber(transaction, documentId, versionId);
-    const {rowCount} = await transaction.db
-      .insert(reportedViews)
-      .values({documentId, userId: transaction.user.id, clientId})
-      .onConflictDoNothing();
-    if (rowCount === 1) {
-      // The entry's own time is the server's, because a device's clock cannot be trusted.
-      await recordDocumentAction(transaction, 'view', documentId, {versionNumber, viewedAt: viewedAt.toISOString()});
-    }
+    // The entry's own time is the server's, because a device's clock cannot be trusted.
+    await recordDocumentAction(transaction, 'view', documentId, {versionNumber, viewedAt: viewedAt.toISOString()});
   });
 }
