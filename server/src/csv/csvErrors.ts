@@ -1,6 +1,7 @@
-import {ApiError} from '../http/ApiError.ts';
+import {ApiError, createFieldErrors} from '../http/ApiError.ts';
 
 const MAX_REPORTED_ROW_COUNT = 100;
+const MAX_QUOTED_LENGTH = 60;
 
 export interface CsvRowError {
   rowNumber: number;
@@ -12,11 +13,14 @@ export interface CsvRowError {
 export function createCsvRowsError(rowErrors: CsvRowError[]): ApiError {
   const entries = rowErrors
     .slice(0, MAX_REPORTED_ROW_COUNT)
-    .map(({rowNumber, message}) => [`row ${rowNumber}`, message]);
+    .map(({rowNumber, message}): [string, string] => [`row ${rowNumber}`, message]);
   if (rowErrors.length > MAX_REPORTED_ROW_COUNT) {
     const rowCount = rowErrors.length.toLocaleString('en');
     entries.unshift(['file', `${rowCount} rows need correcting. These are the first ${MAX_REPORTED_ROW_COUNT}.`]);
   }
-  const message = entries.map(entry => entry.join(': ')).join(' ');
-  return new ApiError('validation_failed', message, {fieldErrors: Object.fromEntries(entries)});
+  return createFieldErrors(entries);
+}
+
+export function quoteCell(cell: string): string {
+  return cell.length > MAX_QUOTED_LENGTH ? `"${cell.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…"` : `"${cell}"`;
 }

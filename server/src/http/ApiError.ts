@@ -65,8 +65,13 @@ export class ApiError extends Error {
   }
 }
 
+export function createFieldErrors(entries: [field: string, message: string][]): ApiError {
+  const message = entries.map(entry => entry.join(': ')).join('; ');
+  return new ApiError('validation_failed', message, {fieldErrors: Object.fromEntries(entries)});
+}
+
 export function createFieldError(field: string, message: string): ApiError {
-  return new ApiError('validation_failed', `${field}: ${message}`, {fieldErrors: {[field]: message}});
+  return createFieldErrors([[field, message]]);
 }
 
 export function createNotFoundError(entityType: string, id: string): ApiError {

@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {ApiError, createFieldError} from './ApiError.ts';
+import {createFieldError, createFieldErrors} from './ApiError.ts';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
@@ -23,11 +23,8 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (!result.success) {
-    const entries = result.error.issues
-      .slice(0, MAX_REPORTED_ISSUE_COUNT)
-      .map(issue => [issue.path.join('.') || inputName, issue.message]);
-    const message = entries.map(entry => entry.join(': ')).join('; ');
-    throw new ApiError('validation_failed', message, {fieldErrors: Object.fromEntries(entries)});
+    const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+    throw createFieldErrors(issues.map(issue => [issue.path.join('.') || inputName, issue.message]));
   }
   assertStorableText(result.data, '');
   return result.data;

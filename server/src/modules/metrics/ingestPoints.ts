@@ -2,7 +2,7 @@ import {eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {apiKeys} from '../../db/schema/metrics.ts';
 import {runTransaction} from '../../db/transaction.ts';
-import {ApiError} from '../../http/ApiError.ts';
+import {createFieldErrors} from '../../http/ApiError.ts';
 import {insertAuditEntry, recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import type {ApiKeyContext} from './apiKeys.ts';
 import type {NewMetricPoint} from './schemas.ts';
@@ -14,15 +14,14 @@ const MAX_REPORTED_DUPLICATE_COUNT = 100;
 function toDistinctPoints(newPoints: NewMetricPoint[], timeZone: string): Point[] {
   const parseTime = createTimeParser(timeZone);
   const points = newPoints.map((point, index) => ({...point, ...parseTime(point.ts), label: point.label ?? '', index}));
-  const errorEntries = findDuplicatePoints(points)
-    .slice(0, MAX_REPORTED_DUPLICATE_COUNT)
-    .map(({duplicate, original}) => [
-      `points.${duplicate.index}`,
-      `has the same metricKey, ts and label as points.${original.index}`,
-    ]);
-  if (errorEntries.length > 0) {
-    const message = errorEntries.map(entry => entry.join(': ')).join('; ');
-    throw new ApiError('validation_failed', message, {fieldErrors: Object.fromEntries(errorEntries)});
+  const duplicates = findDuplicatePoints(points).slice(0, MAX_REPORTED_DUPLICATE_COUNT);
+  if (duplicates.length > 0) {
+    throw createFieldErrors(
+      duplicates.map(({duplicate, original}) => [
+        `points.${duplicate.index}`,
+        `has the same metricKey, ts and label as points.${original.index}`,
+      ]),
+    );
   }
   return points;
 }

@@ -1,4 +1,4 @@
-import {createCsvRowsError, type CsvRowError} from '../../csv/csvErrors.ts';
+import {createCsvRowsError, quoteCell, type CsvRowError} from '../../csv/csvErrors.ts';
 import {readCsvRows, type CsvRow} from '../../csv/readCsv.ts';
 import type {Role} from '../../db/schema/accounts.ts';
 import {createFieldError} from '../../http/ApiError.ts';
@@ -8,7 +8,6 @@ import type {NewUser} from './schemas.ts';
 import {findHeader, MAX_HEADER_ROW_COUNT, type UserField, type UserFileHeader} from './userFileHeader.ts';
 
 const MAX_USER_COUNT = 20_000;
-const MAX_QUOTED_LENGTH = 60;
 
 const ROLES_BY_LABEL = new Map<string, Role>([
   ['', 'member'],
@@ -17,10 +16,6 @@ const ROLES_BY_LABEL = new Map<string, Role>([
   ['admin', 'admin'],
   ['administrator', 'admin'],
 ]);
-
-function quoteCell(cell: string): string {
-  return cell.length > MAX_QUOTED_LENGTH ? `"${cell.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…"` : `"${cell}"`;
-}
 
 function parseRow({rowNumber, cells}: CsvRow, header: UserFileHeader): NewUser | CsvRowError {
   const getCell = (field: UserField): string => cells[header.columnIndexes[field]] ?? '';

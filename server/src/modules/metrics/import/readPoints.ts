@@ -1,4 +1,4 @@
-import {createCsvRowsError, type CsvRowError} from '../../../csv/csvErrors.ts';
+import {createCsvRowsError, quoteCell, type CsvRowError} from '../../../csv/csvErrors.ts';
 import type {CsvRow} from '../../../csv/readCsv.ts';
 import {MAX_NAME_LENGTH} from '../../../limits.ts';
 import {MAX_ABSOLUTE_VALUE} from '../schemas.ts';
@@ -11,15 +11,10 @@ import type {ImportFields} from './schemas.ts';
 import type {ColumnSelection} from './selectColumns.ts';
 import {getCell, type Table} from './table.ts';
 
-const MAX_QUOTED_LENGTH = 40;
 const TOTAL_CAPTION = /^((grand |sub-?)?totals?|sum):?$/i;
 
 export interface RowPoint extends Point {
   rowNumber: number;
-}
-
-function quoteCell(text: string): string {
-  return text.length > MAX_QUOTED_LENGTH ? `"${text.slice(0, MAX_QUOTED_LENGTH).toWellFormed()}…"` : `"${text}"`;
 }
 
 /** Matches a row without a value, a row of units or totals, and a repeated header. */
