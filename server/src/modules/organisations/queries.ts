@@ -10,7 +10,7 @@ export async function getOrganisation({db, user, ip}: RequestContext): Promise<O
   return {...organisation, callerIp: ip};
 }
 
-/** For CLI commands: it does not apply the allow list. */
+/** Does not apply the allow list. */
 export async function getOrganisationByDomain(
   {db}: Pick<Dependencies, 'db'>,
   domain: string,

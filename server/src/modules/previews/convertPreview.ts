@@ -3,8 +3,7 @@ import type {Dependencies} from '../../context.ts';
 import {documentVersions, type DocumentVersionRow} from '../../db/schema/documents.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {enqueueJob} from '../../jobs/job.ts';
-import {publishEntityChange} from '../../realtime/eventPublisher.ts';
-import {listDocumentReaderIds} from '../documents/readers.ts';
+import {publishDocumentChange} from '../documents/readers.ts';
 import {ConversionError, ConversionTimeoutError} from './converter/convertFile.ts';
 import {extractTextJob} from './extractText.ts';
 import {CONVERSION_TIMEOUT_MS, FIRST_CONVERSION_TIMEOUT_MS} from './limits.ts';
@@ -29,8 +28,7 @@ function recordOutcome(
     if (columns.previewKind && columns.previewKind !== 'image') {
       await enqueueJob(transaction, extractTextJob, payload);
     }
-    const readerIds = await listDocumentReaderIds(transaction, version.documentId);
-    publishEntityChange(transaction, readerIds, {entityType: 'document', entityId: version.documentId});
+    await publishDocumentChange(transaction, version.documentId);
     return true;
   });
 }

@@ -2,12 +2,12 @@ import {and, eq, or} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {devices, users} from '../../db/schema/accounts.ts';
 import {notifications} from '../../db/schema/notifications.ts';
+import {deleteMailedCodes} from '../auth/mailedCodes.ts';
 import {resetMfa} from '../auth/resetMfa.ts';
 import {eraseUserMessages} from '../chat/erasure.ts';
 import {revokeUserDevices} from '../devices/revocation.ts';
 import {eraseUserComments} from '../documents/erasure.ts';
 import {removeFromAllWorkspaces} from '../workspaces/members.ts';
-import {deleteMailedCodes} from './credentials.ts';
 
 /** The user and device rows remain, anonymised: records refer to them, and the devices must still learn to wipe. */
 export async function eraseUser(transaction: RequestContext, userId: string): Promise<void> {

@@ -5,10 +5,10 @@ import {users} from '../../db/schema/accounts.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {recordAuditEntry, type AuditEvent} from '../audit/recordAuditEntry.ts';
+import {deleteMailedCodes} from '../auth/mailedCodes.ts';
 import {revokeUserDevices} from '../devices/revocation.ts';
 import {assertNotLastAdministrator, publishUserChange} from './administrators.ts';
 import {createEmailTakenError} from './createUser.ts';
-import {deleteMailedCodes} from './credentials.ts';
 import {lockManagedUser} from './managedUsers.ts';
 import type {ManagedUser, UserChanges} from './schemas.ts';
 

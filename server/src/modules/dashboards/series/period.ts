@@ -1,11 +1,10 @@
-import {DateTime} from 'luxon';
 import {createFieldError} from '../../../http/ApiError.ts';
+import {addDays, countDaysBetween, toPlainDate} from '../../../plainDates.ts';
 import type {Widget} from '../schemas.ts';
 import type {BucketInterval, PeriodQuery, RangeName} from './schemas.ts';
 
-const DAY_MS = 86_400_000;
 // No point is older, and PostgreSQL rejects the years before 1.
-const MIN_DATE_MS = Date.parse('0900-01-01');
+const MIN_DATE = '0900-01-01';
 const RANGE_DAY_COUNTS: Record<Exclude<RangeName, 'all'>, number> = {'7d': 7, '30d': 30, '90d': 90, '1y': 365};
 const INTERVAL_DAY_COUNTS: [BucketInterval, number][] = [
   ['day', 1],
@@ -30,34 +29,30 @@ interface PeriodContext {
   lastDay: string | null;
 }
 
-function addDays(date: string, dayCount: number): string {
-  return new Date(Math.max(Date.parse(date) + dayCount * DAY_MS, MIN_DATE_MS)).toISOString().slice(0, 10);
-}
-
 function countDays({from, to}: Period): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+  return countDaysBetween(from, to) + 1;
 }
 
 export function resolvePeriod(query: PeriodQuery, {now, timeZone, firstDay, lastDay}: PeriodContext): Period {
-  const toLocalDate = (epochMs: number): string =>
-    DateTime.fromMillis(epochMs, {zone: timeZone}).toFormat('yyyy-MM-dd');
-  const from = query.from instanceof Date ? toLocalDate(query.from.getTime()) : query.from;
-  const to = query.to instanceof Date ? toLocalDate(query.to.getTime() - 1) : query.to;
+  const today = toPlainDate(now, timeZone);
+  const from = query.from instanceof Date ? toPlainDate(query.from, timeZone) : query.from;
+  const to = query.to instanceof Date ? toPlainDate(query.to.getTime() - 1, timeZone) : query.to;
   if (from && to && from > to) {
     throw createFieldError('to', `(${to}) must not be before from (${from})`);
   }
   if (!from && query.range && query.range !== 'all') {
-    const endDate = to ?? toLocalDate(now.getTime());
+    const endDate = to ?? today;
     return {from: addDays(endDate, 1 - RANGE_DAY_COUNTS[query.range]), to: endDate};
   }
-  const endDate = to ?? lastDay ?? toLocalDate(now.getTime());
+  const endDate = to ?? lastDay ?? today;
   const startDate = from ?? firstDay ?? endDate;
   // The one bound that was given may lie beyond all points.
   return startDate <= endDate ? {from: startDate, to: endDate} : {from: from ?? endDate, to: from ?? endDate};
 }
 
 export function getPreviousPeriod(period: Period): Period {
-  return {from: addDays(period.from, -countDays(period)), to: addDays(period.from, -1)};
+  const dayCount = Math.min(countDays(period), countDaysBetween(MIN_DATE, period.from));
+  return {from: addDays(period.from, -dayCount), to: addDays(period.from, -1)};
 }
 
 /** Returns the shortest interval whose buckets fit a chart of `widgetType`. */

@@ -1,6 +1,5 @@
 import type {Clock} from '../../../context.ts';
-
-const DAY_MS = 86_400_000;
+import {DAY_MS} from '../../../plainDates.ts';
 
 export const DELETED_DOCUMENT_RETENTION_MS = 30 * DAY_MS;
 
