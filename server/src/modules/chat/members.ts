@@ -1,17 +1,17 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {defineFilteredQuery} from '../../db/filteredQuery.ts';
-import {containsFoldedText, isAnyId} from '../../db/queries.ts';
+import {containsFoldedText} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
 import {channelMembers, type ChannelRow} from '../../db/schema/chat.ts';
-import {workspaceMembers} from '../../db/schema/workspaces.ts';
 import {runTransaction} from '../../db/transaction.ts';
-import {ApiError, createFieldError} from '../../http/ApiError.ts';
+import {ApiError} from '../../http/ApiError.ts';
 import {decodeCursor, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
-import {assertActiveUsers, IS_AFTER_LAST_USER, userColumns} from '../users/directory.ts';
+import {IS_AFTER_LAST_USER, userColumns} from '../users/directory.ts';
 import type {User} from '../users/schemas.ts';
+import {lockActiveMembers} from '../workspaces/membership.ts';
 import {assertChannelMember, isMembership, lockChannel, type LockedChannel} from './membership.ts';
 import {getChannelCapabilities} from './policy.ts';
 import type {MemberQuery} from './schemas.ts';
@@ -32,16 +32,7 @@ export async function insertChannelMembers(
   userIds: string[],
   field: string,
 ): Promise<void> {
-  await assertActiveUsers(transaction, userIds, field);
-  // The lock makes a simultaneous removal from the workspace wait, and then see the new membership.
-  const workspaceMemberships = await transaction.db
-    .select()
-    .from(workspaceMembers)
-    .where(and(sql`${workspaceMembers.workspaceId} = ${workspaceId}`, isAnyId(workspaceMembers.userId, userIds)))
-    .for('key share');
-  if (workspaceMemberships.length < userIds.length) {
-    throw createFieldError(field, `must name only members of workspace ${workspaceId}`);
-  }
+  await lockActiveMembers(transaction, workspaceId, userIds, field);
   await transaction.db
     .insert(channelMembers)
     .values(userIds.map(userId => ({channelId, userId, readSequence: lastSequence})));

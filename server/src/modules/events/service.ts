@@ -6,12 +6,11 @@ import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
 import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {isAnyId} from '../../db/queries.ts';
 import {channels} from '../../db/schema/chat.ts';
-import {eventAttendees, events} from '../../db/schema/events.ts';
+import {eventAttendees, events, type EventRow} from '../../db/schema/events.ts';
 import {ApiError, createFieldError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
 import {isInChannelsOf} from '../chat/membership.ts';
-import {listWorkspaceMemberIds} from '../workspaces/membership.ts';
-import {assertActiveMembers, listJoinedWorkspaceMemberIds} from '../workspaces/participants.ts';
+import {listJoinedWorkspaceMemberIds, listWorkspaceMemberIds, lockActiveMembers} from '../workspaces/membership.ts';
 import {notifyAttendees, publishEventChange} from './announcements.ts';
 import {getEvent, getRecurrence, lockEditableEvent, type EventWithNames} from './queries.ts';
 import {parseSchedule} from './schedule.ts';
@@ -33,14 +32,13 @@ async function assertLinkableChannel(
 
 async function inviteAttendees(
   transaction: RequestContext,
-  event: {id: string; title: string},
-  memberIds: string[],
+  event: Pick<EventRow, 'id' | 'workspaceId' | 'title'>,
   attendeeIds: string[],
 ): Promise<void> {
   if (attendeeIds.length === 0) {
     return;
   }
-  await assertActiveMembers(transaction, memberIds, attendeeIds, 'attendeeIds');
+  await lockActiveMembers(transaction, event.workspaceId, attendeeIds, 'attendeeIds');
   await transaction.db
     .insert(eventAttendees)
     .values(attendeeIds.map(userId => ({eventId: event.id, userId})))
@@ -60,7 +58,7 @@ export async function createEvent(context: RequestContext, newEvent: NewEvent): 
     if (!(await insertRowIfAbsent(transaction.db, events, event))) {
       throw new ApiError('conflict', `clientId ${id} belongs to another event`);
     }
-    await inviteAttendees(transaction, event, memberIds, attendeeIds);
+    await inviteAttendees(transaction, event, attendeeIds);
     publishEventChange(transaction, memberIds, id);
   });
   return {entity: await getEvent(context, id), isReplay};
@@ -105,13 +103,13 @@ export async function updateEvent(
     }
     const hasRowChanged = await updateEventRow(transaction, previousEvent, changes);
 
-    const event = {id: eventId, title: changes.title ?? previousEvent.title};
+    const event = {...previousEvent, title: changes.title ?? previousEvent.title};
     const memberIds = await listWorkspaceMemberIds(transaction, previousEvent.workspaceId);
     const previousIds = previousEvent.attendees.map(attendee => attendee.id);
     const {attendeeIds = previousIds} = changes;
     const addedIds = attendeeIds.filter(userId => !previousIds.includes(userId));
     const removedIds = previousIds.filter(userId => !attendeeIds.includes(userId));
-    await inviteAttendees(transaction, event, memberIds, addedIds);
+    await inviteAttendees(transaction, event, addedIds);
     await transaction.db
       .delete(eventAttendees)
       .where(and(eq(eventAttendees.eventId, eventId), isAnyId(eventAttendees.userId, removedIds)));

@@ -14,8 +14,8 @@ export function getTaskCapabilities(
   return {canEdit: canDelete || task.assigneeId === user.id, canDelete};
 }
 
-export function canAssignTo(user: AuthenticatedUser, assigneeId: string): boolean {
-  return assigneeId === user.id || hasMinimumRole(user, 'manager');
+export function canAssignToOthers(user: AuthenticatedUser): boolean {
+  return hasMinimumRole(user, 'manager');
 }
 
 /** An open task may keep a past due date that it already had while open, so that an overdue task stays editable. */

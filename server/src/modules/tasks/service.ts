@@ -10,8 +10,7 @@ import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {scheduleBuiltInMetrics} from '../metrics/builtInJobs.ts';
 import {notifyUsers} from '../notifications/notifyUsers.ts';
-import {listWorkspaceMemberIds} from '../workspaces/membership.ts';
-import {listJoinedWorkspaceMemberIds} from '../workspaces/participants.ts';
+import {listJoinedWorkspaceMemberIds, listWorkspaceMemberIds} from '../workspaces/membership.ts';
 import {getTaskCapabilities} from './policy.ts';
 import {getTask, lockVisibleTask} from './queries.ts';
 import type {NewTask, Task, TaskChanges} from './schemas.ts';
@@ -40,7 +39,7 @@ export async function createTask(context: RequestContext, {clientId, ...fields}:
   const task = {...fields, id: clientId ?? randomUUID(), orgId: user.orgId, creatorId: user.id, createdAt: clock.now()};
   const {isReplay} = await applyTaskChange(context, clientId, async transaction => {
     const memberIds = await listJoinedWorkspaceMemberIds(transaction, task.workspaceId);
-    await validateTask(transaction, memberIds, task);
+    await validateTask(transaction, task);
     const completedAt = task.status === 'done' ? task.createdAt : null;
     if (!(await insertRowIfAbsent(transaction.db, tasks, {...task, completedAt}))) {
       throw new ApiError('conflict', `clientId ${task.id} belongs to another task`);
@@ -63,7 +62,7 @@ export async function updateTask(
     }
     const task = {...previousTask, ...changes};
     const memberIds = await listWorkspaceMemberIds(transaction, task.workspaceId);
-    await validateTask(transaction, memberIds, task, previousTask);
+    await validateTask(transaction, task, previousTask);
     const completedAt = task.status === 'done' ? (previousTask.completedAt ?? context.clock.now()) : null;
     await transaction.db
       .update(tasks)

@@ -3,24 +3,19 @@ import type {TaskRow} from '../../db/schema/tasks.ts';
 import {ApiError, createFieldError} from '../../http/ApiError.ts';
 import {toPlainDate} from '../../plainDates.ts';
 import {findDocument} from '../documents/queries.ts';
-import {assertActiveMembers} from '../workspaces/participants.ts';
-import {canAssignTo, isDueDateAllowed} from './policy.ts';
+import {lockActiveMembers} from '../workspaces/membership.ts';
+import {canAssignToOthers, isDueDateAllowed} from './policy.ts';
 import type {NewTask} from './schemas.ts';
 
 /** Checks the fields in which `task` differs from `previousTask`, or all of them for a new task. */
-export async function validateTask(
-  context: RequestContext,
-  memberIds: string[],
-  task: NewTask,
-  previousTask?: TaskRow,
-): Promise<void> {
+export async function validateTask(context: RequestContext, task: NewTask, previousTask?: TaskRow): Promise<void> {
   const {user, clock, timeZone} = context;
   const {assigneeId, documentId, dueDate} = task;
-  if (assigneeId !== previousTask?.assigneeId) {
-    if (!canAssignTo(user, assigneeId)) {
+  if (assigneeId !== previousTask?.assigneeId && assigneeId !== user.id) {
+    if (!canAssignToOthers(user)) {
       throw new ApiError('forbidden', `role "${user.role}" cannot set assigneeId to another user`);
     }
-    await assertActiveMembers(context, memberIds, [assigneeId], 'assigneeId');
+    await lockActiveMembers(context, task.workspaceId, [assigneeId], 'assigneeId');
   }
   const today = toPlainDate(clock.now(), timeZone);
   if (!isDueDateAllowed(task, previousTask, today)) {
