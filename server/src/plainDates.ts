@@ -1,5 +1,5 @@
-// A plain date is a `YYYY-MM-DD` string. Expanding a series calls these per occurrence, so they build no DateTime.
-import {Info} from 'luxon';
+// A plain date is a `YYYY-MM-DD` string. Expanding a series runs the arithmetic per occurrence, so it builds no DateTime.
+import {DateTime, Info} from 'luxon';
 
 export const DAY_MS = 86_400_000;
 
@@ -50,4 +50,14 @@ export function addMonths(date: string, monthCount: number): string {
 
 export function countDaysBetween(firstDate: string, lastDate: string): number {
   return (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS;
+}
+
+/** The first instant of a range that begins with the instant or plain date `from`. */
+export function toRangeStart(from: Date | string, timeZone: string): Date {
+  return from instanceof Date ? from : DateTime.fromISO(from, {zone: timeZone}).toJSDate();
+}
+
+/** The first instant after a range. An instant `to` is outside the range, and a plain date is its last day. */
+export function toRangeEnd(to: Date | string, timeZone: string): Date {
+  return to instanceof Date ? to : toRangeStart(addDays(to, 1), timeZone);
 }

@@ -40,6 +40,18 @@ export const instantInputSchema = z.iso
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
   .transform(value => new Date(value));
 
+/** The handler receives a plain date as a string, and an instant as a `Date`. */
+export const dateOrInstantSchema = z.union(
+  [dateSchema, instantInputSchema],
+  'must be a YYYY-MM-DD date or an ISO 8601 instant',
+);
+
+/** Read with `toRangeStart` and `toRangeEnd`. */
+export const timeRangeSchema = z.object({
+  from: dateOrInstantSchema.describe("An instant, or a date in the caller's time zone. Inclusive"),
+  to: dateOrInstantSchema.describe("An instant (exclusive), or a date in the caller's time zone (inclusive)"),
+});
+
 /** An instant in a response. The handler returns a `Date`. */
 export const instantSchema = z.date().meta({override: {type: 'string', format: 'date-time'}});
 

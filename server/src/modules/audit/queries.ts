@@ -1,11 +1,11 @@
 import {and, desc, eq, getTableColumns, gte, sql} from 'drizzle-orm';
-import {DateTime} from 'luxon';
 import {z} from 'zod';
 import type {RequestContext} from '../../context.ts';
 import {definePreparedQuery, type Database} from '../../db/database.ts';
 import {auditEntries} from '../../db/schema/audit.ts';
 import {decodeCursor, isAfterSortKey, toPage, type Page} from '../../http/pagination.ts';
 import {instantInputSchema} from '../../http/schemas.ts';
+import {toRangeEnd, toRangeStart} from '../../plainDates.ts';
 import {auditNameColumns} from './names.ts';
 import type {AuditEntry, AuditQuery} from './schemas.ts';
 import {describeAuditEntry} from './sentences/describeAuditEntry.ts';
@@ -40,10 +40,6 @@ function defineEntryQuery(...filterKeys: ('actorId' | 'action')[]): EntryQuery {
 const ALL_ACTORS_QUERIES = {allActions: defineEntryQuery(), oneAction: defineEntryQuery('action')};
 const ONE_ACTOR_QUERIES = {allActions: defineEntryQuery('actorId'), oneAction: defineEntryQuery('actorId', 'action')};
 
-function toInstant(bound: Date | string | undefined, zone: string, dayOffset = 0): Date | undefined {
-  return typeof bound === 'string' ? DateTime.fromISO(bound, {zone}).plus({days: dayOffset}).toJSDate() : bound;
-}
-
 export async function listAuditEntries(
   {db, user, timeZone}: RequestContext,
   {actorId, action, from, to, cursor, limit}: AuditQuery,
@@ -51,12 +47,12 @@ export async function listAuditEntries(
   const queries = actorId ? ONE_ACTOR_QUERIES : ALL_ACTORS_QUERIES;
   const getQuery = action ? queries.oneAction : queries.allActions;
   // The cursor replaces `to`: given two upper bounds, the index scan may start at the wrong one.
-  const [beforeAt, beforeSequence] = decodeCursor(cursorSchema, cursor) ?? [toInstant(to, timeZone, 1), 0];
+  const [beforeAt, beforeSequence] = decodeCursor(cursorSchema, cursor) ?? [to && toRangeEnd(to, timeZone), 0];
   const rows = await getQuery(db).execute({
     orgId: user.orgId,
     actorId,
     action,
-    from: toInstant(from, timeZone) ?? '-infinity',
+    from: from ? toRangeStart(from, timeZone) : '-infinity',
     beforeAt: beforeAt ?? 'infinity',
     beforeSequence,
     limit: limit + 1,

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 import {pageQuerySchema} from '../../http/pagination.ts';
-import {dateSchema, idSchema, instantInputSchema, instantSchema} from '../../http/schemas.ts';
+import {idSchema, instantSchema, timeRangeSchema} from '../../http/schemas.ts';
 import {AUDIT_ACTIONS, AUDIT_TARGET_TYPES} from './actions.ts';
 
 const auditActionSchema = z.enum(AUDIT_ACTIONS).meta({id: 'AuditAction'});
-const boundSchema = z.union([instantInputSchema, dateSchema], 'must be an ISO 8601 instant or a YYYY-MM-DD date');
 
 export const auditEntrySchema = z
   .object({
@@ -29,8 +28,7 @@ export const auditEntrySchema = z
 export const auditFilterSchema = z.object({
   actorId: idSchema.optional(),
   action: auditActionSchema.optional(),
-  from: boundSchema.optional().describe("An instant, or a date in the caller's time zone. Inclusive"),
-  to: boundSchema.optional().describe("An instant (exclusive), or a date in the caller's time zone (inclusive)"),
+  ...timeRangeSchema.partial().shape,
 });
 
 export const auditQuerySchema = pageQuerySchema.extend(auditFilterSchema.shape);

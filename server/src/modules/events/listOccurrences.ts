@@ -1,7 +1,7 @@
 import type {RequestContext} from '../../context.ts';
 import {createFieldError} from '../../http/ApiError.ts';
 import {decodeCursor, instantCursorSchema, toPage, type Page} from '../../http/pagination.ts';
-import {DAY_MS} from '../../plainDates.ts';
+import {DAY_MS, toRangeEnd, toRangeStart} from '../../plainDates.ts';
 import {selectVisibleEvents, toCalendarEvent, type EventWithNames} from './queries.ts';
 import {createRange, generateOccurrences, type Range} from './range.ts';
 import type {CalendarEvent, EventRangeQuery, Period} from './schemas.ts';
@@ -43,7 +43,7 @@ function* mergeOccurrences(eventRows: EventWithNames[], range: Range, minStart?:
   }
 }
 
-function assertRange({from, to}: EventRangeQuery): void {
+function assertRange({from, to}: Range): void {
   const dayCount = (to.getTime() - from.getTime()) / DAY_MS;
   if (dayCount <= 0 || dayCount > MAX_RANGE_DAY_COUNT) {
     throw createFieldError('to', `must be after from (${from.toISOString()}) by at most ${MAX_RANGE_DAY_COUNT} days`);
@@ -55,8 +55,9 @@ export async function listOccurrences(
   query: EventRangeQuery,
   filter: {isOwnEvent?: true} = {},
 ): Promise<Page<CalendarEvent>> {
-  assertRange(query);
-  const range = createRange(query.from, query.to, context.timeZone);
+  const {timeZone} = context;
+  const range = createRange(toRangeStart(query.from, timeZone), toRangeEnd(query.to, timeZone), timeZone);
+  assertRange(range);
   const lastSortKey = decodeCursor(instantCursorSchema, query.cursor);
   const [lastStart, lastId] = lastSortKey ?? [];
   const values = {...range, ...filter, userId: context.user.id};

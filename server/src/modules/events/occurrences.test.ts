@@ -107,6 +107,27 @@ test('an event that ends exactly at the start of the range is not listed', async
   expect(await fetchOccurrences(member, '2027-03-22T09:00:00Z', '2027-03-23T00:00:00Z')).toEqual([]);
 });
 
+test("a range of dates covers those days in the caller's time zone", async () => {
+  const member = await createEventOwner({recurrence: {frequency: 'daily'}});
+
+  const occurrences = await fetchOccurrences(member, '2027-03-23', '2027-03-24', {timeZone: 'Pacific/Honolulu'});
+
+  expect(occurrences.map(occurrence => occurrence.start)).toEqual([
+    '2027-03-24T08:30:00.000Z',
+    '2027-03-25T08:30:00.000Z',
+  ]);
+});
+
+test.each([
+  ['2027-03-24T08:29:59Z', 2],
+  ['2027-03-24T08:30:00Z', 3],
+  ['2027-03-24T23:59:59Z', 3],
+])('a daily series until the instant %s has %i occurrences', async (until, expectedCount) => {
+  const member = await createEventOwner({recurrence: {frequency: 'daily', until}});
+
+  expect(await fetchOccurrences(member, ...YEAR_2027)).toHaveLength(expectedCount);
+});
+
 test('small pages return the same occurrences as one page', async () => {
   const daily = {recurrence: {frequency: 'daily', until: '2027-03-30'}};
   const member = await createEventOwner({}, {}, {}, {}, daily, daily, {...KOLKATA_HOLIDAY, ...daily});

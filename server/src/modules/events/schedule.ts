@@ -1,6 +1,7 @@
 import type {EventRow, Frequency} from '../../db/schema/events.ts';
 import {createFieldError} from '../../http/ApiError.ts';
-import {countDaysBetween, DAY_MS, toPlainDate} from '../../plainDates.ts';
+import {addDays, countDaysBetween, DAY_MS, toPlainDate} from '../../plainDates.ts';
+import {getOccurrencePeriod} from './recurrence.ts';
 import type {NewEvent, Period} from './schemas.ts';
 
 const MIN_START_DATE = '2000-01-01';
@@ -30,6 +31,12 @@ function assertRecurrence({start, end, startDate, endDate, isAllDay, frequency, 
   }
 }
 
+/** The last date on which an occurrence starts no later than the instant `until`. */
+function toLastStartDate(schedule: Schedule, until: Date): string {
+  const date = toPlainDate(until, schedule.timeZone);
+  return getOccurrencePeriod(schedule, date).start <= until ? date : addDays(date, -1);
+}
+
 /** Validates when an event occurs, and returns it as columns. */
 export function parseSchedule({start, end, timeZone, isAllDay = false, recurrence}: ScheduleInput): Schedule {
   if (end <= start) {
@@ -43,7 +50,7 @@ export function parseSchedule({start, end, timeZone, isAllDay = false, recurrenc
     assertStartOfDay('start', start, timeZone);
     assertStartOfDay('end', end, timeZone);
   }
-  const schedule = {
+  const unboundedSchedule = {
     start,
     end,
     startDate,
@@ -51,7 +58,12 @@ export function parseSchedule({start, end, timeZone, isAllDay = false, recurrenc
     timeZone,
     isAllDay,
     frequency: recurrence?.frequency ?? null,
-    until: recurrence?.until ?? null,
+    until: null,
+  };
+  const until = recurrence?.until ?? null;
+  const schedule = {
+    ...unboundedSchedule,
+    until: until instanceof Date ? toLastStartDate(unboundedSchedule, until) : until,
   };
   assertRecurrence(schedule);
   return schedule;

@@ -2,11 +2,13 @@ import {z} from 'zod';
 import {frequencyEnum} from '../../db/schema/events.ts';
 import {pageQuerySchema} from '../../http/pagination.ts';
 import {
+  dateOrInstantSchema,
   dateSchema,
   idSchema,
   instantInputSchema,
   instantSchema,
   nameSchema,
+  timeRangeSchema,
   timeZoneSchema,
 } from '../../http/schemas.ts';
 import {userReferenceSchema} from '../users/schemas.ts';
@@ -58,7 +60,9 @@ export const eventChangesSchema = z
     end: instantInputSchema,
     timeZone: timeZoneSchema,
     isAllDay: z.boolean().meta({description: 'Requires start and end to be midnights in timeZone'}),
-    recurrence: recurrenceSchema.nullable(),
+    recurrence: recurrenceSchema
+      .extend({until: dateOrInstantSchema.nullish().describe('The latest start: a date in timeZone, or an instant')})
+      .nullable(),
     attendeeIds: z.array(idSchema).max(MAX_ATTENDEE_COUNT),
     channelId: idSchema.nullable(),
   })
@@ -76,7 +80,7 @@ export const newEventSchema = z
   })
   .meta({id: 'NewEvent'});
 
-export const eventRangeQuerySchema = pageQuerySchema.extend({from: instantInputSchema, to: instantInputSchema});
+export const eventRangeQuerySchema = pageQuerySchema.extend(timeRangeSchema.shape);
 export const occurrenceQuerySchema = z.object({occurrenceStart: instantInputSchema.optional()});
 export const occurrenceParamsSchema = z.object({id: idSchema, startDate: dateSchema});
 export const cancellationSchema = z.object({clientId: idSchema.optional()});

@@ -1,15 +1,14 @@
 import {z} from 'zod';
-import {dateSchema, instantInputSchema, instantSchema} from '../../../http/schemas.ts';
+import {dateOrInstantSchema, instantSchema} from '../../../http/schemas.ts';
 import {metricKeySchema} from '../../metrics/schemas.ts';
 import {aggregationSchema, widgetTypeSchema} from '../schemas.ts';
 
 const rangeSchema = z.enum(['7d', '30d', '90d', '1y', 'all']).meta({id: 'RangeName'});
 const bucketIntervalSchema = z.enum(['day', 'month', 'quarter', 'year']).meta({id: 'BucketInterval'});
-const boundSchema = z.union([dateSchema, instantInputSchema], 'must be an ISO 8601 date or instant');
 
 export const periodQuerySchema = z.object({
-  from: boundSchema.optional().describe('The first day. An instant stands for the whole of its day'),
-  to: boundSchema.optional().describe('The last day, or the instant before which the last day lies'),
+  from: dateOrInstantSchema.optional().describe('The first day. An instant stands for the whole of its day'),
+  to: dateOrInstantSchema.optional().describe('The last day, or the instant before which the last day lies'),
   range: rangeSchema.optional().describe('The length of the period when `from` is absent. Defaults to `all`'),
 });
 
