@@ -3,7 +3,6 @@ import {DateTime, type DurationLike} from 'luxon';
 import {channels} from '../../src/db/schema/chat.ts';
 import type {Frequency} from '../../src/db/schema/events.ts';
 import {createEvent} from '../../src/modules/events/service.ts';
-import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 interface DemoEvent {
@@ -100,5 +99,4 @@ export async function seedEvents(demo: DemoOrganisation): Promise<void> {
   for (const demoEvent of EVENTS) {
     await seedEvent(demo, demoEvent);
   }
-  await markOldNotificationsRead(demo, 'event');
 }

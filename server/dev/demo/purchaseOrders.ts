@@ -6,7 +6,6 @@ import {createOrder} from '../../src/modules/purchaseOrders/createOrder.ts';
 import type {Decision} from '../../src/modules/purchaseOrders/schemas.ts';
 import {decideOrder} from '../../src/modules/purchaseOrders/service.ts';
 import {createReportPdf} from '../reportPdf.ts';
-import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 const EARLIER_ORDER_COUNT = 128;
@@ -82,5 +81,4 @@ export async function seedPurchaseOrders(demo: DemoOrganisation): Promise<void> 
   for (const demoOrder of ORDERS) {
     await seedOrder(demo, demoOrder);
   }
-  await markOldNotificationsRead(demo, 'approval');
 }

@@ -3,7 +3,6 @@ import {documents} from '../../src/db/schema/documents.ts';
 import type {Task} from '../../src/modules/tasks/schemas.ts';
 import {createTask, updateTask} from '../../src/modules/tasks/service.ts';
 import {addDays, toPlainDate} from '../../src/plainDates.ts';
-import {markOldNotificationsRead} from './oldNotifications.ts';
 import type {DemoOrganisation, DemoUsername} from './organisations.ts';
 
 type DemoTask = [
@@ -88,5 +87,4 @@ export async function seedTasks(demo: DemoOrganisation): Promise<void> {
       await seedTask(demo, demo.workspaces[workspaceKey].id, demoTask);
     }
   }
-  await markOldNotificationsRead(demo, 'task');
 }
