@@ -92,7 +92,7 @@ test('the list shows the last message', async () => {
   expect((await listChannels(member))[0].lastMessage).toMatchObject({body: 'Message 2', authorName: 'Test manager'});
 });
 
-test('the unread count leaves out own and deleted messages', async () => {
+test("only other users' undeleted messages count as unread", async () => {
   const {manager, member, channel} = await createChatTeam();
   const [message] = await sendTestMessages(manager, channel, 3);
   const [ownMessage] = await sendTestMessages(member, channel, 2);

@@ -50,7 +50,7 @@ testWithLibreOffice('the text of a presentation is extracted', async () => {
   expect(await extractText('review.fodp', createFlatDocument('presentation', slide))).toBe('Carrier review');
 });
 
-testWithLibreOffice('long cells and far columns of an XLSX are extracted whole', async () => {
+testWithLibreOffice('the cells of an XLSX that a page would clip are extracted whole', async () => {
   const cellTexts = [`${'Pallet storage '.repeat(40)}demurrage`, ...Array(60).fill('Q1'), 'Łódź'];
 
   expect(await extractText('budget.xlsx', createXlsx(cellTexts))).toBe(cellTexts.join(' '));

@@ -51,7 +51,7 @@ test.each([
   ['li@acme.example,Owner,Li', '"Owner" is not a role'],
   ['li@acme.example,member,Wei, Li', 'more values than headings'],
   ['ada@acme.example,admin,Ada', 'also in row 2'],
-])('the row %# is refused with its number and cause', (row, cause) => {
+])('the cause of faulty row %# is reported under its number', (row, cause) => {
   const fieldErrors = getFieldErrors(`email,role,name\nada@acme.example,member,Ada\n\n${row}`);
 
   expect(fieldErrors).toEqual({'row 4': expect.stringContaining(cause)});

@@ -128,13 +128,21 @@ describe('an unmanaged document', () => {
     expect(await listNames(admin, '/admin/documents/unmanaged')).toEqual([]);
   });
 
-  test('gets the manager whom an administrator names, with an audit entry', async () => {
+  test('gets the manager whom an administrator names', async () => {
     const {admin, manager, document, documentPath} = await createTeamDocument();
     await updateUser(manager, {active: false});
 
     await appointManager(admin, document, admin);
 
     expect((await admin.get(documentPath)).body.level).toBe('manage');
+  });
+
+  test('has the appointment of its manager audited', async () => {
+    const {admin, manager, document} = await createTeamDocument();
+    await updateUser(manager, {active: false});
+
+    await appointManager(admin, document, admin);
+
     expect(await findAuditEntries(document.id, 'permission_change')).toMatchObject([{actorId: admin.id}]);
   });
 

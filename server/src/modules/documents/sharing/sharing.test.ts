@@ -124,6 +124,11 @@ describe('the readers of a document', () => {
     const items = await listItems(member, `${documentPath}/readers`, {query: 'test member'});
 
     expect(items).toEqual([{id: member.id, name: member.name, email: member.email}]);
+  });
+
+  test('have their grants refused to a caller who cannot set permissions', async () => {
+    const {member, documentPath} = await createTeamDocument();
+
     expect((await member.get(`${documentPath}/access`)).status).toBe(403);
   });
 });
