@@ -2,7 +2,7 @@ import {createReportPdf} from '../test/backend';
 import {createChatTeam, postMessage, postMessages} from '../test/chatBackend';
 import {expect, pressButton, test} from './fixtures';
 
-test('one search leads to a word inside a PDF, then to an old message', async ({openDevice}) => {
+test('each result of a search opens its item', async ({openDevice}) => {
   const {manager, member, workspace, channel} = await createChatTeam();
   const content = await createReportPdf({title: 'Demurrage', pageCount: 1});
   await manager.upload('/documents', {folderId: workspace.rootFolderId, filename: 'Carriers.pdf', content});

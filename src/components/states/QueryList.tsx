@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useIsInSheet} from '../../hooks/useIsInSheet';
@@ -31,6 +31,8 @@ interface QueryListProps<Item> {
   header?: ReactElement;
   emptyState: ReactElement | null;
   skeleton?: ReactElement;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised, paged list with pull to refresh and the loading, empty, error and offline states. */
@@ -42,12 +44,20 @@ export default function QueryList<Item extends {id: string}>({
   header,
   emptyState,
   skeleton = <RowsSkeleton />,
+  scrollResetKey,
 }: QueryListProps<Item>): ReactElement {
   const {colors} = useTheme();
   const isOnline = useIsOnline();
   const isInSheet = useIsInSheet();
   const refreshProps = usePullToRefresh(query.refetch);
   const items = getVisibleData(query);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToTop({animated: false});
+    }
+  }, [scrollResetKey]);
 
   function renderCell({item, index}: {item: Item; index: number}): ReactElement {
     if (variant === 'cards') {
@@ -67,6 +77,7 @@ export default function QueryList<Item extends {id: string}>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items ?? []}
       keyExtractor={item => item.id}
       getItemType={getGroup}

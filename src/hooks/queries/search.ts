@@ -4,6 +4,8 @@ import {listSearchResults, type SearchResult, type SearchResultPage, type Search
 import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 
 const GROUP_RESULT_COUNT = 3;
+/** Below the default, because the server reads each result's text for its snippet. */
+const PAGE_SIZE = 20;
 
 /** Results are always stale, so a screen's query runs again when it is enabled on the user's return. */
 const UNCACHED_QUERY_OPTIONS = {staleTime: 0, gcTime: 0, meta: {isTransient: true}};
@@ -40,7 +42,9 @@ export function useSearchGroups(query: string): UseQueryResult<SearchGroup[]> {
 export function useSearchResults(query: string, targetType: SearchTargetType): PagedQuery<SearchResult> {
   return useInfiniteQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    ...createPagedQueryOptions(['search', query, targetType], cursor => listSearchResults({query, targetType, cursor})),
+    ...createPagedQueryOptions(['search', query, targetType], cursor =>
+      listSearchResults({query, targetType, cursor, limit: PAGE_SIZE}),
+    ),
     enabled: useIsFocused(),
   });
 }

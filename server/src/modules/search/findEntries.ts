@@ -55,9 +55,9 @@ export async function findEntries(
   {db, user}: RequestContext,
   {source, phrases, lastSortKey, limit}: EntryQuery,
 ): Promise<Entry[]> {
-  const {table, selectScopeIds, isListed} = SEARCH_SOURCES[source];
+  const {table, selectScopeIds, toEntryPhrase, isListed} = SEARCH_SOURCES[source];
   const scopeIds = selectScopeIds(user);
-  const patterns = toLikePatterns(phrases);
+  const entryPhrases = toEntryPhrase ? phrases.map(toEntryPhrase) : phrases;
   const isAfterCursor = isAfterSortKey([searchEntries.sortAt, searchEntries.targetId], 'desc', lastSortKey);
   const isRemaining = sql`source = ${source} and ${isAfterCursor ?? sql`true`}`;
 
@@ -66,8 +66,8 @@ export async function findEntries(
       .select({targetId: sql<string>`target_id`, sortAt: sql`sort_at`.mapWith(searchEntries.sortAt)})
       .from(sql`(${candidates}) candidates`)
       .where(
-        sql`search_text like all (${patterns})
-          and (select true from ${table} where ${table.id} = target_id and ${isListed(user, patterns)})`,
+        sql`search_text like all (${toLikePatterns(entryPhrases)})
+          and (select true from ${table} where ${table.id} = target_id and ${isListed(user, toLikePatterns(phrases))})`,
       )
       .orderBy(NEWEST_FIRST)
       .limit(limit);
@@ -76,5 +76,5 @@ export async function findEntries(
   const newestMatches = await selectMatches(selectNewestCandidates(isRemaining, scopeIds, user.orgId));
   return newestMatches.length === limit
     ? newestMatches
-    : selectMatches(selectIndexedCandidates(isRemaining, scopeIds, phrases));
+    : selectMatches(selectIndexedCandidates(isRemaining, scopeIds, entryPhrases));
 }

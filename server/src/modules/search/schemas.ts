@@ -25,13 +25,19 @@ export const searchResultSchema = z
   .discriminatedUnion('targetType', [
     baseResultSchema.extend({targetType: z.literal('user')}).meta({id: 'UserSearchResult'}),
     baseResultSchema
-      .extend({targetType: z.literal('document'), currentVersion: z.int(), updatedAt: instantSchema})
+      .extend({
+        targetType: z.literal('document'),
+        isAttachment: z.boolean(),
+        currentVersion: z.int(),
+        updatedAt: instantSchema,
+      })
       .meta({id: 'DocumentSearchResult'}),
     baseResultSchema
       .extend({
         targetType: z.literal('message'),
         channelId: idSchema,
-        channelName: z.string().meta({description: 'Empty for a direct message'}),
+        isDirect: z.boolean(),
+        channelName: z.string().meta({description: "For a direct message, the other member's name"}),
         sequence: z.int(),
         sentAt: instantSchema,
       })

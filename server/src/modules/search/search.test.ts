@@ -17,6 +17,14 @@ test('a message result has the ids that open its thread', async () => {
   ]);
 });
 
+test("a direct message's result names the other member", async () => {
+  const {manager, member} = await createTestTeam();
+  const channel = (await member.post('/channels/direct', {userId: manager.id})).body;
+  await sendTestMessage(member, channel);
+
+  expect(await fetchResults(member, 'hello')).toMatchObject([{isDirect: true, channelName: manager.name}]);
+});
+
 test.each(['stock', 'mezzanine', 'mezzanine stock'])('"%s" finds a task', async query => {
   const {member, workspace} = await createTestTeam();
   const {id} = await createTestTask(member, workspace, {title: 'Count stock', description: 'On the mezzanine'});
@@ -35,6 +43,13 @@ test.each(['costa ines', 'icosta@harbour'])('"%s" finds a person', async query =
   const {id} = await createTestUser(organisation, 'member', {name: 'Inês Costa', email: 'icosta@harbour.example'});
 
   expect(await fetchResults(member, query)).toMatchObject([{targetType: 'user', id, title: 'Inês Costa'}]);
+});
+
+test.each(['harbour', 'icosta@elsewhere'])('"%s" does not find icosta@harbour.example', async query => {
+  const {organisation, member} = await createTestTeam();
+  await createTestUser(organisation, 'member', {email: 'icosta@harbour.example'});
+
+  expect(await fetchResults(member, query)).toEqual([]);
 });
 
 test('a series is listed at its next occurrence that is not cancelled', async () => {

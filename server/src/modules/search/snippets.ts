@@ -6,6 +6,8 @@ import type {Target} from './targets.ts';
 const SNIPPET_LENGTH = 160;
 /** Short enough for the match to be within the two lines that a phone shows, in wide scripts too. */
 const LEADING_CONTEXT_LENGTH = 24;
+/** A passage keeps its start when no more precedes the match. In bytes, so that a wide character counts for more. */
+const MAX_UNCUT_CONTEXT_SIZE_BYTES = 48;
 const ELLIPSIS = '…';
 
 const graphemeSegmenter = new Intl.Segmenter();
@@ -15,10 +17,10 @@ function getGraphemeStart(text: string, offset: number): number {
 }
 
 function getSnippetStart(passage: string, matchStart: number): number {
-  if (matchStart <= LEADING_CONTEXT_LENGTH) {
+  const minStart = matchStart - LEADING_CONTEXT_LENGTH;
+  if (minStart <= 0 || Buffer.byteLength(passage.slice(0, matchStart)) <= MAX_UNCUT_CONTEXT_SIZE_BYTES) {
     return 0;
   }
-  const minStart = matchStart - LEADING_CONTEXT_LENGTH;
   const wordStart = passage.indexOf(' ', minStart - 1) + 1;
   return wordStart > 0 && wordStart <= matchStart ? wordStart : getGraphemeStart(passage, minStart);
 }

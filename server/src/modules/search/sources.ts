@@ -30,6 +30,8 @@ interface SearchSource {
   table: PgTable & {id: PgColumn};
   /** Selects every `scopeId` in which `user` may have a result. It narrows the search, and grants nothing. */
   selectScopeIds: (user: AuthenticatedUser) => SQL;
+  /** Removes the part of a phrase that the entries do not hold. `isListed` then checks the whole phrase. */
+  toEntryPhrase?: (phrase: string) => string;
   /** Matches the rows of `table` that `user` may be shown. */
   isListed: (user: AuthenticatedUser, patterns: SQL) => SQL | undefined;
   loadTargets: TargetLoader;
@@ -48,7 +50,14 @@ export const SEARCH_SOURCES: Record<SearchSourceName, SearchSource> = {
     targetType: 'user',
     table: users,
     selectScopeIds: selectOrganisationScope,
-    isListed: user => and(eq(users.orgId, user.orgId), eq(users.active, true)),
+    // An entry leaves out the address's domain, or "com" would list everyone.
+    toEntryPhrase: phrase => phrase.replace(/(?<=.) @.*/, ''),
+    isListed: (user, patterns) =>
+      and(
+        eq(users.orgId, user.orgId),
+        eq(users.active, true),
+        sql`to_search_text(${users.name} || ' ' || ${users.email}) like all (${patterns})`,
+      ),
     loadTargets: loadUsers,
   },
   document_name: documentSource,

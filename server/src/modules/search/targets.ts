@@ -1,14 +1,15 @@
-import {eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
+import {and, eq, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {isAnyId} from '../../db/queries.ts';
 import {users} from '../../db/schema/accounts.ts';
-import {channels, messages} from '../../db/schema/chat.ts';
+import {channelMembers, channels, messages} from '../../db/schema/chat.ts';
 import {documents} from '../../db/schema/documents.ts';
 import {documentTexts} from '../../db/schema/documentTexts.ts';
 import {events, type EventRow} from '../../db/schema/events.ts';
 import {purchaseOrders} from '../../db/schema/purchaseOrders.ts';
 import {tasks} from '../../db/schema/tasks.ts';
 import {toPlainDate} from '../../plainDates.ts';
+import {channelColumns} from '../chat/columns.ts';
 import {generateStartDates, getOccurrencePeriod} from '../events/recurrence.ts';
 import {selectUserName} from '../users/userName.ts';
 import type {SearchResult} from './schemas.ts';
@@ -41,6 +42,7 @@ export const loadDocuments: TargetLoader = async ({db}, ids, patterns) => {
       id: documents.id,
       title: documents.name,
       passage: selectPassage(documents.name, documentTexts.content, patterns),
+      isAttachment: sql<boolean>`${documents.folderId} is null`,
       currentVersion: documents.currentVersion,
       updatedAt: documents.updatedAt,
     })
@@ -50,19 +52,21 @@ export const loadDocuments: TargetLoader = async ({db}, ids, patterns) => {
   return rows.map(row => ({...row, targetType: 'document'}));
 };
 
-export const loadMessages: TargetLoader = async ({db}, ids, patterns) => {
+export const loadMessages: TargetLoader = async ({db, user}, ids, patterns) => {
   const rows = await db
     .select({
       id: messages.id,
       title: selectUserName(messages.authorId),
       passage: selectPassage('', messages.body, patterns),
       channelId: messages.channelId,
-      channelName: channels.name,
+      isDirect: sql<boolean>`${channels.kind} = 'direct'`,
+      channelName: channelColumns.name,
       sequence: messages.sequence,
       sentAt: messages.sentAt,
     })
     .from(messages)
     .innerJoin(channels, eq(channels.id, messages.channelId))
+    .innerJoin(channelMembers, and(eq(channelMembers.channelId, channels.id), eq(channelMembers.userId, user.id)))
     .where(isAnyId(messages.id, ids));
   return rows.map(row => ({...row, targetType: 'message'}));
 };

@@ -37,6 +37,7 @@ export default function GroupedResults({query, renderResult}: ResultListProps): 
     <QueryList
       variant="cards"
       query={useSearchGroups(query)}
+      scrollResetKey={query}
       renderItem={renderGroup}
       emptyState={
         <SearchState icon="magnify" title="No matches" message="Check the spelling, or try fewer or shorter words." />

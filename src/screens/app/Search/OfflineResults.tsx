@@ -14,6 +14,7 @@ export default function OfflineResults({query, renderResult}: ResultListProps): 
   return (
     <QueryList
       query={{data: results, error: null, refetch: offlineFiles.syncCopies}}
+      scrollResetKey={query}
       renderItem={renderResult}
       emptyState={
         <SearchState

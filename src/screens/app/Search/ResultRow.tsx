@@ -8,8 +8,8 @@ import ListRow from '../../../components/primitives/ListRow';
 import StatusChip from '../../../components/primitives/StatusChip';
 import Text from '../../../components/primitives/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
-import HighlightedText from './HighlightedText';
 import {formatResultCaption, getStatusChip} from './resultLabels';
+import TextWithMatches from './TextWithMatches';
 
 function renderIcon({targetType, title}: SearchResult): ReactElement {
   switch (targetType) {
@@ -34,7 +34,8 @@ interface ResultRowProps {
 }
 
 export default function ResultRow({result, isSelected, onPress}: ResultRowProps): ReactElement {
-  const isCurrentUser = useCurrentUser().id === result.id && result.targetType === 'user';
+  const isUser = result.targetType === 'user';
+  const isCurrentUser = useCurrentUser().id === result.id && isUser;
   const caption = formatResultCaption(result);
   const statusChip = getStatusChip(result);
   const userChip = isCurrentUser ? (
@@ -44,14 +45,17 @@ export default function ResultRow({result, isSelected, onPress}: ResultRowProps)
   );
   return (
     <ListRow
-      title={<HighlightedText text={result.title} ranges={result.titleMatches} />}
+      title={<TextWithMatches text={result.title} ranges={result.titleMatches} />}
       leading={renderIcon(result)}
-      trailing={result.targetType === 'user' && userChip}
+      trailing={isUser && userChip}
       isSelected={isSelected}
       onPress={isCurrentUser ? undefined : onPress}>
       {result.snippet ? (
-        <Text numberOfLines={result.snippetMatches.length > 0 ? 2 : 1} className="text-foreground-muted">
-          <HighlightedText text={result.snippet} ranges={result.snippetMatches} />
+        <Text
+          variant={isUser ? 'caption' : 'body'}
+          numberOfLines={isUser || result.snippetMatches.length === 0 ? 1 : 2}
+          className="text-foreground-muted">
+          <TextWithMatches text={result.snippet} ranges={result.snippetMatches} />
         </Text>
       ) : null}
       {caption && (

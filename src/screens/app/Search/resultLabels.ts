@@ -20,10 +20,13 @@ export function formatResultCaption(result: SearchResult): string | undefined {
     case 'user':
       return undefined;
     case 'document':
-      return joinCaption(`Version ${result.currentVersion}`, formatDay(result.updatedAt));
+      return joinCaption(
+        result.isAttachment ? 'Attachment' : `Version ${result.currentVersion}`,
+        formatDay(result.updatedAt),
+      );
     case 'message':
       return joinCaption(
-        result.channelName ? `# ${result.channelName}` : 'Direct message',
+        result.isDirect ? `Chat with ${result.channelName}` : `# ${result.channelName}`,
         formatDayAndTime(result.sentAt),
       );
     case 'task':

@@ -73,7 +73,7 @@ test('a person result opens a direct message', async () => {
   const {member} = await createTestTeam();
   await openSearch(member, 'amara');
 
-  await pressButton(/Diallo.*Message$/);
+  await pressButton('Amara Diallo');
 
   expect(await screen.findByText('Direct message')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ function findMatchRange(text: string, normalizedWord: string): TextRange | undef
 export function searchDocumentNames(documents: Document[], query: string): DocumentSearchResult[] {
   const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
   return documents
-    .map(({id, name, currentVersion, updatedAt}): DocumentSearchResult => ({
+    .map(({id, name, folderId, currentVersion, updatedAt}): DocumentSearchResult => ({
       targetType: 'document',
       id,
       title: name,
@@ -35,6 +35,7 @@ export function searchDocumentNames(documents: Document[], query: string): Docum
         .sort((first, second) => first.start - second.start),
       snippet: '',
       snippetMatches: [],
+      isAttachment: folderId === null,
       currentVersion,
       updatedAt,
     }))

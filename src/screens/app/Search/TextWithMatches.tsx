@@ -2,14 +2,14 @@ import type {ReactNode} from 'react';
 import {Text as NativeText} from 'react-native';
 import type {TextRange} from '../../../api/generated';
 
-interface HighlightedTextProps {
+interface TextWithMatchesProps {
   text: string;
   /** Sorted by `start`. They may overlap. */
   ranges: TextRange[];
 }
 
 /** The content of a `Text`, with `ranges` marked by weight and colour. */
-export default function HighlightedText({text, ranges}: HighlightedTextProps): ReactNode {
+export default function TextWithMatches({text, ranges}: TextWithMatchesProps): ReactNode {
   const segments: ReactNode[] = [];
   let offset = 0;
   for (const {start, end} of ranges) {
