@@ -22,6 +22,7 @@ test.each([
   ['PUBLIC_URL', 'http://portico.example'],
   ['PUBLIC_URL', 'portico'],
   ['PUBLIC_URL', 'https://example.com/portico'],
+  ['DATABASE_URL', 'postgres://portico:p@ss/word@db.example/portico'],
   ['MAIL_FROM', 'Portico'],
   ['S3_ENDPOINT', 'storage.example:9000'],
   ['PORT', 'https'],

@@ -19,8 +19,11 @@ function describeExpectedValue(message: string): {error: (issue: {input?: unknow
   return {error: issue => (issue.input === undefined ? undefined : message)};
 }
 
+/** A password with an unencoded "/", "?" or "#" ends the authority early, so a part of it would be used as the host. */
 function defineUrl(protocol: RegExp, example: string): z.ZodURL {
-  return z.url({protocol, ...describeExpectedValue(`must be a URL such as ${example}`)});
+  return z
+    .url({protocol, ...describeExpectedValue(`must be a URL such as ${example}`)})
+    .refine(value => !/\/\/[^/?#]*[/?#][^=]*@/.test(value), 'must have a percent-encoded password');
 }
 
 function defineInteger(min: number, max: number): z.ZodCoercedNumber {

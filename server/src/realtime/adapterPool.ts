@@ -1,22 +1,15 @@
-import type {Pool, PoolClient} from 'pg';
+import type {Pool} from 'pg';
 import {createPool} from '../db/database.ts';
 import type {BaseDependencies} from '../dependencies.ts';
 
-// One connection listens and one publishes. A second publishing connection would reorder events.
-const CONNECTION_COUNT = 2;
-
-/** Creates the pool of Socket.IO's adapter. `onListenerRestored` is called when a lost LISTEN connection is back. */
-export function createAdapterPool({config, logger}: BaseDependencies, onListenerRestored: () => void): Pool {
-  const pool = createPool(config, logger, CONNECTION_COUNT);
-  const acquiredClients = new Set<PoolClient>();
+function createListenerPool({config, logger}: BaseDependencies, onListenerRestored: () => void): Pool {
+  const pool = createPool(config, logger, 1);
   let isListenerLost = false;
 
-  pool.on('acquire', client => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', client => {
+  return pool.on('connect', client => {
     client.on('end', () => {
-      // The adapter reconnects without releasing its lost client, which would keep one of the pool's two slots.
-      if (acquiredClients.has(client)) {
+      // The adapter reconnects without releasing its lost client, which would keep the pool's only slot.
+      if (!pool.ending) {
         logger.warn('socket adapter lost its LISTEN connection');
         isListenerLost = true;
         client.release(true);
@@ -30,5 +23,22 @@ export function createAdapterPool({config, logger}: BaseDependencies, onListener
       }
     });
   });
-  return pool;
+}
+
+/**
+ * Socket.IO's adapter listens through `connect` and publishes through `query`, and each gets exactly one connection.
+ * A second publisher would reorder events. A second listener, which the adapter opens after a failed LISTEN, would
+ * duplicate them. `onListenerRestored` is called when a lost LISTEN connection is back.
+ */
+export function createAdapterPool(dependencies: BaseDependencies, onListenerRestored: () => void): Pool {
+  const listenerPool = createListenerPool(dependencies, onListenerRestored);
+  const publisherPool = createPool(dependencies.config, dependencies.logger, 1);
+  const adapterPool: Pick<Pool, 'connect' | 'query' | 'end'> = {
+    connect: listenerPool.connect.bind(listenerPool),
+    query: publisherPool.query.bind(publisherPool),
+    async end() {
+      await Promise.all([listenerPool.end(), publisherPool.end()]);
+    },
+  };
+  return adapterPool as Pool;
 }

@@ -40,6 +40,17 @@ async function startTcpProxy(target) {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
+  function waitForText(text, onMatch) {
+    return new Promise(resolve => {
+      trigger = (data, connection) => {
+        if (data.includes(text)) {
+          trigger = undefined;
+          resolve(onMatch?.(connection));
+        }
+      };
+    });
+  }
+
   return {
     port: server.address().port,
     /** Applies `fault`, "drop" or "stall", to every open connection, and to new ones until `endOutage`. */
@@ -53,15 +64,8 @@ async function startTcpProxy(target) {
       trigger = undefined;
     },
     /** Applies `fault` to the next connection that carries `text`, before forwarding it. Resolves at that moment. */
-    failOnText: (fault, text) =>
-      new Promise(resolve => {
-        trigger = (data, connection) => {
-          if (data.includes(text)) {
-            trigger = undefined;
-            resolve(connection[fault]());
-          }
-        };
-      }),
+    failOnText: (fault, text) => waitForText(text, connection => connection[fault]()),
+    waitForText,
     async stop() {
       connections.forEach(connection => connection.drop());
       await once(server.close(), 'close');
