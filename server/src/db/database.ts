@@ -33,6 +33,8 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // PostgreSQL does not see a stalled connection close, and would keep its row locks for hours.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
+    // The planner charges for subqueries that never run, and would then compile for longer than the query takes.
+    options: '-c jit=off',
   });
   pool.on('connect', client => closeOnInactivity(client, DATABASE_TIMEOUT_MS));
   // Without both listeners a dropped connection, idle or checked out, is an uncaught exception.

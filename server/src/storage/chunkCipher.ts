@@ -20,6 +20,11 @@ async function* splitIntoChunks(source: AsyncIterable<Buffer>, chunkSizeBytes: n
   for await (const buffer of source) {
     let offset = 0;
     while (offset < buffer.length) {
+      if (partialLength === 0 && buffer.length - offset >= chunkSizeBytes) {
+        yield buffer.subarray(offset, offset + chunkSizeBytes);
+        offset += chunkSizeBytes;
+        continue;
+      }
       const copiedLength = buffer.copy(partialChunk, partialLength, offset);
       offset += copiedLength;
       partialLength += copiedLength;

@@ -4,14 +4,7 @@ import {definePreparedQuery, type Database} from '../../db/database.ts';
 import {documents, documentVersions, permissions} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces, type PermissionLevel} from '../../db/schema/workspaces.ts';
 import {createFieldError} from '../../http/ApiError.ts';
-import {
-  decodeCursor,
-  instantCursorSchema,
-  isAfterSortKey,
-  nameCursorSchema,
-  toPage,
-  type Page,
-} from '../../http/pagination.ts';
+import {decodeCursor, instantCursorSchema, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
 import {isInWorkspacesOf} from '../workspaces/membership.ts';
 import {READER_PLACEHOLDERS as reader, selectGrantedLevel, toReaderValues} from './access.ts';
 import {toNameKey} from './names.ts';
@@ -101,13 +94,15 @@ const isInFolder = eq(documents.folderId, sql.placeholder('folderId'));
 const isInWorkspace = eq(documents.workspaceId, sql.placeholder('workspaceId'));
 const hasNameKey = eq(documents.nameKey, sql.placeholder('nameKey'));
 const matchesQuery = sql`${documents.searchName} like to_contains_pattern(${sql.placeholder('query')})`;
+// `offset 0` keeps one index look-up per workspace. A join would also read the many grants in the reader's own.
 const isGrantedFromOtherWorkspace = sql`${documents.id} = any(array(
-  select document_id from ${permissions}
-  where principal_id = any(
+  select document_id from ${workspaces}, lateral (
+    select document_id from ${permissions}
+    where workspace_id = ${workspaces.id} and principal_id = any(
       array(select workspace_id::text from ${workspaceMembers} where user_id = ${reader.id})
       || array[${reader.id}::text, ${reader.role}::text])
-    and workspace_id = any(array(
-      select id from ${workspaces} where org_id = ${reader.orgId} and not ${isInWorkspacesOf(workspaces.id, reader.id)}))))`;
+    offset 0) grants
+  where org_id = ${reader.orgId} and not ${isInWorkspacesOf(workspaces.id, reader.id)}))`;
 
 const listFolder = defineDocumentList({statementName: 'list_folder_documents', conditions: [isInFolder]});
 const listByName = defineDocumentList({conditions: [isInFolder, hasNameKey]});

@@ -30,7 +30,7 @@ const selectEffectiveAccess = defineFilteredQuery<EffectiveAccess>(
       .limit(sql.placeholder('limit'));
     // The page is cut first, so that only its users' grants are ranked.
     const highestGrants = sql`(
-      select distinct on (user_id) * from ${coverage} coverage where user_id = any(array${pageIds})
+      select distinct on (user_id) * from ${coverage} coverage where user_id in ${pageIds}
       order by user_id, level desc, principal_type, principal_id) highest`;
     return db
       .select({

@@ -1,0 +1,14 @@
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
+
+const BATCH_SIZE = 2000;
+
+/** Maps `rows`, and lets other requests run before, between and after the batches. */
+export async function mapInBatches<Row, Result>(rows: Row[], mapRow: (row: Row) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  await yieldToEventLoop();
+  for (let offset = 0; offset < rows.length; offset += BATCH_SIZE) {
+    results.push(...rows.slice(offset, offset + BATCH_SIZE).map(row => mapRow(row)));
+    await yieldToEventLoop();
+  }
+  return results;
+}
