@@ -55,7 +55,7 @@ const getUnreadCountQuery = definePreparedQuery(db =>
 );
 
 function addCapabilities(user: AuthenticatedUser, row: Omit<Channel, 'capabilities'>): Channel {
-  return {...row, capabilities: getChannelCapabilities(user, row.kind)};
+  return {capabilities: getChannelCapabilities(user, row.kind), ...row};
 }
 
 export async function listChannels({db, user}: RequestContext, {cursor, limit}: PageQuery): Promise<Page<Channel>> {

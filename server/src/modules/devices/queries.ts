@@ -37,7 +37,7 @@ const selectDeviceRows = defineFilteredQuery(
 
 async function selectDevices({db, user, deviceId}: RequestContext, values: Record<string, unknown>): Promise<Device[]> {
   const rows = await selectDeviceRows(db, {...values, orgId: user.orgId});
-  return rows.map(row => ({...row, isCurrent: row.id === deviceId}));
+  return rows.map(row => ({isCurrent: row.id === deviceId, ...row}));
 }
 
 export async function listDevices(

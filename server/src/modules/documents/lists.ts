@@ -4,7 +4,14 @@ import {definePreparedQuery, type Database} from '../../db/database.ts';
 import {documents, documentVersions, permissions} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces, type PermissionLevel} from '../../db/schema/workspaces.ts';
 import {createFieldError} from '../../http/ApiError.ts';
-import {decodeCursor, instantCursorSchema, isAfterSortKey, nameCursorSchema, toPage, type Page} from '../../http/pagination.ts';
+import {
+  decodeCursor,
+  instantCursorSchema,
+  isAfterSortKey,
+  nameCursorSchema,
+  toPage,
+  type Page,
+} from '../../http/pagination.ts';
 import {isInWorkspacesOf} from '../workspaces/membership.ts';
 import {READER_PLACEHOLDERS as reader, selectGrantedLevel, toReaderValues} from './access.ts';
 import {toNameKey} from './names.ts';
@@ -85,7 +92,7 @@ function defineDocumentList(definition: ListDefinition): DocumentList {
       sortId,
       limit: limit + 1,
     });
-    const items = rows.map(row => ({...row, capabilities: getDocumentCapabilities(user, row)}));
+    const items = rows.map(row => ({capabilities: getDocumentCapabilities(user, row), ...row}));
     return toPage(items, limit, item => [item[field], item.id]);
   };
 }

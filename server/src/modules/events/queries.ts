@@ -65,13 +65,13 @@ export function getRecurrence({frequency, until}: EventRow): CalendarEvent['recu
 export function toCalendarEvent(user: AuthenticatedUser, event: EventWithNames, period: Period): CalendarEvent {
   const isCancelled = event.cancelledAt !== null || event.cancelledDates.includes(period.startDate);
   return {
-    ...event,
-    ...period,
     firstOccurrence: getOccurrencePeriod(event, event.startDate),
     recurrence: getRecurrence(event),
     isCancelled,
     attendeeIds: event.attendees.map(attendee => attendee.id),
     capabilities: {canEdit: !isCancelled && canEditEvent(user, event)},
+    ...event,
+    ...period,
   };
 }
 

@@ -72,9 +72,10 @@ export async function listMetricPoints(
     .orderBy(desc(ts), desc(label))
     .limit(limit + 1);
   const items = rows.map(row => ({
-    ...row,
-    ...toLocalTime(row, context.organisation.timeZone),
+    ts: row.ts,
+    value: row.value,
     label: row.label || null,
+    ...toLocalTime(row, context.organisation.timeZone),
   }));
   return toPage(items, limit, point => [point.ts, point.label ?? '']);
 }

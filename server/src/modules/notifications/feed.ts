@@ -43,7 +43,7 @@ const getUnreadSummaryQuery = definePreparedQuery(db =>
 );
 
 export function toNotification(row: FeedRow): Notification {
-  return {...row, targetType: NOTIFICATION_REASONS[row.reason].targetType};
+  return {targetType: NOTIFICATION_REASONS[row.reason].targetType, ...row};
 }
 
 export async function listNotifications(

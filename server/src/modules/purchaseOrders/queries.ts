@@ -78,7 +78,7 @@ export async function listOrders({db, user}: RequestContext, query: OrderQuery):
     lastId,
     limit: limit + 1,
   });
-  const items = rows.map(row => ({...row, capabilities: getOrderCapabilities(user, row)}));
+  const items = rows.map(row => ({capabilities: getOrderCapabilities(user, row), ...row}));
   return toPage(items, limit, order => [order.lastActivityAt, order.id]);
 }
 

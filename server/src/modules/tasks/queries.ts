@@ -77,7 +77,7 @@ export async function listTasks({db, user}: RequestContext, query: TaskQuery): P
     lastId,
     limit: limit + 1,
   });
-  const items = rows.map(row => ({...row, capabilities: getTaskCapabilities(user, row)}));
+  const items = rows.map(row => ({capabilities: getTaskCapabilities(user, row), ...row}));
   return toPage(items, limit, task => [task.isDone, task.sortKey, task.id]);
 }
 
@@ -92,7 +92,7 @@ export async function getTask({db, user}: RequestContext, taskId: string): Promi
   if (!row) {
     throw createNotFoundError('task', taskId);
   }
-  return {...row, capabilities: getTaskCapabilities(user, row)};
+  return {capabilities: getTaskCapabilities(user, row), ...row};
 }
 
 export async function lockVisibleTask({db, user}: RequestContext, taskId: string): Promise<TaskRow> {

@@ -42,7 +42,9 @@ export async function listActivity(
   const {capabilities} = await getFiledDocument(context, documentId, 'canComment');
   const [lastAt, lastSequence] = decodeCursor(cursorSchema, cursor) ?? [];
   const rows = await selectActivity(context.db, {documentId, lastAt, lastSequence, limit: limit + 1});
-  const redactedFields = capabilities.canSetPermissions ? {} : {principalName: undefined, level: undefined};
-  const items = rows.map(row => ({...row.details, ...row, ...redactedFields}));
+  const redactedFields: Partial<DocumentActivity> = capabilities.canSetPermissions
+    ? {}
+    : {principalName: undefined, level: undefined};
+  const items = rows.map(row => Object.assign({}, row.details, row, redactedFields));
   return toPage(items, limit, item => [item.at, item.sequence]);
 }

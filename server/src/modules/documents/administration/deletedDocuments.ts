@@ -1,5 +1,6 @@
-import {and, desc, eq, gt, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, gt, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../../context.ts';
+import {defineFilteredQuery} from '../../../db/filteredQuery.ts';
 import {isUniqueViolation} from '../../../db/queries.ts';
 import {users} from '../../../db/schema/accounts.ts';
 import {documents} from '../../../db/schema/documents.ts';
@@ -9,7 +10,7 @@ import {createNotFoundError} from '../../../http/ApiError.ts';
 import {
   decodeCursor,
   instantCursorSchema,
-  isAfterSortKey,
+  isAfterPlaceholders,
   toPage,
   type Page,
   type PageQuery,
@@ -22,31 +23,49 @@ import {getDocumentMetadata, type DocumentMetadata} from '../queries.ts';
 import {publishDocumentChange} from '../readers.ts';
 import type {DeletedDocument} from './schemas.ts';
 
-function isRestorable({user, clock}: RequestContext): SQL | undefined {
-  return and(eq(documents.orgId, user.orgId), gt(documents.deletedAt, getCutoff(clock, DELETED_DOCUMENT_RETENTION_MS)));
+const IS_RESTORABLE = and(
+  eq(documents.orgId, sql.placeholder('orgId')),
+  gt(documents.deletedAt, sql.placeholder('cutoff')),
+);
+
+/** The values for `IS_RESTORABLE`. */
+function getRestorableValues({user, clock}: RequestContext): {orgId: string; cutoff: Date} {
+  return {orgId: user.orgId, cutoff: getCutoff(clock, DELETED_DOCUMENT_RETENTION_MS)};
 }
+
+const selectDeletedDocuments = defineFilteredQuery(
+  'select_deleted_documents',
+  {lastId: isAfterPlaceholders({lastDeletedAt: documents.deletedAt, lastId: documents.id}, 'desc')},
+  (db, condition) =>
+    db
+      .select({
+        id: documents.id,
+        name: documents.name,
+        workspaceId: workspaces.id,
+        workspaceName: workspaces.name,
+        deletedAt: sql`${documents.deletedAt}`.mapWith(documents.updatedAt),
+        deletedByName: users.name,
+      })
+      .from(documents)
+      .innerJoin(workspaces, eq(workspaces.id, documents.workspaceId))
+      .leftJoin(users, eq(users.id, documents.deletedBy))
+      .where(and(IS_RESTORABLE, condition))
+      .orderBy(desc(documents.deletedAt), desc(documents.id))
+      .limit(sql.placeholder('limit')),
+);
 
 export async function listDeletedDocuments(
   context: RequestContext,
   {cursor, limit}: PageQuery,
 ): Promise<Page<DeletedDocument>> {
-  const sortKey = decodeCursor(instantCursorSchema, cursor);
-  const rows = await context.db
-    .select({
-      id: documents.id,
-      name: documents.name,
-      workspaceId: workspaces.id,
-      workspaceName: workspaces.name,
-      deletedAt: sql`${documents.deletedAt}`.mapWith(documents.updatedAt),
-      deletedByName: users.name,
-    })
-    .from(documents)
-    .innerJoin(workspaces, eq(workspaces.id, documents.workspaceId))
-    .leftJoin(users, eq(users.id, documents.deletedBy))
-    .where(and(isRestorable(context), isAfterSortKey([documents.deletedAt, documents.id], 'desc', sortKey)))
-    .orderBy(desc(documents.deletedAt), desc(documents.id))
-    .limit(limit + 1);
-  const items = rows.map(row => ({...row, purgeAt: new Date(row.deletedAt.getTime() + DELETED_DOCUMENT_RETENTION_MS)}));
+  const [lastDeletedAt, lastId] = decodeCursor(instantCursorSchema, cursor) ?? [];
+  const rows = await selectDeletedDocuments(context.db, {
+    ...getRestorableValues(context),
+    lastDeletedAt,
+    lastId,
+    limit: limit + 1,
+  });
+  const items = rows.map(row => ({purgeAt: new Date(row.deletedAt.getTime() + DELETED_DOCUMENT_RETENTION_MS), ...row}));
   return toPage(items, limit, item => [item.deletedAt, item.id]);
 }
 
@@ -57,7 +76,8 @@ async function tryRestore(transaction: RequestContext, documentId: string, name:
       savepoint
         .update(documents)
         .set({name, nameKey: toNameKey(name), deletedAt: null, deletedBy: null})
-        .where(and(eq(documents.id, documentId), isRestorable(transaction))),
+        .where(and(eq(documents.id, documentId), IS_RESTORABLE))
+        .execute(getRestorableValues(transaction)),
     );
     if (rowCount === 0) {
       throw createNotFoundError('deleted document', documentId);
