@@ -107,7 +107,7 @@ test('an event that was created offline is the next event after a restart', asyn
   await pressButton('No upcoming events');
   await fillField('Title', 'Site visit');
   await pressButton('Create event');
-  await screen.findByText('1 waiting to be sent');
+  await screen.findByText('1 unsent');
 
   await device.launchApp();
 
