@@ -48,7 +48,7 @@ test('a purchase order is rejected only with a comment, after which it is final'
 
   await expect(page.getByRole('heading', {name: 'Comment from Amara Diallo'})).toBeVisible();
   await expect(page.getByRole('button', {name: /^(Approve|Reject|Reassign)/})).toHaveCount(0);
-  await expect(requesterPage.getByRole('button', {name: /PO-0001.*Rejected/})).toBeVisible();
+  await expect(requesterPage.getByRole('button', {name: /Rejected PO-0001/})).toBeVisible();
   await expect(manager.post(`/purchase-orders/${order.id}/decision`, {status: 'approved'})).rejects.toThrow(
     'already_decided',
   );
