@@ -17,7 +17,11 @@ import {toTable} from './table.ts';
 const MAX_IMPORT_POINT_COUNT = 200_000;
 const PREVIEW_ROW_COUNT = 10;
 
-function readFile(content: Buffer, fields: ImportFields, timeZone: string): {points: RowPoint[]; result: ImportResult} {
+async function readFile(
+  content: Buffer,
+  fields: ImportFields,
+  timeZone: string,
+): Promise<{points: RowPoint[]; result: ImportResult}> {
   const table = toTable(readCsvRows(content));
   const selection = selectColumns(table, fields);
   const rows = table.rows.filter(row => !isSkippedRow(row, selection));
@@ -25,7 +29,7 @@ function readFile(content: Buffer, fields: ImportFields, timeZone: string): {poi
     const limit = MAX_IMPORT_POINT_COUNT.toLocaleString('en');
     throw createFieldError('file', `The file has more than ${limit} values. Split it into smaller files.`);
   }
-  const points = readPoints({...table, rows}, selection, fields, timeZone);
+  const points = await readPoints({...table, rows}, selection, fields, timeZone);
   const preview = {
     columnNames: table.columns.map(column => column.name),
     dateColumn: selection.dateColumn.name,
@@ -51,7 +55,7 @@ export async function importPoints(
   {fields, content}: MultipartUpload<ImportFields>,
 ): Promise<ImportResult> {
   try {
-    const {points, result} = readFile(await buffer(content), fields, context.organisation.timeZone);
+    const {points, result} = await readFile(await buffer(content), fields, context.organisation.timeZone);
     if (!fields.dryRun && points.length > 0) {
       await savePoints(context, points);
     }

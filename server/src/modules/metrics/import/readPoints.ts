@@ -1,4 +1,5 @@
 import {createCsvRowsError, quoteCell, type CsvRowError} from '../../../csv/csvErrors.ts';
+import {mapInBatches} from '../../../csv/mapInBatches.ts';
 import type {CsvRow} from '../../../csv/readCsv.ts';
 import {MAX_NAME_LENGTH} from '../../../limits.ts';
 import {MAX_ABSOLUTE_VALUE} from '../schemas.ts';
@@ -71,13 +72,13 @@ function createRowReader(
 }
 
 /** Returns one point per row of `table`, or throws an error that names each faulty row in the user's words. */
-export function readPoints(
+export async function readPoints(
   table: Table,
   selection: ColumnSelection,
   fields: ImportFields,
   timeZone: string,
-): RowPoint[] {
-  const results = table.rows.map(createRowReader(table, selection, fields, timeZone));
+): Promise<RowPoint[]> {
+  const results = await mapInBatches(table.rows, createRowReader(table, selection, fields, timeZone));
   const points = results.filter(result => 'value' in result);
   const duplicateErrors = findDuplicatePoints(points).map(({duplicate, original}) => ({
     rowNumber: duplicate.rowNumber,
