@@ -1,19 +1,17 @@
 // A plain date is a `YYYY-MM-DD` string. Expanding a series runs the arithmetic per occurrence, so it builds no DateTime.
 import {DateTime, Info} from 'luxon';
+import {createBoundedCache} from './boundedCache.ts';
 
 export const DAY_MS = 86_400_000;
 
 const MAX_CACHED_OFFSET_COUNT = 50_000;
-const cachedOffsets = new Map<string, number>();
+const cachedOffsets = createBoundedCache<number>(MAX_CACHED_OFFSET_COUNT);
 
 function computeOffsetMs(instantMs: number, timeZone: string): number {
   return Math.round(Info.normalizeZone(timeZone).offset(instantMs) * 60_000);
 }
 
 function getOffsetAtUtcMidnight(dayIndex: number, timeZone: string): number {
-  if (cachedOffsets.size >= MAX_CACHED_OFFSET_COUNT) {
-    cachedOffsets.clear();
-  }
   const cacheKey = `${timeZone} ${dayIndex}`;
   const offsetMs = cachedOffsets.get(cacheKey) ?? computeOffsetMs(dayIndex * DAY_MS, timeZone);
   cachedOffsets.set(cacheKey, offsetMs);

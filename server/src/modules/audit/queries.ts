@@ -57,6 +57,6 @@ export async function listAuditEntries(
     beforeSequence,
     limit: limit + 1,
   });
-  const entries = rows.map(row => ({...row, description: describeAuditEntry(row)}));
+  const entries = rows.map(row => ({description: describeAuditEntry(row), ...row}));
   return toPage(entries, limit, entry => [entry.at, entry.sequence]);
 }

@@ -20,6 +20,14 @@ test('an access token expires after ten minutes', async () => {
   expect((await user.get('/me')).body.code).toBe('unauthenticated');
 });
 
+test('an access token that has been used still expires', async () => {
+  const user = await createSignedInUser();
+  await user.get('/me').expect(200);
+  testClock.advance(10 * 60_000);
+
+  expect((await user.get('/me')).body.code).toBe('unauthenticated');
+});
+
 test('a refresh token is not an access token', async () => {
   const user = await createSignedInUser();
 

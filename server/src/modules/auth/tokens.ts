@@ -1,16 +1,20 @@
 import {webcrypto} from 'node:crypto';
 import {jwtVerify, SignJWT} from 'jose';
+import {createBoundedCache} from '../../boundedCache.ts';
 import type {Dependencies} from '../../context.ts';
 import type {Role} from '../../db/schema/accounts.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {TokenPair} from './schemas.ts';
 
 const ACCESS_TOKEN_LIFETIME_MS = 10 * 60_000;
+const MAX_CACHED_TOKEN_COUNT = 20_000;
 
 type TokenDependencies = Pick<Dependencies, 'config' | 'clock'>;
 
 interface AccessClaims {
   sessionId: string;
+  /** The expiry, in seconds since the epoch. */
+  exp: number;
 }
 
 interface RefreshClaims {
@@ -19,6 +23,7 @@ interface RefreshClaims {
 }
 
 const signingKeys = new WeakMap<Buffer, Promise<webcrypto.CryptoKey>>();
+const verifiedAccessTokens = createBoundedCache<{secret: Buffer; claims: AccessClaims}>(MAX_CACHED_TOKEN_COUNT);
 
 /** Importing the key costs more than verifying a token, so it happens once per secret. */
 function getSigningKey(secret: Buffer): Promise<webcrypto.CryptoKey> {
@@ -64,8 +69,16 @@ async function verifyToken<Claims>(
   }
 }
 
-export function verifyAccessToken(dependencies: TokenDependencies, token: string): Promise<AccessClaims> {
-  return verifyToken(dependencies, token, 'access');
+/** A token's signature is checked once and its expiry on every call. The session's state is never cached. */
+export async function verifyAccessToken(dependencies: TokenDependencies, token: string): Promise<AccessClaims> {
+  const secret = dependencies.config.JWT_SECRET;
+  const cachedEntry = verifiedAccessTokens.get(token);
+  if (cachedEntry?.secret === secret && dependencies.clock.now().getTime() < cachedEntry.claims.exp * 1000) {
+    return cachedEntry.claims;
+  }
+  const claims = await verifyToken<AccessClaims>(dependencies, token, 'access');
+  verifiedAccessTokens.set(token, {secret, claims});
+  return claims;
 }
 
 export function verifyRefreshToken(dependencies: TokenDependencies, token: string): Promise<RefreshClaims> {

@@ -1,5 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {documents, folders} from '../../db/schema/documents.ts';
 import {createNotFoundError} from '../../http/ApiError.ts';
 import {isInWorkspacesOf} from '../workspaces/membership.ts';
@@ -12,14 +13,25 @@ export interface UploadFolder {
   isMember: boolean;
 }
 
+const HAS_FOLDER_ID = eq(folders.id, sql.placeholder('folderId'));
+const IS_MEMBER = isInWorkspacesOf(folders.workspaceId, sql.placeholder('userId'));
+
+const getLockedFolderQuery = definePreparedQuery(db =>
+  db
+    .select({id: folders.id, workspaceId: folders.workspaceId, isMember: sql<boolean>`${IS_MEMBER}`})
+    .from(folders)
+    .where(HAS_FOLDER_ID)
+    .for('key share')
+    .prepare('lock_upload_folder'),
+);
+
+const getMemberFolderQuery = definePreparedQuery(db =>
+  db.select({id: folders.id}).from(folders).where(and(HAS_FOLDER_ID, IS_MEMBER)).prepare('get_member_folder'),
+);
+
 /** Inside a transaction, the folder cannot be deleted until the commit. */
 export async function lockUploadFolder({db, user}: RequestContext, folderId: string): Promise<UploadFolder> {
-  const isMember = sql<boolean>`${isInWorkspacesOf(folders.workspaceId, user.id)}`;
-  const [folder] = await db
-    .select({id: folders.id, workspaceId: folders.workspaceId, isMember})
-    .from(folders)
-    .where(eq(folders.id, folderId))
-    .for('key share');
+  const [folder] = await getLockedFolderQuery(db).execute({folderId, userId: user.id});
   if (!folder) {
     throw createNotFoundError('folder', folderId);
   }
@@ -28,8 +40,8 @@ export async function lockUploadFolder({db, user}: RequestContext, folderId: str
 
 /** A caller outside the workspace reaches a folder only through the name of a document that is shared with them. */
 export async function assertFolderReachable({db, user}: RequestContext, folderId: string, name: string): Promise<void> {
-  const isMemberFolder = and(eq(folders.id, folderId), isInWorkspacesOf(folders.workspaceId, user.id));
-  if ((await db.$count(folders, isMemberFolder)) > 0) {
+  const [memberFolder] = await getMemberFolderQuery(db).execute({folderId, userId: user.id});
+  if (memberFolder) {
     return;
   }
   const isSameName = and(eq(documents.folderId, folderId), eq(documents.nameKey, toNameKey(name)));
