@@ -5,12 +5,14 @@ import {formatCompactValue, formatPercentage} from '../../utils/metricValues';
 import StatusChip from '../primitives/StatusChip';
 import type {WidgetSettings} from './arrangeWidgets';
 
+const MAX_CHANGE_FRACTION = 10;
+
 interface ChangeChipProps {
   widget: WidgetSettings;
   series: WidgetSeries;
 }
 
-/** The change since the previous period: a percentage, or the amount where that period was zero. */
+/** The change since the previous period: a percentage, or the amount where that would exceed 1,000%. */
 export default function ChangeChip({
   widget,
   series: {currentValue, previousValue},
@@ -23,8 +25,9 @@ export default function ChangeChip({
     return <StatusChip label="No change" tone="neutral" className="px-2" />;
   }
   const isIncrease = change > 0;
+  const fraction = Math.abs(change / previousValue);
   const label =
-    previousValue === 0 ? formatCompactValue(Math.abs(change), widget.unit) : formatPercentage(change / previousValue);
+    fraction > MAX_CHANGE_FRACTION ? formatCompactValue(Math.abs(change), widget.unit) : formatPercentage(fraction);
   return (
     <View accessible aria-label={`${isIncrease ? 'Up' : 'Down'} ${label} on the previous period`}>
       <StatusChip

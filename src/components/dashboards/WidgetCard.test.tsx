@@ -104,6 +104,7 @@ test.each([
   [700, 'Down 50%'],
   [-350, 'Up 200%'],
   [0, 'Up €350'],
+  [2, 'Up €348'],
 ])('a KPI that went from %d to 350 is "%s"', (previousValue, expected) => {
   renderCard({type: 'kpi'}, {previousValue});
 
