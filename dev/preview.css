@@ -52,6 +52,11 @@ textarea {
   pointer-events: none;
 }
 
+/* A word that is wider than its row breaks, as on a phone. */
+#root [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;

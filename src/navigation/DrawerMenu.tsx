@@ -42,11 +42,11 @@ export default function DrawerMenu({onClose}: DrawerMenuProps): ReactElement {
       contentContainerStyle={{flexGrow: 1, paddingBottom: insets.bottom}}>
       <View className="gap-0.5 bg-brand pb-4 pr-4" style={{paddingTop: insets.top + 24, paddingLeft: insets.left + 16}}>
         <Avatar name={user.name} size={70} />
-        <Text variant="sectionTitle" className="mt-2 text-on-brand">
+        <Text variant="sectionTitle" numberOfLines={3} className="mt-2 text-on-brand">
           {user.name}
         </Text>
         <Text className="text-on-brand-muted">{user.email}</Text>
-        <Text variant="caption" className="text-on-brand-muted">
+        <Text variant="caption" numberOfLines={2} className="text-on-brand-muted">
           {user.organisation.name}
         </Text>
       </View>

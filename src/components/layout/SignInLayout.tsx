@@ -58,7 +58,7 @@ export default function SignInLayout({icon, title, message, onBack, children}: S
               </View>
             )}
             <View className="gap-1">
-              <Text role="heading" variant="screenTitle" className={icon && 'text-center'}>
+              <Text role="heading" variant="screenTitle" numberOfLines={4} className={icon && 'text-center'}>
                 {title}
               </Text>
               {message && (

@@ -76,7 +76,11 @@ export default function ListRow({
           className={isInactive ? 'text-foreground-muted' : undefined}>
           {title}
         </Text>
-        {visibleCaption ? <Text variant="caption">{visibleCaption}</Text> : null}
+        {visibleCaption ? (
+          <Text variant="caption" numberOfLines={isLargeText ? 8 : 4}>
+            {visibleCaption}
+          </Text>
+        ) : null}
         {status && isLargeText && <StatusChip {...status} className="mt-1 self-start" />}
         {children}
       </View>

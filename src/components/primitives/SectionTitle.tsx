@@ -7,7 +7,7 @@ interface SectionTitleProps {
 
 export default function SectionTitle({children}: SectionTitleProps): ReactElement {
   return (
-    <Text role="heading" variant="sectionTitle">
+    <Text role="heading" variant="sectionTitle" numberOfLines={3}>
       {children}
     </Text>
   );

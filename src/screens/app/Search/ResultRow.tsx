@@ -5,7 +5,7 @@ import FileTypeDisc from '../../../components/documents/FileTypeDisc';
 import Avatar from '../../../components/primitives/Avatar';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
-import StatusChip from '../../../components/primitives/StatusChip';
+import StatusChip, {type StatusChipProps} from '../../../components/primitives/StatusChip';
 import Text from '../../../components/primitives/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {formatResultCaption, getStatusChip} from './resultLabels';
@@ -38,11 +38,9 @@ export default function ResultRow({result, isSelected, onPress}: ResultRowProps)
   const isCurrentUser = useCurrentUser().id === result.id && isUser;
   const caption = formatResultCaption(result);
   const statusChip = getStatusChip(result);
-  const userChip = isCurrentUser ? (
-    <StatusChip label="You" tone="neutral" />
-  ) : (
-    <StatusChip label="Message" tone="accent" icon="message-text-outline" />
-  );
+  const userChip: StatusChipProps = isCurrentUser
+    ? {label: 'You', tone: 'neutral'}
+    : {label: 'Message', tone: 'accent', icon: 'message-text-outline'};
   return (
     <ListRow
       title={<TextWithMatches text={result.title} ranges={result.titleMatches} />}

@@ -13,12 +13,14 @@ export default function AccountSummaryCard(): ReactElement {
     <Card className="flex-row items-center gap-3.5">
       <Avatar name={name} size={70} />
       <View className="flex-1">
-        <Text variant="sectionTitle">{name}</Text>
+        <Text variant="sectionTitle" numberOfLines={3}>
+          {name}
+        </Text>
         <Text className="text-foreground-muted">{email}</Text>
-        <View className="mt-2 flex-row flex-wrap gap-1.5">
-          <StatusChip label={ROLE_LABELS[role]} tone="accent" />
-          <StatusChip label={organisation.name} tone="neutral" className="shrink" />
-        </View>
+        <Text variant="caption" numberOfLines={2}>
+          {organisation.name}
+        </Text>
+        <StatusChip label={ROLE_LABELS[role]} tone="accent" className="mt-2 self-start" />
       </View>
     </Card>
   );

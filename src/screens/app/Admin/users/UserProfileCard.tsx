@@ -17,7 +17,7 @@ export default function UserProfileCard({user}: UserProfileCardProps): ReactElem
     <Card className="flex-row items-center gap-3">
       <Avatar name={user.name} size={64} />
       <View className="flex-1">
-        <Text role="heading" variant="sectionTitle">
+        <Text role="heading" variant="sectionTitle" numberOfLines={3}>
           {user.name}
         </Text>
         {user.deletionStatus !== 'erased' && (

@@ -52,7 +52,7 @@ export default function AuthenticatorEnrolment({
         <View className="flex-row items-center rounded-xl border border-divider py-2.5 pl-3.5">
           <View className="flex-1 flex-row flex-wrap">
             {secret.match(/.{4}/g)?.map((group, index) => (
-              <Text key={index} variant="cardTitle" className="min-w-[25%] pr-1">
+              <Text key={index} variant="cardTitle" className="min-w-[25%] pr-2">
                 {group}
               </Text>
             ))}

@@ -40,7 +40,7 @@ export default function RecoveryCodeList({recoveryCodes, onDone}: RecoveryCodeLi
         <Text className="text-foreground-muted">If you lose your authenticator, each of these signs you in once.</Text>
         <View className="flex-row flex-wrap gap-y-2 rounded-xl border border-divider py-3.5">
           {recoveryCodes.map(code => (
-            <Text key={code} variant="cardTitle" selectable className="w-1/2 pl-3.5">
+            <Text key={code} variant="cardTitle" selectable className="min-w-[50%] pl-3.5">
               {code}
             </Text>
           ))}
