@@ -52,6 +52,14 @@ export default function QueryList<Item extends {id: string}>({
   const refreshProps = usePullToRefresh(query.refetch);
   const items = getVisibleData(query);
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isAwaitingItems = items?.length === 0 && query.hasNextPage;
+
+  // A caller may filter out every loaded item, and FlashList reports no end for an empty list.
+  useEffect(() => {
+    if (isAwaitingItems && isOnline && !query.error) {
+      void query.fetchNextPage?.({cancelRefetch: false});
+    }
+  }, [isAwaitingItems, isOnline, query]);
 
   useEffect(() => {
     if (scrollResetKey !== undefined) {
@@ -83,7 +91,7 @@ export default function QueryList<Item extends {id: string}>({
       getItemType={getGroup}
       renderItem={renderCell}
       ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
-      ListEmptyComponent={items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={items && !isAwaitingItems ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
         query.hasNextPage && isOnline ? <ActivityIndicator className="py-4" color={colors.accent} /> : null
       }
