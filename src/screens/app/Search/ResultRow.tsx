@@ -45,7 +45,7 @@ export default function ResultRow({result, isSelected, onPress}: ResultRowProps)
     <ListRow
       title={<TextWithMatches text={result.title} ranges={result.titleMatches} />}
       leading={renderIcon(result)}
-      trailing={isUser && userChip}
+      status={isUser && userChip}
       isSelected={isSelected}
       onPress={isCurrentUser ? undefined : onPress}>
       {result.snippet ? (
