@@ -4,6 +4,9 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Config} from '../config.ts';
 
+// Parameters, like each session's TimeZone, are in UTC: neither pg nor Date handles a historical offset with seconds.
+pg.defaults.parseInputDatesAsUTC = true;
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 /** A connection that is held for LISTEN must carry traffic this often, or it would reach `DATABASE_TIMEOUT_MS`. */
@@ -34,7 +37,7 @@ export function createPool(
     // PostgreSQL does not see a stalled connection close, and would keep its row locks for hours.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
     // The planner charges for subqueries that never run, and would then compile for longer than the query takes.
-    options: '-c jit=off',
+    options: '-c jit=off -c TimeZone=UTC',
   });
   pool.on('connect', client => closeOnInactivity(client, DATABASE_TIMEOUT_MS));
   // Without both listeners a dropped connection, idle or checked out, is an uncaught exception.
