@@ -1,10 +1,10 @@
-import {and, eq, gte, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
 import type {RequestContext} from '../../../context.ts';
 import {users} from '../../../db/schema/accounts.ts';
 import {documents, permissions} from '../../../db/schema/documents.ts';
 import {workspaceMembers, workspaces} from '../../../db/schema/workspaces.ts';
 import {runTransaction} from '../../../db/transaction.ts';
-import {createFieldError, createNotFoundError} from '../../../http/ApiError.ts';
+import {createNotFoundError} from '../../../http/ApiError.ts';
 import {
   decodeCursor,
   isAfterSortKey,
@@ -14,14 +14,11 @@ import {
   type PageQuery,
 } from '../../../http/pagination.ts';
 import {notifyUsers} from '../../notifications/notifyUsers.ts';
+import {assertActiveManager, isActiveManagerOf} from '../../users/managers.ts';
 import {lockDocumentRow} from '../queries.ts';
 import {publishDocumentChange} from '../readers.ts';
 import {saveGrants} from '../sharing/permissions.ts';
 import type {UnmanagedDocument} from './schemas.ts';
-
-function isActiveManagerOf(orgId: string): SQL | undefined {
-  return and(eq(users.orgId, orgId), eq(users.active, true), gte(users.role, 'manager'));
-}
 
 function selectUnmanagedDocuments(
   {db, user}: RequestContext,
@@ -68,9 +65,7 @@ export function appointDocumentManager(context: RequestContext, documentId: stri
     if (!document) {
       throw createNotFoundError('unmanaged document', documentId);
     }
-    if ((await transaction.db.$count(users, and(eq(users.id, userId), isActiveManagerOf(context.user.orgId)))) === 0) {
-      throw createFieldError('userId', `${userId} is not an active manager or administrator of the organisation`);
-    }
+    await assertActiveManager(transaction, userId, 'userId');
     await saveGrants(transaction, document, [{principalType: 'user', principalId: userId, level: 'manage'}], 'raise');
     await notifyUsers(transaction, [userId], {reason: 'document_shared', refId: documentId, title: document.name});
     await publishDocumentChange(transaction, documentId);
