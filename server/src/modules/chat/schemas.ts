@@ -3,9 +3,8 @@ import {channelKindEnum, REACTION_TYPES} from '../../db/schema/chat.ts';
 import {errorResponseSchema} from '../../http/ApiError.ts';
 import {pageQuerySchema} from '../../http/pagination.ts';
 import {idListSchema, idSchema, instantSchema, nameSchema, searchTextSchema, textSchema} from '../../http/schemas.ts';
+import {MAX_MENTION_COUNT} from '../../limits.ts';
 import {userReferenceSchema} from '../users/schemas.ts';
-
-const MAX_MENTION_COUNT = 200;
 
 const sequenceSchema = z.int32().min(0);
 const sequenceParameterSchema = z.coerce

@@ -1,8 +1,7 @@
 import {z} from 'zod';
 import {idSchema, instantSchema, textSchema} from '../../../http/schemas.ts';
+import {MAX_MENTION_COUNT} from '../../../limits.ts';
 import {userReferenceSchema} from '../../users/schemas.ts';
-
-const MAX_MENTION_COUNT = 200;
 
 export const commentSchema = z
   .object({
