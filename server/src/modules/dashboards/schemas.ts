@@ -52,7 +52,7 @@ export const layoutSchema = z
   })
   .meta({id: 'Layout'});
 
-export const dashboardSummarySchema = z
+const dashboardSummarySchema = z
   .object({
     id: idSchema,
     orgId: idSchema,

@@ -6,7 +6,7 @@ import type {Document, DocumentCapabilities} from './schemas.ts';
 
 export type FiledDocument = Document & {workspaceId: string; folderId: string};
 
-export function hasMinimumLevel(level: PermissionLevel | null, minimumLevel: PermissionLevel): boolean {
+function hasMinimumLevel(level: PermissionLevel | null, minimumLevel: PermissionLevel): boolean {
   return level !== null && levelEnum.enumValues.indexOf(level) >= levelEnum.enumValues.indexOf(minimumLevel);
 }
 
