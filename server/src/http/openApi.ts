@@ -41,7 +41,7 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
-export function createOpenApiDocument(routes: Route[], socketPayloadSchemas: Record<string, z.ZodType>): object {
+export function createOpenApiDocument(routes: Route[], componentSchemas: Record<string, z.ZodType>): object {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
@@ -52,7 +52,7 @@ export function createOpenApiDocument(routes: Route[], socketPayloadSchemas: Rec
     info: {title: 'Portico API', version: '1.0.0'},
     paths,
     components: {
-      schemas: socketPayloadSchemas,
+      schemas: componentSchemas,
       securitySchemes: {accessToken: {type: 'http', scheme: 'bearer', bearerFormat: 'JWT'}},
     },
   });

@@ -51,7 +51,7 @@ export const routes = serverModules.flatMap(serverModule => serverModule.routes 
 export const jobs = serverModules.flatMap(serverModule => serverModule.jobs ?? []);
 export const commands = serverModules.flatMap(serverModule => serverModule.commands ?? []);
 export const socketHandlers = serverModules.flatMap(serverModule => serverModule.socketHandlers ?? []);
-export const socketPayloadSchemas = Object.assign(
+export const componentSchemas = Object.assign(
   {EntityChange: entityChangeSchema, UserReference: userReferenceSchema},
-  ...serverModules.map(serverModule => serverModule.socketPayloadSchemas),
+  ...serverModules.map(serverModule => serverModule.componentSchemas),
 );

@@ -11,7 +11,7 @@ export interface ServerModule {
   jobs?: Job[];
   commands?: Command[];
   socketHandlers?: SocketHandler[];
-  /** Added to the OpenAPI components under these names. */
-  socketPayloadSchemas?: Record<string, z.ZodType>;
+  /** OpenAPI components that no route declares, such as socket payloads, by name. */
+  componentSchemas?: Record<string, z.ZodType>;
   onStart?(dependencies: Dependencies): Promise<void>;
 }

@@ -7,7 +7,7 @@ import {newMessageHandler} from './socketHandler.ts';
 export const chatModule: ServerModule = {
   routes: [...channelRoutes, ...messageRoutes],
   socketHandlers: [newMessageHandler],
-  socketPayloadSchemas: {
+  componentSchemas: {
     SocketMessage: socketMessageSchema,
     MessageAcknowledgement: messageAcknowledgementSchema,
     ReadPosition: readPositionSchema,

@@ -6,5 +6,5 @@ import {metricUpdateSchema} from './schemas.ts';
 export const metricsModule: ServerModule = {
   routes: metricRoutes,
   jobs: [refreshBuiltInMetricsJob, snapshotBuiltInMetricsJob],
-  socketPayloadSchemas: {MetricUpdate: metricUpdateSchema},
+  componentSchemas: {MetricUpdate: metricUpdateSchema},
 };

@@ -6,5 +6,5 @@ import {ssoFailureReasonSchema} from './schemas.ts';
 export const ssoModule: ServerModule = {
   routes: ssoRoutes,
   commands: [disableSsoCommand],
-  socketPayloadSchemas: {SsoFailureReason: ssoFailureReasonSchema},
+  componentSchemas: {SsoFailureReason: ssoFailureReasonSchema},
 };
