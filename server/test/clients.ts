@@ -34,6 +34,14 @@ export function createClient(accessToken, url = testServer.url) {
 
 export const anonymousClient = createClient();
 
+export async function listItems(client, path, query) {
+  return (await client.get(path, query).expect(200)).body.items;
+}
+
+export async function listNames(client, path, query) {
+  return (await listItems(client, path, query)).map(item => item.name);
+}
+
 /** Waits for an e-mail with a code to `email`, removes it from `sentMails` and returns the code. */
 export async function receiveMailedCode(email) {
   const findMailIndex = () => sentMails.findIndex(mail => mail.to === email && findMailedCode(mail));

@@ -1,9 +1,3 @@
-import {createTestOrganisation, createTestUser} from './factories.ts';
-
-export async function createTestAdmin(organisationOverrides = {}) {
-  return createTestUser(await createTestOrganisation(organisationOverrides), 'admin');
-}
-
 export async function createTestDashboard(admin, fields = {}) {
   const response = await admin
     .post('/admin/dashboards', {title: 'Finance', minimumRole: 'member', ...fields})

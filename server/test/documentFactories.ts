@@ -21,11 +21,3 @@ export function setTestGrants(manager, document, grants) {
     .put(`/documents/${document.id}/permissions`, {items: [createUserGrant(manager, 'manage'), ...grants]})
     .expect(200);
 }
-
-export async function listItems(user, path, query) {
-  return (await user.get(path, query).expect(200)).body.items;
-}
-
-export async function listNames(user, path, query) {
-  return (await listItems(user, path, query)).map(item => item.name);
-}

@@ -38,6 +38,14 @@ export async function createTestUser(organisation, role = 'member', overrides = 
   return signInTestUser(user);
 }
 
+export async function createTestAdmin(organisationOverrides = {}) {
+  return createTestUser(await createTestOrganisation(organisationOverrides), 'admin');
+}
+
+export function updateTestUser(user, changes) {
+  return db.update(users).set(changes).where(eq(users.id, user.id));
+}
+
 export async function createTestWorkspace(manager, members = [], name = 'Operations') {
   const response = await manager.post('/workspaces', {name, memberIds: members.map(member => member.id)}).expect(201);
   return response.body;

@@ -1,5 +1,4 @@
 import {eq} from 'drizzle-orm';
-import {users} from '../src/db/schema/accounts.ts';
 import {notifications} from '../src/db/schema/notifications.ts';
 import {createTestTeam} from './factories.ts';
 import {db} from './testServer.ts';
@@ -63,8 +62,4 @@ export async function createPendingOrder() {
 export async function listNotificationReasons(user) {
   const rows = await db.select().from(notifications).where(eq(notifications.userId, user.id));
   return rows.map(row => row.reason).sort();
-}
-
-export function updateTestUser(user, changes) {
-  return db.update(users).set(changes).where(eq(users.id, user.id));
 }

@@ -1,6 +1,6 @@
 import {documentTexts} from '../src/db/schema/documentTexts.ts';
 import {createChatTeam, sendTestMessage} from './chatFactories.ts';
-import {listItems} from './documentFactories.ts';
+import {listItems} from './clients.ts';
 import {createTestDocument} from './factories.ts';
 import {db} from './testServer.ts';
 

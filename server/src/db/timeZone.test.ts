@@ -1,7 +1,7 @@
 import {afterAll, expect, test, vi} from 'vitest';
-import {createClient} from '../../test/clients.ts';
-import {createTestAdmin, fetchFirstMetric, postPoints} from '../../test/dashboardFactories.ts';
-import {listItems} from '../../test/documentFactories.ts';
+import {createClient, listItems} from '../../test/clients.ts';
+import {fetchFirstMetric, postPoints} from '../../test/dashboardFactories.ts';
+import {createTestAdmin} from '../../test/factories.ts';
 import {startTestInstance, testServer} from '../../test/testServer.ts';
 
 // Until 1911 the UTC offset of Paris had seconds: +00:09:21.

@@ -1,16 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import {createTestAttachment} from '../attachmentFactories.ts';
 import {sendTestMessage} from '../chatFactories.ts';
+import {listItems} from '../clients.ts';
 import {createTestDashboard, createTestWidget, fetchFirstMetric, postPoints} from '../dashboardFactories.ts';
-import {createTestFolder, createUserGrant, listItems, setTestGrants} from '../documentFactories.ts';
+import {createTestFolder, createUserGrant, setTestGrants} from '../documentFactories.ts';
 import {
   createTestDocument,
   createTestOrganisation,
   createTestUser,
   createTestWorkspace,
   signInTestUser,
+  updateTestUser,
 } from '../factories.ts';
-import {createTestEvent, createTestTask, postOrder, updateTestUser} from '../planningFactories.ts';
+import {createTestEvent, createTestTask, postOrder} from '../planningFactories.ts';
 
 export const POINT_INSTANT = '2027-01-04T00:00:00Z';
 

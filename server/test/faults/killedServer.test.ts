@@ -6,7 +6,7 @@ import {enqueueJob} from '../../src/jobs/job.ts';
 import {ORPHANED_FILE_RETENTION_MS} from '../../src/modules/documents/cleanup/retention.ts';
 import {sweepOrphanedFilesJob} from '../../src/modules/documents/cleanup/storedFiles.ts';
 import {createChatTeam, listTestMessages, postMessage} from '../chatFactories.ts';
-import {listItems} from '../documentFactories.ts';
+import {listItems} from '../clients.ts';
 import {createTestDocument, createTestTeam} from '../factories.ts';
 import {listStoredKeys, testServer} from '../testServer.ts';
 import {createInvitee, startUpload} from './scenarios.ts';

@@ -1,8 +1,7 @@
 import {expect, test} from 'vitest';
 import {anonymousClient, receiveMailedCode} from '../../../test/clients.ts';
-import {createTestOrganisation, updateTestOrganisation} from '../../../test/factories.ts';
+import {createTestOrganisation, updateTestOrganisation, updateTestUser} from '../../../test/factories.ts';
 import {createPasswordAccount} from '../../../test/passwordAccount.ts';
-import {updateTestUser} from '../../../test/planningFactories.ts';
 import {testClock} from '../../../test/testServer.ts';
 
 const NEW_PASSWORD = 'a new long password';

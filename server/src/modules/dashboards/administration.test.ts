@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {createTestAdmin, createTestDashboard, createTestWidget} from '../../../test/dashboardFactories.ts';
-import {createTestTeam, findAuditEntries} from '../../../test/factories.ts';
+import {createTestDashboard, createTestWidget} from '../../../test/dashboardFactories.ts';
+import {createTestAdmin, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
 
 test('a manager cannot create a dashboard', async () => {
   const {manager} = await createTestTeam();

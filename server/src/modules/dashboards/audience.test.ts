@@ -1,12 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {
-  createTestAdmin,
-  createTestDashboard,
-  createTestWidget,
-  fetchValues,
-  postPoints,
-} from '../../../test/dashboardFactories.ts';
-import {createTestTeam} from '../../../test/factories.ts';
+import {createTestDashboard, createTestWidget, fetchValues, postPoints} from '../../../test/dashboardFactories.ts';
+import {createTestAdmin, createTestTeam} from '../../../test/factories.ts';
 
 const POINTS = [['2026-03-01', 5]];
 

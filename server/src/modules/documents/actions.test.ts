@@ -1,12 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {
-  createTeamDocument,
-  createTestFolder,
-  createUserGrant,
-  listNames,
-  setTestGrants,
-} from '../../../test/documentFactories.ts';
+import {listNames} from '../../../test/clients.ts';
+import {createTeamDocument, createTestFolder, createUserGrant, setTestGrants} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestUser, createTestWorkspace, findAuditEntries} from '../../../test/factories.ts';
 
 const PDF_FIELDS = {name: 'Report.pdf', content: '%PDF-1.7\n'};

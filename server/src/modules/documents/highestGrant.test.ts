@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
-import {listItems} from '../../../test/documentFactories.ts';
+import {listItems} from '../../../test/clients.ts';
 import {createTestDocument, createTestTeam, createTestWorkspace} from '../../../test/factories.ts';
 import {db} from '../../../test/testServer.ts';
 import {documents, permissions} from '../../db/schema/documents.ts';

@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {createTeamDocument, createTestFolder, listNames, setTestGrants} from '../../../test/documentFactories.ts';
+import {listNames} from '../../../test/clients.ts';
+import {createTeamDocument, createTestFolder, setTestGrants} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {testClock} from '../../../test/testServer.ts';
 

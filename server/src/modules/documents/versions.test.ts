@@ -1,13 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {parse as parseContentDisposition} from 'content-disposition';
 import {describe, expect, test} from 'vitest';
-import {
-  createTeamDocument,
-  createUserGrant,
-  listItems,
-  listNames,
-  setTestGrants,
-} from '../../../test/documentFactories.ts';
+import {listItems, listNames} from '../../../test/clients.ts';
+import {createTeamDocument, createUserGrant, setTestGrants} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {listStoredKeys} from '../../../test/testServer.ts';
 

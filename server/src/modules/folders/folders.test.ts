@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {createTestFolder, listItems, listNames} from '../../../test/documentFactories.ts';
+import {listItems, listNames} from '../../../test/clients.ts';
+import {createTestFolder} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam, createTestWorkspace, findAuditEntries} from '../../../test/factories.ts';
 import {MAX_FOLDER_DEPTH} from './tree.ts';
 

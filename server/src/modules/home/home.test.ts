@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {createChatTeam, sendTestMessages} from '../../../test/chatFactories.ts';
-import {createTestAdmin, createTestDashboard, createTestWidget} from '../../../test/dashboardFactories.ts';
-import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
+import {createTestDashboard, createTestWidget} from '../../../test/dashboardFactories.ts';
+import {createTestAdmin, createTestDocument, createTestTeam} from '../../../test/factories.ts';
 import {createPendingOrder, createTestEvent, createTestTask} from '../../../test/planningFactories.ts';
 import {testClock} from '../../../test/testServer.ts';
 import {MAX_DUE_TASK_COUNT} from './schemas.ts';

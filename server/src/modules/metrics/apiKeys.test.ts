@@ -1,7 +1,7 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {createClient} from '../../../test/clients.ts';
-import {createTestAdmin, createTestWidget, fetchValues, postPoints} from '../../../test/dashboardFactories.ts';
-import {findAuditEntries} from '../../../test/factories.ts';
+import {createTestWidget, fetchValues, postPoints} from '../../../test/dashboardFactories.ts';
+import {createTestAdmin, findAuditEntries} from '../../../test/factories.ts';
 import {db, startTestInstance} from '../../../test/testServer.ts';
 import {apiKeys} from '../../db/schema/metrics.ts';
 

@@ -1,12 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  createTestAdmin,
-  createTestWidget,
-  fetchFirstMetric,
-  fetchValues,
-  postPoints,
-} from '../../../test/dashboardFactories.ts';
-import {createTestTeam, findAuditEntries} from '../../../test/factories.ts';
+import {createTestWidget, fetchFirstMetric, fetchValues, postPoints} from '../../../test/dashboardFactories.ts';
+import {createTestAdmin, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
 
 async function createChart(timeZone = 'UTC') {
   const admin = await createTestAdmin({timeZone});

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createChatTeam, sendTestMessage, waitForEvents} from '../../../test/chatFactories.ts';
-import {createTestTeam} from '../../../test/factories.ts';
+import {createTestTeam, updateTestUser} from '../../../test/factories.ts';
 import {db, runDueJobs, sentMails, testClock, testServer} from '../../../test/testServer.ts';
-import {devices, users} from '../../db/schema/accounts.ts';
+import {devices} from '../../db/schema/accounts.ts';
 import {enqueueJob} from '../../jobs/job.ts';
 import {notifyUsers} from './notifyUsers.ts';
 import {scheduleUnreadEmailsJob} from './unreadEmail.ts';
@@ -135,12 +135,10 @@ test.each([
   expect(await listMailsAfter(minuteCount * MINUTE_MS, member)).toEqual([]);
 });
 
-const updateUser = (user, changes) => db.update(users).set(changes).where(eq(users.id, user.id));
-
 test.each([
   ['has read the notification', user => user.post('/notifications/read', {})],
-  ['has turned e-mails off', user => updateUser(user, {emailNotificationsEnabled: false})],
-  ['is deactivated', user => updateUser(user, {active: false})],
+  ['has turned e-mails off', user => updateTestUser(user, {emailNotificationsEnabled: false})],
+  ['is deactivated', user => updateTestUser(user, {active: false})],
 ])('no e-mail goes to a user who %s', async (_title, changeUser) => {
   const {member} = await createNotifiedTeam(['task_assigned']);
 

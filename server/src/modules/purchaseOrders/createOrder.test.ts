@@ -1,12 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {createTestDocument, createTestTeam, createTestUser, findAuditEntries} from '../../../test/factories.ts';
 import {
-  createPendingOrder,
-  listNotificationReasons,
-  postOrder,
+  createTestDocument,
+  createTestTeam,
+  createTestUser,
+  findAuditEntries,
   updateTestUser,
-} from '../../../test/planningFactories.ts';
+} from '../../../test/factories.ts';
+import {createPendingOrder, listNotificationReasons, postOrder} from '../../../test/planningFactories.ts';
 
 test("a member's order starts as pending", async () => {
   const {order, member} = await createPendingOrder();

@@ -1,11 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {createTestUser, findAuditEntries} from '../../../test/factories.ts';
-import {
-  createPendingOrder,
-  listNotificationReasons,
-  postOrder,
-  updateTestUser,
-} from '../../../test/planningFactories.ts';
+import {createTestUser, findAuditEntries, updateTestUser} from '../../../test/factories.ts';
+import {createPendingOrder, listNotificationReasons, postOrder} from '../../../test/planningFactories.ts';
 
 const APPROVAL = {status: 'approved'};
 const REJECTION = {status: 'rejected', comment: 'Over budget'};

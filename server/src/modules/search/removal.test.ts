@@ -1,8 +1,8 @@
 import {like} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createChatTeam, sendTestMessage} from '../../../test/chatFactories.ts';
-import {createTestDocument, createTestTeam, createTestUser} from '../../../test/factories.ts';
-import {createTestEvent, createTestTask, updateTestUser} from '../../../test/planningFactories.ts';
+import {createTestDocument, createTestTeam, createTestUser, updateTestUser} from '../../../test/factories.ts';
+import {createTestEvent, createTestTask} from '../../../test/planningFactories.ts';
 import {createTextDocument, fetchResultIds} from '../../../test/searchFactories.ts';
 import {db} from '../../../test/testServer.ts';
 import {searchEntries} from '../../db/schema/search.ts';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {createTestDocument, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
-import {createTestTask, listNotificationReasons, postTask, updateTestUser} from '../../../test/planningFactories.ts';
+import {createTestDocument, createTestTeam, findAuditEntries, updateTestUser} from '../../../test/factories.ts';
+import {createTestTask, listNotificationReasons, postTask} from '../../../test/planningFactories.ts';
 
 /** A team with a task that `manager` assigned to `member`. */
 async function createAssignedTask() {

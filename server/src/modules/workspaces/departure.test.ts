@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {listItems} from '../../../test/documentFactories.ts';
+import {listItems} from '../../../test/clients.ts';
 import {createTestTeam} from '../../../test/factories.ts';
 import {postEvent} from '../../../test/planningFactories.ts';
 import {testServer} from '../../../test/testServer.ts';

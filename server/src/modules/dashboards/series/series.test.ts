@@ -1,11 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  createTestAdmin,
-  createTestWidget,
-  fetchSeries,
-  fetchValues,
-  postPoints,
-} from '../../../../test/dashboardFactories.ts';
+import {createTestWidget, fetchSeries, fetchValues, postPoints} from '../../../../test/dashboardFactories.ts';
+import {createTestAdmin} from '../../../../test/factories.ts';
 import {testClock} from '../../../../test/testServer.ts';
 
 const MARCH = {from: '2026-03-01', to: '2026-03-31'};

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
-import {createTeamDocument, listItems} from '../../../../test/documentFactories.ts';
+import {listItems} from '../../../../test/clients.ts';
+import {createTeamDocument} from '../../../../test/documentFactories.ts';
 
 async function createSharedDocument() {
   const team = await createTeamDocument();

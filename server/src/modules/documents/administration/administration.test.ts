@@ -1,15 +1,14 @@
-import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
+import {listItems, listNames} from '../../../../test/clients.ts';
+import {createTeamDocument, createTestFolder, setTestGrants} from '../../../../test/documentFactories.ts';
 import {
-  createTeamDocument,
-  createTestFolder,
-  listItems,
-  listNames,
-  setTestGrants,
-} from '../../../../test/documentFactories.ts';
-import {createTestDocument, createTestTeam, findAuditEntries, signInTestUser} from '../../../../test/factories.ts';
-import {db, testClock} from '../../../../test/testServer.ts';
-import {users} from '../../../db/schema/accounts.ts';
+  createTestDocument,
+  createTestTeam,
+  findAuditEntries,
+  signInTestUser,
+  updateTestUser,
+} from '../../../../test/factories.ts';
+import {testClock} from '../../../../test/testServer.ts';
 import {DELETED_DOCUMENT_RETENTION_MS} from '../cleanup/retention.ts';
 
 describe('a deleted document', () => {
@@ -100,13 +99,12 @@ describe('a deleted document', () => {
 });
 
 describe('an unmanaged document', () => {
-  const updateUser = (user, changes) => db.update(users).set(changes).where(eq(users.id, user.id));
   const appointManager = (admin, document, user) =>
     admin.post(`/admin/documents/${document.id}/manager`, {userId: user.id});
 
   test.each([
-    ['deactivated', ({manager}) => updateUser(manager, {active: false})],
-    ['demoted', ({manager}) => updateUser(manager, {role: 'member'})],
+    ['deactivated', ({manager}) => updateTestUser(manager, {active: false})],
+    ['demoted', ({manager}) => updateTestUser(manager, {role: 'member'})],
     [
       'removed from the workspace',
       ({admin, manager, workspace}) => admin.delete(`/workspaces/${workspace.id}/members/${manager.id}`),
@@ -123,14 +121,14 @@ describe('an unmanaged document', () => {
     const {admin, manager, document} = await createTeamDocument();
     await setTestGrants(manager, document, [{principalType: 'role', principalId: 'admin', level: 'manage'}]);
 
-    await updateUser(manager, {active: false});
+    await updateTestUser(manager, {active: false});
 
     expect(await listNames(admin, '/admin/documents/unmanaged')).toEqual([]);
   });
 
   test('gets the manager whom an administrator names', async () => {
     const {admin, manager, document, documentPath} = await createTeamDocument();
-    await updateUser(manager, {active: false});
+    await updateTestUser(manager, {active: false});
 
     await appointManager(admin, document, admin);
 
@@ -139,7 +137,7 @@ describe('an unmanaged document', () => {
 
   test('has the appointment of its manager audited', async () => {
     const {admin, manager, document} = await createTeamDocument();
-    await updateUser(manager, {active: false});
+    await updateTestUser(manager, {active: false});
 
     await appointManager(admin, document, admin);
 
@@ -148,7 +146,7 @@ describe('an unmanaged document', () => {
 
   test('cannot be given to a member', async () => {
     const {admin, manager, member, document} = await createTeamDocument();
-    await updateUser(manager, {active: false});
+    await updateTestUser(manager, {active: false});
 
     expect((await appointManager(admin, document, member)).body.fieldErrors).toHaveProperty('userId');
   });

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
-import {createTeamDocument, listItems} from '../../../../test/documentFactories.ts';
+import {listItems} from '../../../../test/clients.ts';
+import {createTeamDocument} from '../../../../test/documentFactories.ts';
 import {db, testClock, testServer} from '../../../../test/testServer.ts';
 import {notifications} from '../../../db/schema/notifications.ts';
 import {eraseUserComments} from '../erasure.ts';

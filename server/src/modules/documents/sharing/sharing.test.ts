@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {createTeamDocument, createUserGrant, listItems, setTestGrants} from '../../../../test/documentFactories.ts';
+import {listItems} from '../../../../test/clients.ts';
+import {createTeamDocument, createUserGrant, setTestGrants} from '../../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam} from '../../../../test/factories.ts';
 
 describe('sharing with a colleague', () => {

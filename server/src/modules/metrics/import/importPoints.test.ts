@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
-import {createTestAdmin, createTestWidget, fetchFirstMetric, fetchValues} from '../../../../test/dashboardFactories.ts';
-import {findAuditEntries} from '../../../../test/factories.ts';
+import {createTestWidget, fetchFirstMetric, fetchValues} from '../../../../test/dashboardFactories.ts';
+import {createTestAdmin, findAuditEntries} from '../../../../test/factories.ts';
 import {MAX_CSV_SIZE_BYTES} from '../../../limits.ts';
 
 const CLEAN_FILE = 'date,value\n2026-03-02,1234.5\n2026-03-15,-20\n';
