@@ -1,12 +1,11 @@
 import {randomBytes} from 'node:crypto';
-import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {runOnce} from 'graphile-worker';
 import {afterAll, afterEach, inject} from 'vitest';
 import {createDatabaseIfMissing, dropDatabase} from '../dev/databases.ts';
+import {findFreePort} from '../dev/findFreePort.ts';
 import {DEVELOPMENT_SETTINGS} from '../dev/settings.ts';
 import {parseConfig} from '../src/config.ts';
 import {createBaseDependencies} from '../src/dependencies.ts';
@@ -16,14 +15,6 @@ import {startServer} from '../src/server.ts';
 
 // Converter processes are forked from TypeScript sources, and inherit these options.
 process.execArgv = ['--import', 'tsx'];
-
-export async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 let clockOffsetMs = 0;
 

@@ -5,7 +5,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {CreateBucketCommand, PutObjectCommand, S3Client} from '@aws-sdk/client-s3';
 import {vi} from 'vitest';
-import {findFreePort} from '../testServer.ts';
+import {findFreePort} from '../../dev/findFreePort.ts';
 
 const STARTUP_OPTIONS = {timeout: 150_000, interval: 500};
 const BUCKET = 'portico';

@@ -6,7 +6,7 @@ import path from 'node:path';
 import {generate} from 'selfsigned';
 import {vi} from 'vitest';
 import {TEST_PASSWORD} from '../../dev/settings.ts';
-import {findFreePort} from '../testServer.ts';
+import {findFreePort} from '../../dev/findFreePort.ts';
 
 const WEB_DIRECTORY = process.env.SIMPLESAMLPHP_WEB_DIRECTORY ?? '/usr/share/simplesamlphp/www';
 
