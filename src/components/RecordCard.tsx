@@ -43,7 +43,7 @@ export default function RecordCard({
     <View className="gap-3">
       <View className="gap-0.5">
         <View className={isLargeText ? 'items-start gap-1' : 'flex-row items-start gap-3'}>
-          <Text variant="sectionTitle" className={isLargeText ? 'w-full' : 'flex-1'}>
+          <Text variant="sectionTitle" className={isLargeText ? 'w-full' : 'min-w-0 flex-1'}>
             {title}
           </Text>
           {status && <StatusChip {...status} className="mt-0.5" />}

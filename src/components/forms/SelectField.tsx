@@ -42,7 +42,9 @@ export default function SelectField({
           onPress={() => onPress()}
           className="min-h-12 flex-1 flex-row items-center gap-2 px-3 py-2 active:opacity-60">
           {icon && <Icon name={icon} />}
-          <Text numberOfLines={2} className={mergeClasses('flex-1 text-base', !valueLabel && 'text-foreground-muted')}>
+          <Text
+            numberOfLines={2}
+            className={mergeClasses('min-w-0 flex-1 text-base', !valueLabel && 'text-foreground-muted')}>
             {valueLabel || placeholder}
           </Text>
           {!canClear && !isDisabled && <Icon name="chevron-down" />}

@@ -2,12 +2,13 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator, Image, View} from 'react-native';
 import {useDocument} from '../../hooks/queries/documents';
 import {useImageUri} from '../../hooks/useImageUri';
-import {useIsOnline} from '../../hooks/useIsOnline';
+import {NEEDS_CONNECTION_LABEL, useIsOnline} from '../../hooks/useIsOnline';
 import {usePreviewFile} from '../../hooks/usePreviewFile';
 import {useTheme} from '../../hooks/useTheme';
 import {mergeClasses} from '../../utils/mergeClasses';
 import {toVersionFile, type VersionFile} from '../../utils/versionFiles';
 import Icon from '../primitives/Icon';
+import Text from '../primitives/Text';
 import {getVisibleData} from '../states/queryData';
 import PreviewWatermark from './PreviewWatermark';
 
@@ -22,6 +23,11 @@ function ImagePlaceholder({isLoading}: {isLoading: boolean}): ReactElement {
   return (
     <View className="flex-1 items-center justify-center">
       {isLoading && isOnline ? <ActivityIndicator color={colors.accent} /> : <Icon name="image-outline" size={36} />}
+      {!isOnline && (
+        <Text variant="caption" className="text-center text-foreground">
+          {NEEDS_CONNECTION_LABEL}
+        </Text>
+      )}
     </View>
   );
 }

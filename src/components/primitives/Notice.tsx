@@ -20,7 +20,7 @@ export default function Notice({message, tone = 'accent', icon = 'information-ou
       aria-live="polite"
       className={mergeClasses('flex-row gap-2 rounded-xl p-3', backgroundClass)}>
       <Icon name={icon} size={20} color={color} />
-      <Text className={mergeClasses('flex-1 font-medium', textClass)}>{message}</Text>
+      <Text className={mergeClasses('min-w-0 flex-1 font-medium', textClass)}>{message}</Text>
     </View>
   );
 }

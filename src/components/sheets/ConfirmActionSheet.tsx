@@ -59,7 +59,7 @@ export default function ConfirmActionSheet({
         <Text role="heading" variant="sectionTitle" numberOfLines={4} className="mt-2 text-center">
           {title}
         </Text>
-        <Text className="text-center text-foreground-muted">{message}</Text>
+        <Text className="w-full text-center text-foreground-muted">{message}</Text>
       </View>
       {children}
       <ErrorNotice error={confirmation.error} messages={errorMessages} />

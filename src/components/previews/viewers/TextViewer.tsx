@@ -19,7 +19,7 @@ function CodeLine({text, lineNumber, digitCount}: TextSegment & {digitCount: num
       <Text aria-hidden variant="caption" className="leading-5" style={CODE_STYLE}>
         {String(lineNumber ?? '').padStart(digitCount, '\u00A0')}
       </Text>
-      <Text className="flex-1 text-xs leading-5" style={CODE_STYLE}>
+      <Text className="min-w-0 flex-1 text-xs leading-5" style={CODE_STYLE}>
         {text.replaceAll('\t', '    ')}
       </Text>
     </View>

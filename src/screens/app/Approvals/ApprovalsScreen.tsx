@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import ListToolbar from '../../../components/layout/ListToolbar';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
 import RowGroup from '../../../components/primitives/RowGroup';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import SwitchRow from '../../../components/primitives/SwitchRow';
+import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import {usePurchaseOrders} from '../../../hooks/queries/purchaseOrders';
@@ -60,17 +61,18 @@ export default function ApprovalsScreen({navigation, route}: RootScreenProps<'Ap
             <EmptyState icon="stamper" title="Choose an order" message="Its attachment and history appear here." />
           )
         }>
-        <View className="px-3 pt-3">
+        <ListToolbar>
           <SegmentedControl
             segments={VIEW_SEGMENTS.filter(({value}) => canDecideOrders || value !== 'to_approve' || value === segment)}
             value={segment}
             onChange={newView => navigation.setParams({view: newView})}
           />
-        </View>
+        </ListToolbar>
         <QueryList
           key={segment}
           variant="cards"
           query={ordersQuery}
+          skeleton={<RecordSkeleton />}
           header={canAdminister && segment === 'to_approve' ? scopeSwitch : undefined}
           emptyState={
             <EmptyState

@@ -24,7 +24,7 @@ export default function OrderAttachment({documentId, name}: OrderAttachmentProps
     <View className="gap-2">
       <View className="flex-row items-center gap-1.5 px-1">
         <Icon name="paperclip" size={18} />
-        <Text role="heading" variant="cardTitle" className="flex-1">
+        <Text role="heading" variant="cardTitle" numberOfLines={2} className="min-w-0 flex-1">
           {name}
         </Text>
       </View>

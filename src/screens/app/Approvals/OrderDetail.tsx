@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import RecordCard from '../../../components/RecordCard';
 import TextCard from '../../../components/records/TextCard';
+import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import QueryView from '../../../components/states/QueryView';
 import {usePurchaseOrder} from '../../../hooks/queries/purchaseOrders';
 import {formatDayAndTime} from '../../../utils/dates';
@@ -21,7 +22,7 @@ interface OrderDetailProps {
 export default function OrderDetail({orderId, onClose}: OrderDetailProps): ReactElement {
   const orderQuery = usePurchaseOrder(orderId);
   return (
-    <QueryView query={orderQuery}>
+    <QueryView query={orderQuery} skeleton={<RecordSkeleton className="m-3" />}>
       {order => (
         <ScrollContent>
           <RecordCard

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import ListToolbar from '../../../components/layout/ListToolbar';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
@@ -76,9 +76,9 @@ export default function CalendarScreen({navigation, route}: RootScreenProps<'Cal
       <CurrentWorkspaceView>
         {() => (
           <SplitLayout detail={renderDetail()}>
-            <View className="px-3 pt-3">
+            <ListToolbar>
               <SegmentedControl segments={VIEW_SEGMENTS} value={view} onChange={setView} />
-            </View>
+            </ListToolbar>
             {view === 'month' ? (
               <MonthView selectedDate={selectedDate} onSelectDate={selectDate} {...viewProps} />
             ) : (

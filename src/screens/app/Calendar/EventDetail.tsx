@@ -4,6 +4,7 @@ import Avatar from '../../../components/primitives/Avatar';
 import ListRow from '../../../components/primitives/ListRow';
 import SectionTitle from '../../../components/primitives/SectionTitle';
 import UnsentChangeNotice from '../../../components/records/UnsentChangeNotice';
+import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import QueryList from '../../../components/states/QueryList';
 import QueryView from '../../../components/states/QueryView';
 import {useEvent} from '../../../hooks/queries/events';
@@ -27,7 +28,7 @@ export default function EventDetail({eventId, occurrenceStart, onClose}: EventDe
   const eventQuery = useEvent(eventId, occurrenceStart);
   const entries = useUnsentChanges(EVENT_RECORD_TYPE, eventId);
   return (
-    <QueryView query={eventQuery}>
+    <QueryView query={eventQuery} skeleton={<RecordSkeleton className="m-3" />}>
       {event => (
         <QueryList
           query={{...eventQuery, data: event.attendees}}

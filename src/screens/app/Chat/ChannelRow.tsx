@@ -68,11 +68,11 @@ export default function ChannelRow({channel, isSelected, onPress}: ChannelRowPro
       )}>
       <ChannelAvatar channel={channel} />
       <View className="flex-1 gap-0.5">
-        <View className={isLargeText ? 'gap-0.5' : 'flex-row items-center justify-between gap-2'}>
+        <View className={isLargeText ? 'gap-0.5' : 'flex-row items-center gap-2'}>
           <Text
             variant="rowTitle"
             numberOfLines={isLargeText ? 2 : 1}
-            className={mergeClasses('shrink', hasUnread && 'font-bold')}>
+            className={mergeClasses(!isLargeText && 'flex-1', hasUnread && 'font-bold')}>
             {name}
           </Text>
           <Text variant="caption" className={hasUnread ? 'font-semibold text-accent' : undefined}>

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import ListToolbar from '../../../components/layout/ListToolbar';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import {useDocument} from '../../../hooks/queries/documents';
@@ -17,9 +17,9 @@ export default function PermissionsScreen({route}: RootScreenProps<'DocumentPerm
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('grants');
   return (
     <ScreenLayout title="Permissions" subtitle={useDocument(documentId).data?.name} isNarrow>
-      <View className="px-3 pt-3">
+      <ListToolbar>
         <SegmentedControl segments={VIEWS} value={view} onChange={setView} />
-      </View>
+      </ListToolbar>
       {view === 'grants' ? <GrantList documentId={documentId} /> : <EffectiveAccessList documentId={documentId} />}
     </ScreenLayout>
   );

@@ -50,6 +50,16 @@ test('the feed filters by kind', async () => {
   expect(screen.queryByText(MENTION_TITLE)).toBeNull();
 });
 
+test('a filter without matches can be cleared', async () => {
+  await renderFeed();
+  await pressButton('Filter');
+  await pressControl('radio', 'Events');
+
+  await pressButton('Clear filter');
+
+  expect(await screen.findByText(MENTION_TITLE)).toBeOnTheScreen();
+});
+
 test("marking one as read lowers the bell's count, offline too", async () => {
   const {device} = await renderFeed();
   await device.setAirplaneMode(true);

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../components/states/QueryView';
 import {keepLoadedRecord} from '../../../hooks/queries/records';
 import {useTask} from '../../../hooks/queries/tasks';
@@ -12,7 +13,7 @@ export default function EditTaskScreen({navigation, route}: RootScreenProps<'Edi
   const taskQuery = useTask(route.params.taskId);
   return (
     <ScreenLayout title="Edit task">
-      <QueryView query={keepLoadedRecord(taskQuery)}>
+      <QueryView skeleton={<FormSkeleton />} query={keepLoadedRecord(taskQuery)}>
         {task => (
           <TaskForm
             task={task}

@@ -8,6 +8,7 @@ import RecordCard, {type RecordField} from '../../../components/RecordCard';
 import TextCard from '../../../components/records/TextCard';
 import UnsentChangeNotice from '../../../components/records/UnsentChangeNotice';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
+import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import QueryView from '../../../components/states/QueryView';
 import {getTaskChip, TASK_STATUS_OPTIONS} from '../../../components/tasks/taskLabels';
 import {useChangeTaskStatus} from '../../../components/tasks/useChangeTaskStatus';
@@ -65,7 +66,7 @@ export default function TaskDetail({taskId, onClose}: TaskDetailProps): ReactEle
   }
 
   return (
-    <QueryView query={taskQuery}>
+    <QueryView query={taskQuery} skeleton={<RecordSkeleton className="m-3" />}>
       {task => (
         <ScrollContent>
           <UnsentChangeNotice entries={entries} onRecordDiscarded={onClose} />

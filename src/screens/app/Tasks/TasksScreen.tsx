@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import ListToolbar from '../../../components/layout/ListToolbar';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
@@ -63,13 +63,13 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
       <CurrentWorkspaceView>
         {() => (
           <SplitLayout detail={detail}>
-            <View className="px-3 pt-3">
+            <ListToolbar>
               <SegmentedControl
                 segments={SCOPE_SEGMENTS}
                 value={scope}
                 onChange={newScope => navigation.setParams({scope: newScope})}
               />
-            </View>
+            </ListToolbar>
             <QueryList
               key={JSON.stringify(filter)}
               query={tasksQuery}

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../../components/states/QueryView';
 import {useCurrencies, usePurchaseOrders} from '../../../../hooks/queries/purchaseOrders';
 import type {RootScreenProps} from '../../../../types/navigation';
@@ -10,7 +11,9 @@ export default function NewOrderScreen({navigation}: RootScreenProps<'NewPurchas
   const {data: ownOrders, isLoading} = usePurchaseOrders('requested');
   return (
     <ScreenLayout title="New purchase order">
-      <QueryView query={{...currenciesQuery, data: isLoading ? undefined : currenciesQuery.data}}>
+      <QueryView
+        skeleton={<FormSkeleton />}
+        query={{...currenciesQuery, data: isLoading ? undefined : currenciesQuery.data}}>
         {currencies => (
           <OrderForm
             currencies={currencies}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import type {CalendarEvent} from '../../../../api/generated';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../../components/states/QueryView';
 import {useEvent} from '../../../../hooks/queries/events';
 import {keepLoadedRecord} from '../../../../hooks/queries/records';
@@ -25,7 +26,7 @@ export default function EditEventScreen({navigation, route}: RootScreenProps<'Ed
 
   return (
     <ScreenLayout title="Edit event">
-      <QueryView query={keepLoadedRecord(eventQuery)}>
+      <QueryView skeleton={<FormSkeleton />} query={keepLoadedRecord(eventQuery)}>
         {event => (
           <EventForm
             values={toEventValues(event)}

@@ -20,6 +20,7 @@ export default function SendFailure({message}: SendFailureProps): ReactElement {
   const {outbox} = useAppServices();
   const {clientId} = message;
   const entry = useOutboxEntry(clientId);
+  const isFileRefused = entry?.errorCode === 'executable_refused' || entry?.errorCode === 'file_too_large';
   return (
     <View className="-mb-2">
       {entry?.errorCode && (
@@ -34,12 +35,14 @@ export default function SendFailure({message}: SendFailureProps): ReactElement {
             Not sent
           </Text>
         </View>
-        <Button
-          variant="link"
-          label="Discard"
-          onPress={() => entry && openSheet(<DiscardChangeSheet entry={entry} noun="message" />)}
-        />
-        <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />
+        <View className="ml-auto flex-row">
+          <Button
+            variant="link"
+            label="Discard"
+            onPress={() => entry && openSheet(<DiscardChangeSheet entry={entry} noun="message" />)}
+          />
+          {!isFileRefused && <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />}
+        </View>
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import PreviewCard from '../../../../components/previews/PreviewCard';
 import SegmentedControl from '../../../../components/primitives/SegmentedControl';
 import Text from '../../../../components/primitives/Text';
 import RowsSkeleton from '../../../../components/skeleton/RowsSkeleton';
+import SkeletonFrame from '../../../../components/skeleton/SkeletonFrame';
 import QueryList from '../../../../components/states/QueryList';
 import QueryView from '../../../../components/states/QueryView';
 import {useDocument} from '../../../../hooks/queries/documents';
@@ -26,6 +27,16 @@ const SECTIONS = [
   {value: 'comments', label: 'Comments'},
   {value: 'activity', label: 'Activity'},
 ] as const;
+
+const SKELETON = (
+  <SkeletonFrame>
+    <View className="gap-3 p-3">
+      <View className="h-60 rounded-xl bg-divider" />
+      <View className="h-20 rounded-xl bg-divider" />
+      <View className="h-14 rounded-xl bg-divider" />
+    </View>
+  </SkeletonFrame>
+);
 
 interface DetailOptions {
   initialSection?: DocumentSection;
@@ -64,7 +75,7 @@ function DocumentContent({
           )}
           {hasTitle && (
             <View className="-my-2 -mr-2 flex-row items-center">
-              <Text role="heading" variant="sectionTitle" className="flex-1">
+              <Text role="heading" variant="sectionTitle" className="min-w-0 flex-1">
                 {document.name}
               </Text>
               <DocumentMenuButton document={document} onDeleted={onDeleted} />
@@ -90,7 +101,7 @@ interface DocumentDetailProps extends DetailOptions {
 
 export default function DocumentDetail({documentId, ...options}: DocumentDetailProps): ReactElement {
   return (
-    <QueryView query={useDocument(documentId)}>
+    <QueryView query={useDocument(documentId)} skeleton={SKELETON}>
       {document => <DocumentContent {...options} document={document} />}
     </QueryView>
   );

@@ -4,6 +4,7 @@ import FileTypeDisc from '../../../../components/documents/FileTypeDisc';
 import IconButton from '../../../../components/primitives/IconButton';
 import ListRow from '../../../../components/primitives/ListRow';
 import ProgressBar from '../../../../components/primitives/ProgressBar';
+import StatusChip from '../../../../components/primitives/StatusChip';
 import Text from '../../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
@@ -21,7 +22,27 @@ export default function UploadRow({entry}: UploadRowProps): ReactElement {
   const {clientId} = entry;
   const {name} = entry.payload.fields;
   const fraction = useUploadProgressStore(state => state[clientId]);
-  const waitingLabel = useIsOnline() ? 'Waiting' : 'Waiting for a connection';
+  const isOnline = useIsOnline();
+
+  function renderStatus(): ReactElement {
+    if (entry.status === 'failed') {
+      return <UploadFailure entry={entry} />;
+    }
+    if (!isOnline) {
+      return (
+        <StatusChip label="Waiting for a connection" tone="warning" icon="clock-outline" className="mt-1 self-start" />
+      );
+    }
+    return (
+      <View className="flex-row items-center gap-2">
+        <ProgressBar className="min-w-12 flex-1" fraction={fraction ?? 0} label={`Upload of ${name}`} />
+        <Text variant="caption" className="shrink">
+          {fraction === undefined ? 'Waiting' : `Uploading ${Math.round(fraction * 100)}%`}
+        </Text>
+      </View>
+    );
+  }
+
   return (
     <ListRow
       title={name}
@@ -33,16 +54,7 @@ export default function UploadRow({entry}: UploadRowProps): ReactElement {
           onPress={() => openSheet(<DiscardChangeSheet entry={entry} noun="upload" />)}
         />
       }>
-      {entry.status === 'failed' ? (
-        <UploadFailure entry={entry} />
-      ) : (
-        <View className="flex-row items-center gap-2">
-          <ProgressBar className="flex-1" fraction={fraction ?? 0} label={`Upload of ${name}`} />
-          <Text variant="caption" className="shrink">
-            {fraction === undefined ? waitingLabel : `Uploading ${Math.round(fraction * 100)}%`}
-          </Text>
-        </View>
-      )}
+      {renderStatus()}
     </ListRow>
   );
 }
