@@ -59,7 +59,6 @@ export default function DeviceCard({device, onRevoke}: DeviceCardProps): ReactEl
       actions={
         device.status === 'active' && (
           <Button
-            className="flex-1"
             variant="dangerSubtle"
             icon="cellphone-remove"
             label="Revoke"

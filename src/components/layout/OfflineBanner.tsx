@@ -14,9 +14,7 @@ interface OfflineBannerProps {
   note?: string;
 }
 
-export default function OfflineBanner({
-  note = 'Showing what is saved on this device',
-}: OfflineBannerProps): ReactElement | null {
+export default function OfflineBanner({note = 'Showing saved data'}: OfflineBannerProps): ReactElement | null {
   const navigation = useNavigation();
   const route = useRoute();
   const unsentChangeCount = useUnsentChangeCount();

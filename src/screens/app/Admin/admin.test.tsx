@@ -39,7 +39,7 @@ test("the organisation's settings are saved together", async () => {
   await pressControl('radio', 'New York');
   await pressButton('Save changes');
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(await admin.get('/admin/organisation')).toMatchObject({
     name: 'Larch',
     timeZone: 'America/New_York',

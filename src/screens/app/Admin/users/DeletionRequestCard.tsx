@@ -60,14 +60,8 @@ export default function DeletionRequestCard({user}: DeletionRequestCardProps): R
       ]}
       actions={
         <>
-          <Button className="flex-1" variant="secondary" label="Decline" needsConnection onPress={confirmRejection} />
-          <Button
-            className="flex-1"
-            variant="dangerSubtle"
-            label="Erase data"
-            needsConnection
-            onPress={confirmErasure}
-          />
+          <Button variant="secondary" label="Decline" needsConnection onPress={confirmRejection} />
+          <Button variant="dangerSubtle" label="Erase data" needsConnection onPress={confirmErasure} />
         </>
       }
     />

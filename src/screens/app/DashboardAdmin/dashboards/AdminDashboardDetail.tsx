@@ -10,6 +10,7 @@ import RowGroup from '../../../../components/primitives/RowGroup';
 import QueryView from '../../../../components/states/QueryView';
 import {useDeleteDashboard, useManagedDashboard, useReorderWidgets} from '../../../../hooks/queries/managedDashboards';
 import {useIsOnline} from '../../../../hooks/useIsOnline';
+import {joinCaption} from '../../../../utils/text';
 import {formatMetricName} from '../builtInMetrics';
 import {confirmDeletion} from '../confirmDeletion';
 
@@ -52,7 +53,7 @@ export default function AdminDashboardDetail({dashboardId, onDeleted}: AdminDash
               <ListRow
                 key={widget.id}
                 title={widget.title}
-                caption={formatMetricName(widget.metricKey)}
+                caption={joinCaption(WIDGET_TYPES[widget.type].label, formatMetricName(widget.metricKey))}
                 leading={<IconDisc icon={WIDGET_TYPES[widget.type].icon} />}
                 accessory={
                   <MoveButtons
