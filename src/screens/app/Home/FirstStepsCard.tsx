@@ -6,7 +6,6 @@ import ListRow from '../../../components/primitives/ListRow';
 import ProgressBar from '../../../components/primitives/ProgressBar';
 import RowGroup from '../../../components/primitives/RowGroup';
 import SectionTitle from '../../../components/primitives/SectionTitle';
-import StatusChip from '../../../components/primitives/StatusChip';
 import Text from '../../../components/primitives/Text';
 import {useFirstStepsSync} from '../../../hooks/queries/home';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -24,7 +23,7 @@ function renderStep({icon, isDone, ...rowProps}: FirstStep): ReactElement {
       key={title}
       title={title}
       leading={<IconDisc icon="check" tone="success" />}
-      trailing={<StatusChip label="Done" tone="success" />}
+      status={{label: 'Done', tone: 'success'}}
     />
   ) : (
     <ListRow key={title} {...rowProps} leading={<IconDisc icon={icon} />} hasChevron needsConnection />

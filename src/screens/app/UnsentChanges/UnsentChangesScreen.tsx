@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
@@ -16,22 +15,20 @@ export default function UnsentChangesScreen(): ReactElement {
   ].map(entry => ({id: entry.clientId, entry}));
 
   return (
-    <ScreenLayout title="Unsent changes" offlineNote="Changes are sent when you reconnect">
-      <View className="w-full max-w-form flex-1 self-center">
-        <QueryList
-          variant="cards"
-          query={{data: items, error: null, refetch: connectivity.checkReachability}}
-          emptyState={
-            <EmptyState
-              icon="cloud-check-outline"
-              tone="success"
-              title="Everything has been sent"
-              message="Changes that you make offline wait here until you reconnect."
-            />
-          }
-          renderItem={({entry}) => <UnsentChangeCard entry={entry} />}
-        />
-      </View>
+    <ScreenLayout title="Unsent changes" offlineNote="Changes are sent when you reconnect" isNarrow>
+      <QueryList
+        variant="cards"
+        query={{data: items, error: null, refetch: connectivity.checkReachability}}
+        emptyState={
+          <EmptyState
+            icon="cloud-check-outline"
+            tone="success"
+            title="Everything has been sent"
+            message="Changes that you make offline wait here until you reconnect."
+          />
+        }
+        renderItem={({entry}) => <UnsentChangeCard entry={entry} />}
+      />
     </ScreenLayout>
   );
 }
