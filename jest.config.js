@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
   '@react-native[^/]*',
@@ -25,5 +27,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/startBackend.js',
   globalTeardown: '<rootDir>/test/stopBackend.js',
   testTimeout: 120_000,
+  // Each worker takes up to workerIdleMemoryLimit.
+  maxWorkers: Math.min(4, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
 };

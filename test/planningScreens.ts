@@ -17,5 +17,5 @@ export function waitForResponse(user, path, expected) {
 }
 
 export function waitForRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text, {includeHiddenElements: true})).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text, {includeHiddenElements: true})).not.toBeOnTheScreen());
 }

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {keepPreviousData, useInfiniteQuery, useQuery, useQueryClient, type UseQueryResult} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {listSearchResults, type SearchResult, type SearchResultPage, type SearchTargetType} from '../../api/generated';
 import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 
@@ -16,6 +17,10 @@ export interface SearchGroup {
   hasMore: boolean;
 }
 
+function getSearchKey(query: string, targetType?: SearchTargetType): string[] {
+  return ['search', query, targetType ?? 'all'];
+}
+
 function groupResults({items}: SearchResultPage): SearchGroup[] {
   return [...new Set(items.map(result => result.targetType))].map(targetType => {
     const results = items.filter(result => result.targetType === targetType);
@@ -27,24 +32,36 @@ function groupResults({items}: SearchResultPage): SearchGroup[] {
   });
 }
 
+/** Returns whether the screen is focused. A fetch in progress at the blur is cancelled, or the return would reuse it. */
+function useSearchFocus(query: string, targetType?: SearchTargetType): boolean {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) {
+      void queryClient.cancelQueries({queryKey: getSearchKey(query, targetType)});
+    }
+  }, [isFocused, queryClient, query, targetType]);
+  return isFocused;
+}
+
 /** The first results of each type. Those of the previous `query` stay until the new ones arrive. */
 export function useSearchGroups(query: string): UseQueryResult<SearchGroup[]> {
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: ['search', query],
+    queryKey: getSearchKey(query),
     queryFn: () => listSearchResults({query, limitPerType: GROUP_RESULT_COUNT + 1}),
     select: groupResults,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useSearchFocus(query),
   });
 }
 
 export function useSearchResults(query: string, targetType: SearchTargetType): PagedQuery<SearchResult> {
   return useInfiniteQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    ...createPagedQueryOptions(['search', query, targetType], cursor =>
+    ...createPagedQueryOptions(getSearchKey(query, targetType), cursor =>
       listSearchResults({query, targetType, cursor, limit: PAGE_SIZE}),
     ),
-    enabled: useIsFocused(),
+    enabled: useSearchFocus(query, targetType),
   });
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {receiveMailedCode, sendControlRequest} from '../../../test/backend';
 import {pressButton, renderApp} from '../../../test/renderApp';
 import {findHomeTab, queryHomeTab, submitDomain, submitMfaCode} from '../../../test/signIn';
@@ -41,8 +41,9 @@ test('an account that was never added is told whom to ask', async () => {
 
 test('a closed browser can be opened again', async () => {
   const {member} = await createSsoTeam('saml');
-  (await renderAppWithBrowser(member.email)).mockResolvedValueOnce(null);
+  const openAuthSession = (await renderAppWithBrowser(member.email)).mockResolvedValueOnce(null);
   await submitDomain(member);
+  await waitFor(() => expect(openAuthSession).toHaveBeenCalled());
 
   await pressButton('Open sign-in page');
 

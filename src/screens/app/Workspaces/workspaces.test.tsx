@@ -85,6 +85,6 @@ test("Android's back button closes a sheet without leaving the screen", async ()
 
   await pressHardwareBack();
 
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
   expect(await screen.findByText('3 members')).toBeVisible();
 });

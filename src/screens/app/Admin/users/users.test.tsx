@@ -41,7 +41,7 @@ test('the search narrows the list', async () => {
 
   await fillField('Search by name or e-mail', 'weber');
 
-  await waitFor(() => expect(screen.queryByText('Amara Diallo')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Amara Diallo')).not.toBeOnTheScreen());
   expect(screen.getByText('Jonas Weber')).toBeVisible();
 });
 
