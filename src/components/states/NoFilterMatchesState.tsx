@@ -6,5 +6,12 @@ interface NoFilterMatchesStateProps {
 }
 
 export default function NoFilterMatchesState({onClearFilter}: NoFilterMatchesStateProps): ReactElement {
-  return <EmptyState icon="filter-variant" title="No matches" message="Nothing here fits the filter." action={{label: 'Clear filter', onPress: onClearFilter}} />;
+  return (
+    <EmptyState
+      icon="filter-variant"
+      title="No matches"
+      message="Nothing here fits the filter."
+      action={{label: 'Clear filter', onPress: onClearFilter}}
+    />
+  );
 }
