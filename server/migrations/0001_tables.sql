@@ -44,6 +44,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (fold_text(name)) STORED NOT NULL,
 	"email" text NOT NULL,
 	"role" "role" NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
@@ -244,13 +245,6 @@ CREATE TABLE "permissions" (
 	"principal_id" text NOT NULL,
 	"level" "permission_level" NOT NULL,
 	CONSTRAINT "permissions_principal_unique" UNIQUE("document_id","principal_type","principal_id")
-);
---> statement-breakpoint
-CREATE TABLE "reported_views" (
-	"document_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	"client_id" uuid NOT NULL,
-	CONSTRAINT "reported_views_document_id_user_id_client_id_pk" PRIMARY KEY("document_id","user_id","client_id")
 );
 --> statement-breakpoint
 CREATE TABLE "document_texts" (
@@ -485,8 +479,6 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_deleted_by_users_id_fk" FOREIG
 ALTER TABLE "folders" ADD CONSTRAINT "folders_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "folders" ADD CONSTRAINT "folders_parent_id_folders_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."folders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "permissions" ADD CONSTRAINT "permissions_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "reported_views" ADD CONSTRAINT "reported_views_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "reported_views" ADD CONSTRAINT "reported_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_texts" ADD CONSTRAINT "document_texts_document_id_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_attendees" ADD CONSTRAINT "event_attendees_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -521,7 +513,7 @@ CREATE INDEX "devices_search_index" ON "devices" USING gin (fold_text(model) gin
 CREATE UNIQUE INDEX "devices_active_installation_unique" ON "devices" USING btree ("user_id","installation_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING btree ("org_id","name","id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("org_id","role","name","id");--> statement-breakpoint
-CREATE INDEX "users_search_index" ON "users" USING gin (fold_text(name) gin_trgm_ops,fold_text(email) gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin (search_name gin_trgm_ops,email gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "audit_entries_time_index" ON "audit_entries" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_index" ON "audit_entries" USING btree ("org_id","actor_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_action_index" ON "audit_entries" USING btree ("org_id","actor_id","action","at","sequence");--> statement-breakpoint

@@ -25,7 +25,7 @@ END $$;
 --> statement-breakpoint
 CREATE FUNCTION index_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM save_search_entry('user', NEW.id, NEW.org_id, NEW.org_id, NEW.created_at, NEW.name || ' ' || NEW.email);
+  PERFORM save_search_entry('user', NEW.id, NEW.org_id, NEW.org_id, NEW.created_at, NEW.name || ' ' || split_part(NEW.email, '@', 1));
   RETURN NULL;
 END $$;
 --> statement-breakpoint
