@@ -28,15 +28,18 @@ export function isInAudience(viewer: Viewer): SQL {
   )`;
 }
 
+// `exists` stops at a user's first dashboard. A join would list the user once for each widget on the metric.
+const METRIC_AUDIENCE_IDS = sql`
+  select ${users.id} from ${users}
+  where ${users.orgId} = ${metrics.orgId} and ${users.active} and exists (
+    select from ${widgets} join ${dashboards} on ${dashboards.id} = ${widgets.dashboardId}
+    where ${widgets.metricKey} = ${metrics.key} and ${isInAudience(users)})`;
+
 const getMetricAudiencesQuery = definePreparedQuery(db =>
   db
-    .select({metricKey: metrics.key, userIds: sql<string[]>`json_agg(distinct ${users.id})`})
+    .select({metricKey: metrics.key, userIds: sql<string[]>`to_json(array(${METRIC_AUDIENCE_IDS}))`})
     .from(metrics)
-    .innerJoin(widgets, eq(widgets.metricKey, metrics.key))
-    .innerJoin(dashboards, and(eq(dashboards.id, widgets.dashboardId), eq(dashboards.orgId, metrics.orgId)))
-    .innerJoin(users, and(users.active, isInAudience(users)))
     .where(isAnyId(metrics.id, sql.placeholder('metricIds')))
-    .groupBy(metrics.key)
     .prepare('list_metric_audiences'),
 );
 

@@ -1,5 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import {and, eq, gte, isNull, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {documents, type DocumentRow} from '../../db/schema/documents.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
@@ -13,6 +15,34 @@ import {listDocumentReaderIds, publishDocumentChange} from './readers.ts';
 import type {Document, UploadFields} from './schemas.ts';
 import {lockUploadFolder, type UploadFolder} from './uploadFolder.ts';
 
+const getUpsertQuery = definePreparedQuery(db =>
+  db
+    .insert(documents)
+    .values({
+      id: sql.placeholder('id'),
+      orgId: sql.placeholder('orgId'),
+      workspaceId: sql.placeholder('workspaceId'),
+      folderId: sql.placeholder('folderId'),
+      name: sql.placeholder('name'),
+      nameKey: sql.placeholder('nameKey'),
+      mimeType: sql.placeholder('mimeType'),
+      ownerId: sql.placeholder('ownerId'),
+      updatedAt: sql.placeholder('updatedAt'),
+      currentVersion: 1,
+    })
+    .onConflictDoUpdate({
+      target: [documents.folderId, documents.nameKey],
+      targetWhere: isNull(documents.deletedAt),
+      set: {
+        currentVersion: sql`${documents.currentVersion} + 1`,
+        mimeType: sql`excluded.mime_type`,
+        updatedAt: sql`excluded.updated_at`,
+      },
+    })
+    .returning()
+    .prepare('upsert_document'),
+);
+
 /** Inserts the document or counts its next version. The unique index on the name serialises simultaneous uploads. */
 async function upsertDocument(
   {db, user, clock}: RequestContext,
@@ -20,27 +50,17 @@ async function upsertDocument(
   {fileName, mimeType}: VersionFile,
   clientId: string | undefined,
 ): Promise<DocumentRow> {
-  const updatedAt = clock.now();
-  const rows = await db
-    .insert(documents)
-    .values({
-      id: folder ? undefined : clientId,
-      orgId: user.orgId,
-      workspaceId: folder?.workspaceId,
-      folderId: folder?.id,
-      name: fileName,
-      nameKey: toNameKey(fileName),
-      mimeType,
-      currentVersion: 1,
-      ownerId: user.id,
-      updatedAt,
-    })
-    .onConflictDoUpdate({
-      target: [documents.folderId, documents.nameKey],
-      targetWhere: isNull(documents.deletedAt),
-      set: {currentVersion: sql`${documents.currentVersion} + 1`, mimeType, updatedAt},
-    })
-    .returning();
+  const rows = await getUpsertQuery(db).execute({
+    id: !folder && clientId ? clientId : randomUUID(),
+    orgId: user.orgId,
+    workspaceId: folder?.workspaceId,
+    folderId: folder?.id,
+    name: fileName,
+    nameKey: toNameKey(fileName),
+    mimeType,
+    ownerId: user.id,
+    updatedAt: clock.now(),
+  });
   return getFirstRow(rows);
 }
 

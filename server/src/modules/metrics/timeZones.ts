@@ -1,6 +1,7 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {DateTime} from 'luxon';
 import type {Dependencies} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {organisations} from '../../db/schema/accounts.ts';
 import {DAY_MS, getOffsetMs} from '../../plainDates.ts';
@@ -22,13 +23,18 @@ export function toDatabaseZone(timeZone: string): string {
     : new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
 }
 
-/** Returns the organisation's time zone, which cannot change until the transaction `db` ends. */
-export async function lockTimeZone({db}: Pick<Dependencies, 'db'>, orgId: string): Promise<string> {
-  const rows = await db
+const getTimeZoneQuery = definePreparedQuery(db =>
+  db
     .select({timeZone: organisations.timeZone})
     .from(organisations)
-    .where(eq(organisations.id, orgId))
-    .for('share');
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .for('share')
+    .prepare('lock_time_zone'),
+);
+
+/** Returns the organisation's time zone, which cannot change until the transaction `db` ends. */
+export async function lockTimeZone({db}: Pick<Dependencies, 'db'>, orgId: string): Promise<string> {
+  const rows = await getTimeZoneQuery(db).execute({orgId});
   return toDatabaseZone(getFirstRow(rows).timeZone);
 }
 

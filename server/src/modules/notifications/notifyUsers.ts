@@ -1,11 +1,30 @@
+import {sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {notifications} from '../../db/schema/notifications.ts';
 import {toNotification} from './feed.ts';
 import {NOTIFICATION_REASONS, type NotificationReason} from './reasons.ts';
 import {notificationSchema} from './schemas.ts';
 
-// A statement takes at most 65,535 parameters.
-const INSERT_BATCH_SIZE = 2000;
+const getInsertQuery = definePreparedQuery(db => {
+  const newRows = db
+    .select({
+      id: sql`gen_random_uuid()`.as('id'),
+      userId: sql`user_id`.as('user_id'),
+      actorId: sql`${sql.placeholder('actorId')}::uuid`.as('actor_id'),
+      kind: sql`${sql.placeholder('kind')}::notification_kind`.as('kind'),
+      reason: sql`${sql.placeholder('reason')}::text`.as('reason'),
+      refId: sql`${sql.placeholder('refId')}::uuid`.as('ref_id'),
+      title: sql`${sql.placeholder('title')}::text`.as('title'),
+      channelId: sql`${sql.placeholder('channelId')}::uuid`.as('channel_id'),
+      sequence: sql`${sql.placeholder('sequence')}::integer`.as('sequence'),
+      read: sql`false`.as('read'),
+      isEmailPending: sql`${sql.placeholder('isEmailPending')}::boolean`.as('is_email_pending'),
+      createdAt: sql`${sql.placeholder('createdAt')}::timestamptz`.as('created_at'),
+    })
+    .from(sql`unnest(${sql.placeholder('recipientIds')}::uuid[]) as user_id`);
+  return db.insert(notifications).select(newRows).returning().prepare('insert_notifications');
+});
 
 interface NewNotification {
   reason: NotificationReason;
@@ -23,18 +42,15 @@ export async function notifyUsers(
 ): Promise<void> {
   const {db, user, clock, eventPublisher} = context;
   const recipientIds = [...new Set(userIds)].filter(userId => userId !== user.id);
+  if (recipientIds.length === 0) {
+    return;
+  }
   const {kind} = NOTIFICATION_REASONS[notification.reason];
   const isEmailPending = kind === 'mention' || kind === 'approval' || notification.reason === 'task_assigned';
   const values = {...notification, kind, isEmailPending, actorId: user.id, createdAt: clock.now()};
 
-  for (let offset = 0; offset < recipientIds.length; offset += INSERT_BATCH_SIZE) {
-    const rows = await db
-      .insert(notifications)
-      .values(recipientIds.slice(offset, offset + INSERT_BATCH_SIZE).map(userId => ({...values, userId})))
-      .returning();
-    for (const row of rows) {
-      const payload = notificationSchema.parse(toNotification({...row, actorName: user.name}));
-      eventPublisher.publish([row.userId], 'notification:new', payload);
-    }
+  for (const row of await getInsertQuery(db).execute({recipientIds, channelId: null, sequence: null, ...values})) {
+    const payload = notificationSchema.parse(toNotification({actorName: user.name, ...row}));
+    eventPublisher.publish([row.userId], 'notification:new', payload);
   }
 }
