@@ -17,7 +17,7 @@ const MAX_ATTENDEE_COUNT = 500;
 
 const recurrenceSchema = z.object({
   frequency: z.enum(frequencyEnum.enumValues).meta({id: 'Frequency'}),
-  until: dateSchema.nullish().meta({description: 'The last date, in timeZone, on which an occurrence may start'}),
+  until: z.iso.date().nullish().meta({description: 'The last date, in timeZone, on which an occurrence may start'}),
 });
 
 const periodSchema = z
