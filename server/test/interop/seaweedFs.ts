@@ -49,7 +49,7 @@ export async function startSeaweedFs() {
   await once(weedProcess, 'spawn');
   const exitPromise = once(weedProcess, 'exit');
 
-  async function stop() {
+  async function stopProcess() {
     weedProcess.kill('SIGKILL');
     await exitPromise;
     await rm(directory, {recursive: true, force: true});
@@ -64,8 +64,8 @@ export async function startSeaweedFs() {
       STARTUP_OPTIONS,
     );
   } catch (error) {
-    await stop();
+    await stopProcess();
     throw error;
   }
-  return {endpoint, bucket: BUCKET, client, stop};
+  return {endpoint, bucket: BUCKET, client, stop: stopProcess};
 }
