@@ -1,10 +1,10 @@
-import {renderAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import QueryList from './QueryList';
 
-async function renderList(itemCount) {
+async function renderList(itemCount, error = null) {
   const data = Array.from({length: itemCount}, (_, index) => ({id: `Row ${index}`}));
-  const query = {data, error: null, refetch: jest.fn(), hasNextPage: true, fetchNextPage: jest.fn()};
+  const query = {data, error, refetch: jest.fn(), hasNextPage: true, fetchNextPage: jest.fn()};
   await renderAsync(
     <QueryList query={query} emptyState={<Text>Nobody</Text>} renderItem={({id}) => <Text>{id}</Text>} />,
   );
@@ -27,6 +27,14 @@ test.each([0, 1])('requests the next page when a filter leaves %i rows', async i
   const query = await renderList(itemCount);
 
   expect(query.fetchNextPage).toHaveBeenCalled();
+});
+
+test('offers to request a failed page again', async () => {
+  const query = await renderList(200, new Error('status 500'));
+
+  await fireEventAsync.press(screen.getByRole('button', {name: 'Retry loading more'}));
+
+  expect(query.fetchNextPage).toHaveBeenCalledTimes(1);
 });
 
 test('is not shown as empty while pages remain', async () => {

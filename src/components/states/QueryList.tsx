@@ -1,14 +1,14 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, type ReactElement} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {useBottomInset} from '../../hooks/useBottomInset';
 import {useIsInSheet} from '../../hooks/useIsInSheet';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useTheme} from '../../hooks/useTheme';
 import RowCell from '../primitives/RowCell';
 import SheetScrollView from '../sheets/SheetScrollView';
 import RowsSkeleton from '../skeleton/RowsSkeleton';
+import NextPageStatus from './NextPageStatus';
 import {getVisibleData, type QueryState} from './queryData';
 import QueryFallback from './QueryFallback';
 
@@ -46,7 +46,6 @@ export default function QueryList<Item extends {id: string}>({
   skeleton = <RowsSkeleton />,
   scrollResetKey,
 }: QueryListProps<Item>): ReactElement {
-  const {colors} = useTheme();
   const isOnline = useIsOnline();
   const isInSheet = useIsInSheet();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -66,6 +65,8 @@ export default function QueryList<Item extends {id: string}>({
       listRef.current?.scrollToTop({animated: false});
     }
   }, [scrollResetKey]);
+
+  const fetchNextPage = (): unknown => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false});
 
   function renderCell({item, index}: {item: Item; index: number}): ReactElement {
     if (variant === 'cards') {
@@ -93,9 +94,11 @@ export default function QueryList<Item extends {id: string}>({
       ListHeaderComponent={header && <View className="gap-3 pb-3">{header}</View>}
       ListEmptyComponent={items && !isAwaitingItems ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={
-        query.hasNextPage && isOnline ? <ActivityIndicator className="py-4" color={colors.accent} /> : null
+        query.hasNextPage && items?.length ? (
+          <NextPageStatus hasFailed={Boolean(query.error)} onRetry={fetchNextPage} />
+        ) : null
       }
-      onEndReached={() => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
+      onEndReached={fetchNextPage}
       {...(isInSheet ? {renderScrollComponent: SheetScrollView} : refreshProps)}
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
