@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import Text from '../primitives/Text';
 
 export interface FieldProps {
@@ -23,6 +24,7 @@ export default function FieldFrame({
   className,
   children,
 }: FieldFrameProps): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <View className={className}>
       <Text variant="cardTitle" className="mb-1.5" aria-hidden>
