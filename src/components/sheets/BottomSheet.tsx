@@ -1,9 +1,11 @@
 import {useContext, useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode} from 'react';
 import {BackHandler, Keyboard, useWindowDimensions, View} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import type {ErrorMessages} from '../../api/errorMessages';
 import {FORM_MAX_WIDTH} from '../../config/theme';
 import {SheetContext} from '../../hooks/useCloseSheet';
 import {useTheme} from '../../hooks/useTheme';
+import ErrorNotice from '../forms/ErrorNotice';
 import ButtonRow from '../primitives/ButtonRow';
 import Text from '../primitives/Text';
 import SheetScrollView from './SheetScrollView';
@@ -18,11 +20,21 @@ interface BottomSheetProps {
   hasList?: boolean;
   /** Buttons, which stay visible above the keyboard. */
   footer?: ReactNode;
+  /** The failure of the sheet's action. It shows above the footer, where scrolling cannot hide it. */
+  error?: unknown;
+  errorMessages?: ErrorMessages;
   children: ReactNode;
 }
 
 /** The frame of a component that is passed to `openSheet`. */
-export default function BottomSheet({title, hasList = false, footer, children}: BottomSheetProps): ReactElement {
+export default function BottomSheet({
+  title,
+  hasList = false,
+  footer,
+  error,
+  errorMessages,
+  children,
+}: BottomSheetProps): ReactElement {
   const controls = useContext(SheetContext);
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
@@ -89,6 +101,11 @@ export default function BottomSheet({title, hasList = false, footer, children}: 
             <View className="gap-3 px-4 pb-4 pt-2">{children}</View>
           </SheetScrollView>
         )}
+        {error ? (
+          <View className="px-4 py-2">
+            <ErrorNotice error={error} messages={errorMessages} />
+          </View>
+        ) : null}
         {footer && <ButtonRow className="px-4 pb-4 pt-2">{footer}</ButtonRow>}
       </ActionSheet>
     </View>

@@ -2,7 +2,6 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import type {ErrorMessages} from '../../api/errorMessages';
-import ErrorNotice from '../forms/ErrorNotice';
 import type {IconName} from '../primitives/Icon';
 import IconDisc from '../primitives/IconDisc';
 import Text from '../primitives/Text';
@@ -41,6 +40,8 @@ export default function ConfirmActionSheet({
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <BottomSheet
+      error={confirmation.error}
+      errorMessages={errorMessages}
       footer={
         <SheetButtons
           cancelLabel={cancelLabel}
@@ -62,7 +63,6 @@ export default function ConfirmActionSheet({
         <Text className="w-full text-center text-foreground-muted">{message}</Text>
       </View>
       {children}
-      <ErrorNotice error={confirmation.error} messages={errorMessages} />
     </BottomSheet>
   );
 }

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import type {ErrorMessages} from '../../api/errorMessages';
 import {createRequiredRule, type TextRule} from '../../utils/fieldRules';
-import ErrorNotice from '../forms/ErrorNotice';
 import FormTextField from '../forms/FormTextField';
 import type {TextFieldProps} from '../forms/TextField';
 import BottomSheet from './BottomSheet';
@@ -34,6 +33,8 @@ export default function TextPromptSheet({
   return (
     <BottomSheet
       title={title}
+      error={submission.error}
+      errorMessages={errorMessages}
       footer={
         <SheetButtons label={submitLabel} needsConnection isLoading={submission.isPending} onPress={submitForm} />
       }>
@@ -47,7 +48,6 @@ export default function TextPromptSheet({
         onSubmitEditing={() => !submission.isPending && submitForm()}
         {...fieldProps}
       />
-      <ErrorNotice error={submission.error} messages={errorMessages} />
     </BottomSheet>
   );
 }
