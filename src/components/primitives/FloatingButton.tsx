@@ -22,18 +22,20 @@ export default function FloatingButton({
   const isConnectionMissing = useIsConnectionMissing(needsConnection);
   return (
     <View className="absolute right-4 flex-row items-center gap-2" style={{bottom: useBottomInset() + 16}}>
-      {isConnectionMissing && <StatusChip label={NEEDS_CONNECTION_LABEL} tone="neutral" />}
+      {isConnectionMissing && (
+        <StatusChip label={NEEDS_CONNECTION_LABEL} tone="neutral" className="border border-divider" />
+      )}
       <Pressable
         role="button"
         aria-label={label}
         disabled={isConnectionMissing}
         onPress={() => onPress()}
         className={mergeClasses(
-          'h-14 w-14 items-center justify-center rounded-full bg-action active:opacity-80',
-          isConnectionMissing && 'opacity-40',
+          'h-14 w-14 items-center justify-center rounded-full active:opacity-80',
+          isConnectionMissing ? 'bg-divider' : 'bg-action',
         )}
         style={{boxShadow: '0 3px 8px rgba(0, 0, 0, 0.3)'}}>
-        <Icon name={icon} size={26} color="on-brand" />
+        <Icon name={icon} size={26} color={isConnectionMissing ? 'foreground-muted' : 'on-brand'} />
       </Pressable>
     </View>
   );
