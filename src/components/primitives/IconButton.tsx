@@ -30,6 +30,7 @@ export default function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      aria-selected={hasDot}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClasses('h-12 w-12 items-center justify-center active:opacity-60', isDisabled && 'opacity-40')}>

@@ -100,6 +100,7 @@ export default function ListRow({
         <Pressable
           role={role}
           aria-checked={isChecked}
+          aria-selected={isSelected}
           disabled={isInactive}
           onPress={() => onPress()}
           className={mergeClasses(contentClasses, 'active:opacity-60')}>
