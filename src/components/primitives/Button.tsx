@@ -24,6 +24,8 @@ const VARIANT_STYLES: Record<ButtonVariant, {backgroundClass: string; textClass:
 
 export interface ButtonProps {
   label: string;
+  /** Tells apart buttons that share a `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -36,6 +38,7 @@ export interface ButtonProps {
 
 export default function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -52,7 +55,7 @@ export default function Button({
     <View className={sizeClassName ?? className}>
       <Pressable
         role="button"
-        aria-label={label}
+        aria-label={accessibilityLabel}
         aria-busy={isLoading}
         disabled={isDisabled || isLoading || isConnectionMissing}
         onPress={() => onPress()}
