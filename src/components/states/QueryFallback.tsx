@@ -19,7 +19,7 @@ export default function QueryFallback({query, skeleton}: QueryFallbackProps): Re
         icon="cloud-off-outline"
         tone="warning"
         title="Not available offline"
-        message="This is not saved on your device yet. It will load when you reconnect."
+        message="It will load when you reconnect."
       />
     );
   }
