@@ -45,7 +45,9 @@ export default function DrawerMenu({onClose}: DrawerMenuProps): ReactElement {
         <Text variant="sectionTitle" numberOfLines={3} className="mt-2 text-on-brand">
           {user.name}
         </Text>
-        <Text className="text-on-brand-muted">{user.email}</Text>
+        <Text numberOfLines={2} className="text-on-brand-muted">
+          {user.email}
+        </Text>
         <Text variant="caption" numberOfLines={2} className="text-on-brand-muted">
           {user.organisation.name}
         </Text>

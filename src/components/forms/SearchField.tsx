@@ -41,7 +41,7 @@ export default function SearchField({label, onSearch, autoFocus}: SearchFieldPro
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 py-2 font-normal text-[14px] text-foreground"
+        className="min-h-12 min-w-0 flex-1 py-2 pr-3.5 font-normal text-[14px] text-foreground"
       />
       {text !== '' && <IconButton icon="close" label="Clear search" onPress={() => changeText('')} />}
     </View>
