@@ -37,6 +37,7 @@ export const seriesSchema = z
     previousValue: z.number().nullable().describe('For the same number of days before `from`'),
     omittedValue: z.number().nullable().describe("The total of a pie's smallest labels, when `points` leaves them out"),
     newestPointAt: instantSchema.nullable().describe('The newest point that is not in the future, in any period'),
+    isNewestPointWholeDay: z.boolean().describe('Whether `newestPointAt` starts a day, as a point without a time does'),
   })
   .meta({id: 'WidgetSeries'});
 

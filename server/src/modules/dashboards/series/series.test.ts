@@ -141,6 +141,15 @@ test('a forecast is not the newest point', async () => {
 });
 
 test.each([
+  ['2026-03-02', true],
+  ['2026-03-02T00:00:00Z', false],
+])('a newest point at %s in Kolkata has isNewestPointWholeDay %s', async (ts, isNewestPointWholeDay) => {
+  const {admin, widget} = await createWidgetWithPoints({}, [[ts, 1]], 'Asia/Kolkata');
+
+  expect(await fetchSeries(admin, widget, MARCH)).toMatchObject({isNewestPointWholeDay});
+});
+
+test.each([
   [{from: '2026-03-02', to: '2026-03-01'}, 400],
   [{from: 'yesterday'}, 400],
   [{range: '2w'}, 400],

@@ -4,6 +4,7 @@ import {definePreparedQuery} from '../../../db/database.ts';
 import {dashboards, widgets} from '../../../db/schema/dashboards.ts';
 import {metricPoints, metricRollups, metrics} from '../../../db/schema/metrics.ts';
 import {createNotFoundError} from '../../../http/ApiError.ts';
+import {toPlainDate} from '../../../plainDates.ts';
 import {toDatabaseZone} from '../../metrics/timeZones.ts';
 import {isInAudience, VIEWER_PLACEHOLDERS} from '../audience.ts';
 import type {Widget} from '../schemas.ts';
@@ -42,6 +43,10 @@ const getWidgetSourceQuery = definePreparedQuery(db =>
     .prepare('get_widget_source'),
 );
 
+function isStartOfDay(instant: Date, timeZone: string): boolean {
+  return toPlainDate(instant, timeZone) !== toPlainDate(instant.getTime() - 1, timeZone);
+}
+
 async function getPeriodValue({db}: RequestContext, source: SeriesSource, period: Period): Promise<number | null> {
   if (source.firstDay === null || period.to < source.firstDay) {
     return null;
@@ -75,6 +80,7 @@ async function computeSeries(context: RequestContext, source: SeriesSource, quer
     previousValue,
     omittedValue,
     newestPointAt: source.newestPointAt,
+    isNewestPointWholeDay: source.newestPointAt !== null && isStartOfDay(source.newestPointAt, timeZone),
   };
 }
 
