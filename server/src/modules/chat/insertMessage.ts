@@ -1,7 +1,8 @@
-import {and, eq, getTableColumns, notExists, sql} from 'drizzle-orm';
+import {and, eq, exists, getTableColumns, notExists, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {definePreparedQuery} from '../../db/database.ts';
 import {channels, messages, type MessageRow} from '../../db/schema/chat.ts';
+import {selectLockedActiveUser} from '../users/activeUserLock.ts';
 import {selectMemberIds} from './columns.ts';
 import {isInChannelsOf} from './membership.ts';
 import type {NewMessage} from './schemas.ts';
@@ -24,7 +25,14 @@ const getInsertQuery = definePreparedQuery(db => {
         lastChangeSequence: sql`${channels.lastChangeSequence} + 1`,
         lastActivityAt: sql`${sql.placeholder('sentAt')}`,
       })
-      .where(and(eq(channels.id, channelId), isInChannelsOf(channels.id, authorId), notExists(previousSend)))
+      .where(
+        and(
+          exists(selectLockedActiveUser(authorId)),
+          eq(channels.id, channelId),
+          isInChannelsOf(channels.id, authorId),
+          notExists(previousSend),
+        ),
+      )
       .returning(),
   );
   const newRow = db
@@ -53,7 +61,10 @@ const getInsertQuery = definePreparedQuery(db => {
     .prepare('insert_message');
 });
 
-/** Checks, numbers and stores a message in one statement. Returns undefined for a non-member or a used `clientId`. */
+/**
+ * Checks, numbers and stores a message in one statement. Returns undefined for an inactive author, a non-member or a
+ * used `clientId`.
+ */
 export async function insertMessage(
   {db, user, clock}: RequestContext,
   {mentions, attachmentDocId = null, replyToId = null, ...newMessage}: NewMessage,

@@ -6,6 +6,7 @@ import {runTransaction} from '../../db/transaction.ts';
 import {ApiError, createFieldError, createNotFoundError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
 import {getDocument} from '../documents/queries.ts';
+import {lockActiveCaller} from '../users/activeUserLock.ts';
 import {messageColumns} from './columns.ts';
 import {insertMessage} from './insertMessage.ts';
 import {assertChannelMember} from './membership.ts';
@@ -62,6 +63,7 @@ function createMessageWithReferences(context: RequestContext, newMessage: NewMes
 
 async function getReplayedMessage(context: RequestContext, {channelId, clientId}: NewMessage): Promise<Message> {
   const {db, user} = context;
+  await lockActiveCaller(context);
   await assertChannelMember(context, channelId);
   const [message] = await db
     .select(messageColumns)

@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {eq} from 'drizzle-orm';
-import {expect, test} from 'vitest';
-import {createChatTeam} from '../../../test/chatFactories.ts';
+import {eq, sql} from 'drizzle-orm';
+import {describe, expect, test} from 'vitest';
+import {createChatTeam, postMessage, sendTestMessage} from '../../../test/chatFactories.ts';
 import {createTeamDocument} from '../../../test/documentFactories.ts';
 import {createTestDocument, createTestTeam} from '../../../test/factories.ts';
+import {overlapRequests} from '../../../test/locks.ts';
 import {db, runDueJobs, sentMails, testServer} from '../../../test/testServer.ts';
 import {devices} from '../../db/schema/accounts.ts';
 import {notifications} from '../../db/schema/notifications.ts';
@@ -148,4 +149,58 @@ test('a rejected request cannot be approved', async () => {
   await decideRequest(admin, member, 'rejected');
 
   expect((await decideRequest(admin, member, 'erased')).body.code).toBe('already_decided');
+});
+
+describe('an erasure that overlaps a write', () => {
+  async function createPendingErasure() {
+    const team = await createTeamDocument();
+    const {body: channel} = await team.member.post('/channels/direct', {userId: team.manager.id});
+    await team.member.put('/me/deletion-request').expect(200);
+    return {...team, channel, approveErasure: () => decideRequest(team.admin, team.member, 'erased')};
+  }
+
+  const lockChannel = channel => sql`select from channels where id = ${channel.id} for update`;
+  const lockDevices = user => sql`select from devices where user_id = ${user.id} for update`;
+
+  test.each([
+    ['a message by the user', ({member, channel}) => postMessage(member, channel)],
+    ['a mention of the user', ({manager, member, channel}) => postMessage(manager, channel, {mentions: [member.id]})],
+    [
+      'an edit by the user that adds a mention',
+      ({manager, member}, message) => member.patch(`/messages/${message.id}`, {body: 'Hi', mentions: [manager.id]}),
+    ],
+  ])('does not deadlock with %s', async (_title, sendWrite) => {
+    const team = await createPendingErasure();
+    const message = await sendTestMessage(team.member, team.channel);
+
+    const responses = await overlapRequests(lockChannel(team.channel), [
+      () => sendWrite(team, message),
+      team.approveErasure,
+    ]);
+
+    expect(responses.map(response => response.ok)).toEqual([true, true]);
+  });
+
+  test('erases a message that was sent first', async () => {
+    const {member, channel, approveErasure} = await createPendingErasure();
+    const body = randomUUID();
+
+    await overlapRequests(lockChannel(channel), [() => postMessage(member, channel, {body}), approveErasure]);
+
+    expect((await dumpDatabase()).includes(body)).toBe(false);
+  });
+
+  test.each([
+    ['message', ({channel}) => `/channels/${channel.id}/messages`],
+    ['comment', ({documentPath}) => `${documentPath}/comments`],
+  ])('refuses a %s that was sent second', async (_entityType, getPath) => {
+    const team = await createPendingErasure();
+
+    const [, response] = await overlapRequests(lockDevices(team.member), [
+      team.approveErasure,
+      () => team.member.post(getPath(team), {clientId: randomUUID(), body: 'Too late'}),
+    ]);
+
+    expect(response.body.code).toBe('device_revoked');
+  });
 });

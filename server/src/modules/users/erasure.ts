@@ -14,13 +14,7 @@ export async function eraseUser(transaction: RequestContext, userId: string): Pr
   const {db} = transaction;
   await db
     .update(users)
-    .set({
-      name: 'Deleted user',
-      email: `${userId}@erased.invalid`,
-      passwordHash: null,
-      active: false,
-      deletionStatus: 'erased',
-    })
+    .set({name: 'Deleted user', passwordHash: null, active: false, deletionStatus: 'erased'})
     .where(eq(users.id, userId));
   await resetMfa(transaction, userId);
   await deleteMailedCodes(transaction, userId);
@@ -29,9 +23,15 @@ export async function eraseUser(transaction: RequestContext, userId: string): Pr
     .update(devices)
     .set({installationId: '', platform: '', model: 'Erased device', pushToken: null})
     .where(eq(devices.userId, userId));
-  const isMentionByUser = and(eq(notifications.actorId, userId), eq(notifications.kind, 'mention'));
-  await db.delete(notifications).where(or(eq(notifications.userId, userId), isMentionByUser));
   await eraseUserMessages(transaction, userId);
   await eraseUserComments(transaction, userId);
   await removeFromAllWorkspaces(transaction, userId);
+  // Changing a unique column blocks every foreign key check on the row. Any earlier, that would deadlock with a
+  // transaction that refers to the user while it holds a lock that the steps above need.
+  await db
+    .update(users)
+    .set({email: `${userId}@erased.invalid`})
+    .where(eq(users.id, userId));
+  const isMentionByUser = and(eq(notifications.actorId, userId), eq(notifications.kind, 'mention'));
+  await db.delete(notifications).where(or(eq(notifications.userId, userId), isMentionByUser));
 }

@@ -1,17 +1,11 @@
 import {expect, test} from 'vitest';
 import {listItems} from '../../../test/clients.ts';
 import {createTestTeam} from '../../../test/factories.ts';
+import {countBlockedQueries} from '../../../test/locks.ts';
 import {postEvent} from '../../../test/planningFactories.ts';
 import {testServer} from '../../../test/testServer.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {removeWorkspaceMember} from './members.ts';
-
-async function hasBlockedStatement() {
-  const {rowCount} = await testServer.dependencies.pool.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount > 0;
-}
 
 /** Removes `user` from the workspace, and commits only once the request has ended or is waiting for a lock. */
 async function sendDuringRemoval({admin, workspace}, user, request) {
@@ -19,7 +13,7 @@ async function sendDuringRemoval({admin, workspace}, user, request) {
   await runTransaction({...testServer.dependencies, user: admin}, async transaction => {
     await removeWorkspaceMember(transaction, workspace.id, user.id);
     responsePromise = Promise.resolve(request);
-    await expect.poll(() => Promise.race([responsePromise, hasBlockedStatement()])).toBeTruthy();
+    await expect.poll(() => Promise.race([responsePromise, countBlockedQueries()])).toBeTruthy();
   });
   return responsePromise;
 }

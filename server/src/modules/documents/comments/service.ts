@@ -16,6 +16,7 @@ import {
 } from '../../../http/pagination.ts';
 import type {CreateResult} from '../../../http/route.ts';
 import {notifyUsers} from '../../notifications/notifyUsers.ts';
+import {lockActiveCaller} from '../../users/activeUserLock.ts';
 import type {UserReference} from '../../users/schemas.ts';
 import {selectUserName} from '../../users/userName.ts';
 import {recordDocumentAction} from '../audit.ts';
@@ -71,6 +72,7 @@ export function createComment(
   return runTransaction(context, async transaction => {
     const {db, user, clock} = transaction;
     const {clientId, body} = newComment;
+    await lockActiveCaller(transaction);
     const {name} = await getFiledDocument(transaction, documentId, 'canComment');
     // A tagged user may lose access while the comment is queued. That drops the mention, not the comment.
     const mentions = await filterReaderIds(transaction, documentId, newComment.mentions);
