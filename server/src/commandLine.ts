@@ -18,7 +18,7 @@ const migrateCommand = defineCommand({
 
 const checkCommand = defineCommand({
   name: 'check',
-  summary: 'Test the database, the file storage, ENCRYPTION_KEY and the SMTP server',
+  summary: 'Test the database, the file storage, ENCRYPTION_KEY, the SMTP server and LibreOffice',
   options: {},
   async run(dependencies) {
     const problems = await findServiceProblems(dependencies);

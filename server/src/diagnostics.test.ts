@@ -3,6 +3,7 @@ import path from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {startMailbox} from '../dev/mailbox.ts';
 import {createTeamDocument} from '../test/documentFactories.ts';
+import {stubPath} from '../test/previews/conversions.ts';
 import {testServer} from '../test/testServer.ts';
 import {runCommandLine} from './commandLine.ts';
 
@@ -25,4 +26,10 @@ test.each([
   ['SMTP_URL', 'requires TLS of a server without it', `${mailbox.smtpUrl}?requireTLS=true`],
 ])('check names %s when it %s', async (name, _description, value) => {
   await expect(runCheck({[name]: value})).rejects.toThrow(name);
+});
+
+test('check names LibreOffice when an instance with workers lacks it', async () => {
+  stubPath('');
+
+  await expect(runCheck({WORKER_CONCURRENCY: '1'})).rejects.toThrow('LibreOffice (soffice) is not on PATH');
 });

@@ -3,6 +3,7 @@ import {documentVersions} from './db/schema/documents.ts';
 import type {BaseDependencies} from './dependencies.ts';
 import {attributeErrorTo, describeError} from './fatalError.ts';
 import {createSmtpTransport} from './mail/mailer.ts';
+import {isLibreOfficeInstalled} from './modules/previews/converter/libreOffice.ts';
 
 export async function assertDatabaseReachable({pool}: BaseDependencies): Promise<void> {
   await pool.query('select 1').catch(attributeErrorTo('DATABASE_URL'));
@@ -28,6 +29,14 @@ async function readStoredFile({db, fileStorage}: BaseDependencies): Promise<void
   }
 }
 
+async function assertConverterInstalled({config}: BaseDependencies): Promise<void> {
+  if (config.WORKER_CONCURRENCY > 0 && !isLibreOfficeInstalled()) {
+    throw new Error(
+      'LibreOffice (soffice) is not on PATH, so Office files get no preview. Install it, then run the retry-previews command.',
+    );
+  }
+}
+
 /** Resolves with one message for each service that does not work with the current settings. */
 export async function findServiceProblems(dependencies: BaseDependencies): Promise<string[]> {
   const {config} = dependencies;
@@ -36,6 +45,7 @@ export async function findServiceProblems(dependencies: BaseDependencies): Promi
     writeProbeFile(dependencies).catch(attributeErrorTo(storageSettingName)),
     readStoredFile(dependencies).catch(attributeErrorTo(`ENCRYPTION_KEY or ${storageSettingName}`)),
     createSmtpTransport(config.SMTP_URL).verify().catch(attributeErrorTo('SMTP_URL')),
+    assertConverterInstalled(dependencies),
   ]);
   return results.flatMap(result => (result.status === 'rejected' ? describeError(result.reason) : []));
 }
