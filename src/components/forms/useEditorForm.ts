@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn} from 'react-hook-form';
+import {useNativeServices} from '../../hooks/useAppServices';
 import {useUnsavedChangesGuard} from './useUnsavedChangesGuard';
 
 export interface EditorForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -13,6 +14,7 @@ export interface EditorForm<Values extends FieldValues> extends UseFormReturn<Va
 
 /** A full-screen form that asks before it is left with unsaved changes. */
 export function useEditorForm<Values extends FieldValues>(values: Values): EditorForm<Values> {
+  const {toast} = useNativeServices();
   const [initialValues] = useState(values);
   const form = useForm<Values>({defaultValues: initialValues as DefaultValues<Values>});
   const {isDirty, isSubmitted} = form.formState;
@@ -25,5 +27,12 @@ export function useEditorForm<Values extends FieldValues>(values: Values): Edito
     }
   }
 
-  return {...form, initialValues, changeValues, markSaved};
+  return {
+    ...form,
+    initialValues,
+    changeValues,
+    markSaved,
+    // Only a text field takes focus, so the error of a select or a date may be scrolled out of view.
+    handleSubmit: onValid => form.handleSubmit(onValid, () => toast.showMessage('Check the marked fields')),
+  };
 }
