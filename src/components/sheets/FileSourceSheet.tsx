@@ -30,7 +30,7 @@ export default function FileSourceSheet({title, onPick, otherActions = []}: File
       title={title}
       actions={otherActions}
       header={
-        <View className="flex-row">
+        <View className="flex-row flex-wrap">
           <Tile icon="file-outline" label="File" onPress={() => pickFrom('file')} />
           <Tile icon="image-outline" label="Photo" onPress={() => pickFrom('photo')} />
           <Tile icon="camera-outline" label="Camera" onPress={() => pickFrom('camera')} />
