@@ -1,15 +1,16 @@
 import {useState, type ReactElement} from 'react';
 import type {UserReference} from '../../api/generated';
-import {useCloseSheet} from '../../hooks/useCloseSheet';
 import Button from '../primitives/Button';
 import BottomSheet from './BottomSheet';
 import UserChoiceList, {type UserChoiceScope} from './UserChoiceList';
+import {useSheetAction} from './useSheetAction';
 
 interface MultiUserPickerSheetProps extends UserChoiceScope {
   title: string;
   initialUsers?: UserReference[];
   confirmLabel?: string;
-  onPick: (users: UserReference[]) => void;
+  /** The sheet waits for a returned promise. It keeps the choice on a rejection, which it shows. */
+  onPick: (users: UserReference[]) => unknown;
 }
 
 export default function MultiUserPickerSheet({
@@ -19,7 +20,7 @@ export default function MultiUserPickerSheet({
   onPick,
   ...scope
 }: MultiUserPickerSheetProps): ReactElement {
-  const closeSheet = useCloseSheet();
+  const confirmation = useSheetAction(onPick);
   const [users, setUsers] = useState(initialUsers);
   const checkedIds = users.map(user => user.id);
 
@@ -27,21 +28,18 @@ export default function MultiUserPickerSheet({
     setUsers(checkedIds.includes(id) ? users.filter(user => user.id !== id) : [...users, {id, name}]);
   }
 
-  function confirmChoice(): void {
-    closeSheet();
-    onPick(users);
-  }
-
   const isChoiceEmpty = users.length === 0 && initialUsers.length === 0;
   return (
     <BottomSheet
       title={title}
       hasList
+      error={confirmation.error}
       footer={
         <Button
           label={users.length > 0 ? `${confirmLabel} (${users.length})` : confirmLabel}
           isDisabled={isChoiceEmpty}
-          onPress={confirmChoice}
+          isLoading={confirmation.isPending}
+          onPress={() => confirmation.mutate(users)}
         />
       }>
       <UserChoiceList {...scope} role="checkbox" checkedIds={checkedIds} onPressUser={toggleUser} />
