@@ -30,9 +30,9 @@ export default function ActionMenuSheet({title, header, actions}: ActionMenuShee
       <View className="-mx-3.5">
         {actions
           .filter(action => action !== false)
-          .map(({icon, label, caption, onPress, isDestructive, needsConnection}) => (
+          .map(({icon, label, caption, onPress, isDestructive, needsConnection}, index) => (
             <ListRow
-              key={label}
+              key={index}
               title={label}
               caption={caption}
               leading={<IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
