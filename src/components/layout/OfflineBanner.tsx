@@ -1,6 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useUnsentChangeCount} from '../../hooks/useOutboxEntries';
 import {mergeClasses} from '../../utils/mergeClasses';
@@ -14,21 +15,25 @@ interface OfflineBannerProps {
   note?: string;
 }
 
-export default function OfflineBanner({note = 'Showing saved data'}: OfflineBannerProps): ReactElement | null {
+export default function OfflineBanner({note = 'Saved data only'}: OfflineBannerProps): ReactElement | null {
   const navigation = useNavigation();
   const route = useRoute();
   const unsentChangeCount = useUnsentChangeCount();
+  const isLargeText = useIsLargeText();
   if (useIsOnline()) {
     return null;
   }
 
+  const hasCount = unsentChangeCount > 0 && !ROUTES_THAT_SHOW_UNSENT_CHANGES.includes(route.name);
   const status = (
     <>
       <Icon name="cloud-off-outline" size={14} color="warning" />
-      <Text variant="caption" className="flex-1 font-semibold text-warning">{`Offline · ${note}`}</Text>
+      <Text variant="caption" className="flex-1 font-semibold text-warning">
+        {hasCount && isLargeText ? 'Offline' : `Offline · ${note}`}
+      </Text>
     </>
   );
-  if (unsentChangeCount === 0 || ROUTES_THAT_SHOW_UNSENT_CHANGES.includes(route.name)) {
+  if (!hasCount) {
     return (
       <View accessible aria-live="polite" className={BANNER_CLASSES}>
         {status}
