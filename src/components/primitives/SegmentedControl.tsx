@@ -11,6 +11,8 @@ const SLIDE_DURATION_MS = 160;
 interface Segment<Value extends string> {
   value: Value;
   label: string;
+  /** Spells out an abbreviated `label`. */
+  accessibilityLabel?: string;
   /** The segment's share of the width. Defaults to 1. */
   weight?: number;
 }
@@ -52,6 +54,7 @@ export default function SegmentedControl<Value extends string>({
           <Pressable
             key={segment.value}
             role="tab"
+            aria-label={segment.accessibilityLabel}
             aria-selected={segment.value === value}
             onPress={() => onChange(segment.value)}
             style={isLargeText ? {flexGrow: 1} : {flex: segment.weight ?? 1}}
