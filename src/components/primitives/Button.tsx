@@ -76,7 +76,9 @@ export default function Button({
         )}
       </Pressable>
       {isConnectionMissing && (
-        <Text variant="caption" className="mt-1 text-center">
+        <Text
+          variant="caption"
+          className={mergeClasses('text-center', variant === 'link' ? '-mt-2 px-3 pb-2' : 'mt-1')}>
           {NEEDS_CONNECTION_LABEL}
         </Text>
       )}
