@@ -78,7 +78,7 @@ export async function importUsers(
   {fields, content}: MultipartUpload<UserImportFields>,
 ): Promise<UserImportResult> {
   const workspace = fields.workspaceId ? await getManagedWorkspace(context, fields.workspaceId) : undefined;
-  const {fileUsers, rowCount} = parseUserFile(await buffer(content));
+  const {fileUsers, rowCount} = await parseUserFile(await buffer(content));
   if (fields.dryRun) {
     return createImportResult(await filterNewUsers(context, fileUsers), rowCount);
   }

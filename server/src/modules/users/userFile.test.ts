@@ -6,9 +6,9 @@ import {parseUserFile} from './userFile.ts';
 const parseText = text => parseUserFile(Buffer.from(text));
 
 /** Returns undefined for an accepted file, and rethrows an error that is not a refusal. */
-function getFieldErrors(text) {
+async function getFieldErrors(text) {
   try {
-    parseText(text);
+    await parseText(text);
     return undefined;
   } catch (error) {
     if (error instanceof ApiError) {
@@ -26,19 +26,19 @@ test.each([
   ['a split name', 'First Name [Required],Surname,Mail,Role\nChloé,Roy,chloe@acme.example,admin'],
   ['other columns', 'id,name,team,email,role\n7,Chloé Roy,Sales,chloe@acme.example,admin'],
   ['a decomposed accent', 'name,email,role\nChloe\u0301\u00a0Roy,chloe@acme.example,admin'],
-])('a file with %s gives the same user', (_title, text) => {
-  expect(parseText(text).fileUsers).toEqual([{name: 'Chloé Roy', email: 'chloe@acme.example', role: 'admin'}]);
+])('a file with %s gives the same user', async (_title, text) => {
+  expect((await parseText(text)).fileUsers).toEqual([{name: 'Chloé Roy', email: 'chloe@acme.example', role: 'admin'}]);
 });
 
 test.each(['name,email\nAda,ada@acme.example', 'name,email,role\nAda,ada@acme.example,'])(
   'a user without a role in %j is a member',
-  text => {
-    expect(parseText(text).fileUsers[0].role).toBe('member');
+  async text => {
+    expect((await parseText(text)).fileUsers[0].role).toBe('member');
   },
 );
 
-test('a repeated row counts as one user', () => {
-  const {fileUsers, rowCount} = parseText('name,email\nAda,ada@acme.example\nAda,ADA@acme.example');
+test('a repeated row counts as one user', async () => {
+  const {fileUsers, rowCount} = await parseText('name,email\nAda,ada@acme.example\nAda,ADA@acme.example');
 
   expect([fileUsers.length, rowCount]).toEqual([1, 2]);
 });
@@ -51,8 +51,8 @@ test.each([
   ['li@acme.example,Owner,Li', '"Owner" is not a role'],
   ['li@acme.example,member,Wei, Li', 'more values than headings'],
   ['ada@acme.example,admin,Ada', 'also in row 2'],
-])('the cause of faulty row %# is reported under its number', (row, cause) => {
-  const fieldErrors = getFieldErrors(`email,role,name\nada@acme.example,member,Ada\n\n${row}`);
+])('the cause of faulty row %# is reported under its number', async (row, cause) => {
+  const fieldErrors = await getFieldErrors(`email,role,name\nada@acme.example,member,Ada\n\n${row}`);
 
   expect(fieldErrors).toEqual({'row 4': expect.stringContaining(cause)});
 });
@@ -63,22 +63,24 @@ test.each([
   ['name,email\n', {file: 'nobody under them'}],
   ['email,team\nada@acme.example,Sales', {'row 1': 'No column is headed "Name"'}],
   ['name,email,Email\nAda,a@acme.example,b@acme.example', {'row 1': 'Two columns'}],
-])('the file %j is refused with %j', (text, expected) => {
+])('the file %j is refused with %j', async (text, expected) => {
   const [[key, cause]] = Object.entries(expected);
 
-  expect(getFieldErrors(text)[key]).toContain(cause);
+  expect((await getFieldErrors(text))[key]).toContain(cause);
 });
 
-test('a file past 20,000 users is refused with the limit', () => {
-  expect(getFieldErrors(`name,email\n${'Ada,ada@acme.example\n'.repeat(20_001)}`).file).toContain('20,000');
+test('a file past 20,000 users is refused with the limit', async () => {
+  expect((await getFieldErrors(`name,email\n${'Ada,ada@acme.example\n'.repeat(20_001)}`)).file).toContain('20,000');
 });
 
-test('any text is either read or refused', () => {
+test('any text is either read or refused', async () => {
   const fragment = fc.constantFrom('name', 'email', 'role', 'a@b.example', ',', ';', '"', '\n', '\r', '\0', '😀', ' ');
 
-  fc.assert(
-    fc.property(fc.array(fragment, {maxLength: 30}), fragments => {
-      expect(() => getFieldErrors(`name,email\n${fragments.join('')}`)).not.toThrow();
+  await fc.assert(
+    fc.asyncProperty(fc.array(fragment, {maxLength: 30}), async fragments => {
+      const outcome = await parseText(`name,email\n${fragments.join('')}`).catch(error => error);
+
+      expect(outcome).toSatisfy(value => value instanceof ApiError || 'fileUsers' in value);
     }),
     {seed: 1},
   );

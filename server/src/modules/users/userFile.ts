@@ -1,3 +1,4 @@
+import {mapInBatches} from '../../csv/batches.ts';
 import {createCsvRowsError, quoteCell, type CsvRowError} from '../../csv/csvErrors.ts';
 import {readCsvRows, type CsvRow} from '../../csv/readCsv.ts';
 import type {Role} from '../../db/schema/accounts.ts';
@@ -44,21 +45,21 @@ function parseRow({rowNumber, cells}: CsvRow, header: UserFileHeader): NewUser |
   return {name, email, role};
 }
 
-function parseRows(rows: CsvRow[], header: UserFileHeader): NewUser[] {
+async function parseRows(rows: CsvRow[], header: UserFileHeader): Promise<NewUser[]> {
+  const parsedRows = await mapInBatches(rows, row => ({rowNumber: row.rowNumber, result: parseRow(row, header)}));
   const entriesByEmail = new Map<string, {rowNumber: number; user: NewUser}>();
   const rowErrors: CsvRowError[] = [];
-  for (const row of rows) {
-    const result = parseRow(row, header);
+  for (const {rowNumber, result} of parsedRows) {
     if ('message' in result) {
       rowErrors.push(result);
       continue;
     }
     const earlierEntry = entriesByEmail.get(result.email);
     if (!earlierEntry) {
-      entriesByEmail.set(result.email, {rowNumber: row.rowNumber, user: result});
+      entriesByEmail.set(result.email, {rowNumber, user: result});
     } else if (earlierEntry.user.name !== result.name || earlierEntry.user.role !== result.role) {
       const message = `${result.email} is also in row ${earlierEntry.rowNumber}, with another name or role.`;
-      rowErrors.push({rowNumber: row.rowNumber, message});
+      rowErrors.push({rowNumber, message});
     }
   }
   if (rowErrors.length > 0) {
@@ -68,8 +69,8 @@ function parseRows(rows: CsvRow[], header: UserFileHeader): NewUser[] {
 }
 
 /** Reads the distinct users of a CSV file. `rowCount` also counts the rows that repeat an earlier one. */
-export function parseUserFile(content: Buffer): {fileUsers: NewUser[]; rowCount: number} {
-  const rows = readCsvRows(content, MAX_HEADER_ROW_COUNT + MAX_USER_COUNT + 1);
+export async function parseUserFile(content: Buffer): Promise<{fileUsers: NewUser[]; rowCount: number}> {
+  const rows = await readCsvRows(content, MAX_HEADER_ROW_COUNT + MAX_USER_COUNT + 1);
   const header = findHeader(rows);
   const userRows = rows.filter(row => row.rowNumber > header.rowNumber);
   if (userRows.length === 0) {
@@ -78,5 +79,5 @@ export function parseUserFile(content: Buffer): {fileUsers: NewUser[]; rowCount:
   if (userRows.length > MAX_USER_COUNT) {
     throw createFieldError('file', `A file can list at most ${MAX_USER_COUNT.toLocaleString('en')} people. Split it.`);
   }
-  return {fileUsers: parseRows(userRows, header), rowCount: userRows.length};
+  return {fileUsers: await parseRows(userRows, header), rowCount: userRows.length};
 }

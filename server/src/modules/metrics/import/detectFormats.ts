@@ -1,7 +1,8 @@
+import {filterInBatches, mapInBatches} from '../../../csv/batches.ts';
 import type {CsvRow} from '../../../csv/readCsv.ts';
 import {AmbiguityError} from './AmbiguityError.ts';
 import {DATE_ORDERS, dependsOnDateOrder, parseDate, type DateOrder} from './parseDate.ts';
-import {DECIMAL_MARKS, parseNumber, type DecimalMark} from './parseNumber.ts';
+import {DECIMAL_MARKS, findUnit, isNumberText, parseNumber, type DecimalMark} from './parseNumber.ts';
 import {getCell, type Column} from './table.ts';
 
 interface FormatChoice<Format> {
@@ -11,35 +12,51 @@ interface FormatChoice<Format> {
 }
 
 /** Returns the format that reads the most cells. Throws `AmbiguityError` if several do and they disagree on a cell. */
-function detectFormat<Format extends string>(
+async function detectFormat<Format extends string>(
   rows: CsvRow[],
   column: Column,
   {field, formats, parseCell}: FormatChoice<Format>,
-): Format {
-  const attempts = formats.map(format => {
-    const results = rows.map(row => parseCell(getCell(row, column), format));
-    return {format, results, parsedCount: results.filter(result => result !== undefined).length};
-  });
-  const maxParsedCount = Math.max(...attempts.map(attempt => attempt.parsedCount));
-  const candidates = attempts.filter(attempt => attempt.parsedCount === maxParsedCount);
+): Promise<Format> {
+  const parsedCounts: number[] = [];
+  for (const format of formats) {
+    const parsedRows = await filterInBatches(rows, row => parseCell(getCell(row, column), format) !== undefined);
+    parsedCounts.push(parsedRows.length);
+  }
+  const candidates = formats.filter((_format, index) => parsedCounts[index] === Math.max(...parsedCounts));
 
-  for (const [index, row] of candidates.length > 1 ? rows.entries() : []) {
-    const options = candidates
-      .filter(({results}) => results[index] !== undefined)
-      .map(({format, results}) => ({value: format, example: String(results[index])}));
+  function assertUnambiguous(row: CsvRow): void {
+    const text = getCell(row, column);
+    const options = candidates.flatMap(format => {
+      const result = parseCell(text, format);
+      return result === undefined ? [] : [{value: format, example: String(result)}];
+    });
     if (new Set(options.map(option => option.example)).size > 1) {
-      throw new AmbiguityError({field, ambiguousCell: {rowNumber: row.rowNumber, text: getCell(row, column)}, options});
+      throw new AmbiguityError({field, ambiguousCell: {rowNumber: row.rowNumber, text}, options});
     }
   }
-  return candidates[0]?.format ?? formats[0];
+
+  if (candidates.length > 1) {
+    await mapInBatches(rows, assertUnambiguous);
+  }
+  return candidates[0] ?? formats[0];
 }
 
-export function detectDateOrder(rows: CsvRow[], column: Column): DateOrder {
-  const affectedRows = rows.filter(row => dependsOnDateOrder(getCell(row, column)));
+export async function detectDateOrder(rows: CsvRow[], column: Column): Promise<DateOrder> {
+  const affectedRows = await filterInBatches(rows, row => dependsOnDateOrder(getCell(row, column)));
   return detectFormat(affectedRows, column, {field: 'dateOrder', formats: DATE_ORDERS, parseCell: parseDate});
 }
 
-export function detectDecimalMark(rows: CsvRow[], column: Column): DecimalMark {
-  const affectedRows = rows.filter(row => /[.,]/.test(getCell(row, column)));
+export async function detectDecimalMark(rows: CsvRow[], column: Column): Promise<DecimalMark> {
+  const affectedRows = await filterInBatches(rows, row => /[.,]/.test(getCell(row, column)));
   return detectFormat(affectedRows, column, {field: 'decimalMark', formats: DECIMAL_MARKS, parseCell: parseNumber});
+}
+
+/** Resolves with the unit of the first number that has one. */
+export async function detectUnit(rows: CsvRow[], column: Column): Promise<string | undefined> {
+  const units = await mapInBatches(rows, row => {
+    const text = getCell(row, column);
+    const unit = findUnit(text);
+    return unit && isNumberText(text) ? unit : undefined;
+  });
+  return units.find(Boolean);
 }

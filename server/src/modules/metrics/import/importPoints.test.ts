@@ -47,6 +47,14 @@ test('a dry run returns the rows as they were read', async () => {
   });
 });
 
+test('a file of more points than one statement takes is imported whole', async () => {
+  const rows = Array.from({length: 20_001}, (_value, index) => `2026-03-02,Item ${index},1`);
+
+  const {fetchChart} = await importFile(['date,label,value', ...rows].join('\n'));
+
+  expect(await fetchChart()).toEqual({'2026-03-02': 20_001});
+});
+
 test('a dry run stores nothing', async () => {
   const {fetchChart} = await importFile(CLEAN_FILE, {dryRun: true});
 

@@ -1,7 +1,9 @@
 import {buffer} from 'node:stream/consumers';
 import type {RequestContext} from '../../../context.ts';
+import {filterInBatches} from '../../../csv/batches.ts';
 import {readCsvRows} from '../../../csv/readCsv.ts';
 import {getFirstRow} from '../../../db/queries.ts';
+import type {MetricRow} from '../../../db/schema/metrics.ts';
 import {runTransaction} from '../../../db/transaction.ts';
 import {createFieldError} from '../../../http/ApiError.ts';
 import type {MultipartUpload} from '../../../http/multipart.ts';
@@ -15,6 +17,8 @@ import {selectColumns} from './selectColumns.ts';
 import {toTable} from './table.ts';
 
 const MAX_IMPORT_POINT_COUNT = 200_000;
+// The parameters of one statement are serialised without a pause.
+const WRITE_BATCH_SIZE = 20_000;
 const PREVIEW_ROW_COUNT = 10;
 
 async function readFile(
@@ -22,9 +26,9 @@ async function readFile(
   fields: ImportFields,
   timeZone: string,
 ): Promise<{points: RowPoint[]; result: ImportResult}> {
-  const table = toTable(readCsvRows(content));
+  const table = toTable(await readCsvRows(content));
   const selection = selectColumns(table, fields);
-  const rows = table.rows.filter(row => !isSkippedRow(row, selection));
+  const rows = await filterInBatches(table.rows, row => !isSkippedRow(row, selection));
   if (rows.length > MAX_IMPORT_POINT_COUNT) {
     const limit = MAX_IMPORT_POINT_COUNT.toLocaleString('en');
     throw createFieldError('file', `The file has more than ${limit} values. Split it into smaller files.`);
@@ -44,7 +48,15 @@ async function readFile(
 
 function savePoints(context: RequestContext, points: RowPoint[]): Promise<void> {
   return runTransaction(context, async transaction => {
-    const metric = getFirstRow(await writePoints(transaction, context.organisation.id, points));
+    let metrics: MetricRow[] = [];
+    for (let offset = 0; offset < points.length; offset += WRITE_BATCH_SIZE) {
+      metrics = await writePoints(
+        transaction,
+        context.organisation.id,
+        points.slice(offset, offset + WRITE_BATCH_SIZE),
+      );
+    }
+    const metric = getFirstRow(metrics);
     const details = {pointCount: points.length};
     await recordAuditEntry(transaction, {action: 'import', targetType: 'metric', targetId: metric.id, details});
   });

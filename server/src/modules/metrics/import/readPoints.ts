@@ -1,13 +1,13 @@
 import {createCsvRowsError, quoteCell, type CsvRowError} from '../../../csv/csvErrors.ts';
-import {mapInBatches} from '../../../csv/mapInBatches.ts';
+import {mapInBatches} from '../../../csv/batches.ts';
 import type {CsvRow} from '../../../csv/readCsv.ts';
 import {MAX_NAME_LENGTH} from '../../../limits.ts';
 import {MAX_ABSOLUTE_VALUE} from '../schemas.ts';
 import {createTimeParser} from '../timeZones.ts';
-import {findDuplicatePoints, type Point} from '../writePoints.ts';
-import {detectDateOrder, detectDecimalMark} from './detectFormats.ts';
+import {getPointIdentity, type Point} from '../writePoints.ts';
+import {detectDateOrder, detectDecimalMark, detectUnit} from './detectFormats.ts';
 import {isDateText, parseDate} from './parseDate.ts';
-import {findUnit, isMissingValue, isNumberText, parseNumber} from './parseNumber.ts';
+import {findUnit, isMissingValue, parseNumber} from './parseNumber.ts';
 import type {ImportFields} from './schemas.ts';
 import type {ColumnSelection} from './selectColumns.ts';
 import {getCell, type Table} from './table.ts';
@@ -29,17 +29,17 @@ export function isSkippedRow(row: CsvRow, {dateColumn, valueColumn}: ColumnSelec
   return dateText === dateColumn.name || (!/\d/.test(dateText) && row.cells.some(cell => TOTAL_CAPTION.test(cell)));
 }
 
-function createRowReader(
+async function createRowReader(
   {rows, columns}: Table,
   {dateColumn, valueColumn, labelColumn}: ColumnSelection,
   fields: ImportFields,
   timeZone: string,
-): (row: CsvRow) => RowPoint | CsvRowError {
-  const dateOrder = fields.dateOrder ?? detectDateOrder(rows, dateColumn);
-  const decimalMark = fields.decimalMark ?? detectDecimalMark(rows, valueColumn);
-  const valueTexts = rows.map(row => getCell(row, valueColumn));
-  const fileUnit = findUnit(valueTexts.find(text => findUnit(text) && isNumberText(text)) ?? '');
+): Promise<(row: CsvRow) => RowPoint | CsvRowError> {
+  const dateOrder = fields.dateOrder ?? (await detectDateOrder(rows, dateColumn));
+  const decimalMark = fields.decimalMark ?? (await detectDecimalMark(rows, valueColumn));
+  const fileUnit = await detectUnit(rows, valueColumn);
   const parseTime = createTimeParser(timeZone);
+  const rowNumbersByIdentity = new Map<string, number>();
 
   return row => {
     const {rowNumber, cells} = row;
@@ -67,7 +67,15 @@ function createRowReader(
     if (label.length > MAX_NAME_LENGTH) {
       return {rowNumber, message: `The label is longer than ${MAX_NAME_LENGTH} characters.`};
     }
-    return {rowNumber, metricKey: fields.metricKey, value, label, ...parseTime(isoTime)};
+    const point = {rowNumber, metricKey: fields.metricKey, value, label, ...parseTime(isoTime)};
+    const identity = getPointIdentity(point);
+    const earlierRowNumber = rowNumbersByIdentity.get(identity);
+    if (earlierRowNumber) {
+      const keyName = labelColumn ? 'date and label' : 'date';
+      return {rowNumber, message: `Row ${earlierRowNumber} has the same ${keyName}. Keep one of them, or add them up.`};
+    }
+    rowNumbersByIdentity.set(identity, rowNumber);
+    return point;
   };
 }
 
@@ -78,15 +86,10 @@ export async function readPoints(
   fields: ImportFields,
   timeZone: string,
 ): Promise<RowPoint[]> {
-  const results = await mapInBatches(table.rows, createRowReader(table, selection, fields, timeZone));
-  const points = results.filter(result => 'value' in result);
-  const duplicateErrors = findDuplicatePoints(points).map(({duplicate, original}) => ({
-    rowNumber: duplicate.rowNumber,
-    message: `Row ${original.rowNumber} has the same ${selection.labelColumn ? 'date and label' : 'date'}. Keep one of them, or add them up.`,
-  }));
-  const rowErrors = [...results.filter(result => 'message' in result), ...duplicateErrors];
+  const results = await mapInBatches(table.rows, await createRowReader(table, selection, fields, timeZone));
+  const rowErrors = results.filter(result => 'message' in result);
   if (rowErrors.length > 0) {
-    throw createCsvRowsError(rowErrors.sort((first, second) => first.rowNumber - second.rowNumber));
+    throw createCsvRowsError(rowErrors);
   }
-  return points;
+  return results.filter(result => 'value' in result);
 }

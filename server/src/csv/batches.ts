@@ -12,3 +12,8 @@ export async function mapInBatches<Row, Result>(rows: Row[], mapRow: (row: Row) 
   }
   return results;
 }
+
+export async function filterInBatches<Row>(rows: Row[], isIncluded: (row: Row) => boolean): Promise<Row[]> {
+  const inclusions = await mapInBatches(rows, isIncluded);
+  return rows.filter((_row, index) => inclusions[index]);
+}
