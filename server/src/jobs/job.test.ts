@@ -45,7 +45,7 @@ test('a job that rejects runs again with its payload', async () => {
   const job = createTestJob();
   job.run.mockRejectedValueOnce(new Error('first attempt failed'));
   const config = {...dependencies.config, WORKER_CONCURRENCY: 1};
-  const worker = await startWorker({...dependencies, config, logger: createLogger('silent')}, [job]);
+  const worker = startWorker({...dependencies, config, logger: createLogger('silent')}, [job]);
   onTestFinished(() => worker.stop());
 
   await enqueueJob(dependencies, job, {index: 7});

@@ -4,11 +4,11 @@ import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
 import {MAX_CSV_SIZE_BYTES} from '../../limits.ts';
 import {createUser} from './createUser.ts';
-import {resetUserMfa} from './credentials.ts';
 import {decideDeletionRequest} from './deletionRequests.ts';
 import {importUsers} from './importUsers.ts';
 import {resendInvitation} from './invitation.ts';
 import {getManagedUser, listManagedUsers} from './managedUsers.ts';
+import {resetUserMfa} from './resetUserMfa.ts';
 import {
   deletionDecisionSchema,
   managedUserQuerySchema,
