@@ -21,6 +21,13 @@ export async function sendText(text) {
   await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
 }
 
+export async function attachFile(device, name = 'notes.txt') {
+  device.setPickedFile(name, 'Two pallets are damaged');
+  await pressButton('Attach');
+  await pressButton('File');
+  await screen.findByText(name);
+}
+
 export async function openMessageActions(text) {
   await fireEvent(await screen.findByText(text), 'longPress');
 }

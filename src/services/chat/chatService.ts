@@ -1,4 +1,5 @@
 import {markChannelRead, type Channel, type Message, type ReadPosition} from '../../api/generated';
+import {useDraftAttachmentStore} from '../../stores/useDraftAttachmentStore';
 import {useDraftStore} from '../../stores/useDraftStore';
 import {useSessionStore} from '../../stores/useSessionStore';
 import type {Unsubscribe} from '../../types/nativeServices';
@@ -76,6 +77,7 @@ export function createChatService({nativeServices, queryClient, realtime, outbox
     stop() {
       unsubscribe?.();
       draftPersistence.stop();
+      useDraftAttachmentStore.setState({}, true);
     },
 
     clearData: draftPersistence.clearData,

@@ -4,6 +4,7 @@ import type {Channel} from '../../../../api/generated';
 import MentionSuggestions from '../../../../components/mentions/MentionSuggestions';
 import IconButton from '../../../../components/primitives/IconButton';
 import Text from '../../../../components/primitives/Text';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useBottomInset} from '../../../../hooks/useBottomInset';
 import {useIsConnectionMissing} from '../../../../hooks/useIsOnline';
 import {useTheme} from '../../../../hooks/useTheme';
@@ -28,18 +29,20 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
   const draft = useDraftStore(drafts => drafts[channel.id] ?? EMPTY_DRAFT);
   const inputRef = useFocusOnReference(draft);
   const {suggestions, setCaretIndex, pickUser, getMentionedUsers} = useMentionInput(channel.id, draft);
-  const {attachment, openAttachmentPicker, clearAttachment, releaseAttachment} = useAttachmentChoice(channel);
+  const {attachment, openAttachmentPicker, clearAttachment} = useAttachmentChoice(channel);
   const {submitDraft, isSubmitting} = useSubmitDraft(channel, onMessageQueued);
 
   const isEditing = draft.edit !== null;
+  const canChangeAttachment = !isEditing && !isSubmitting;
   const isConnectionMissing = useIsConnectionMissing(isEditing);
   const lengthError = validateOptionalText(draft.text);
   const isEmpty = draft.text.trim() === '' && (isEditing || !attachment);
+  useAnnouncement(lengthError);
   return (
     <View className="shrink border-t border-divider bg-surface" style={{paddingBottom: useBottomInset()}}>
       <MentionSuggestions users={suggestions} onPick={pickUser} />
       <DraftBanner channelId={channel.id} draft={draft} />
-      {attachment && !isEditing && (
+      {attachment && canChangeAttachment && (
         <ComposerBanner
           icon="paperclip"
           title={attachment.name}
@@ -49,12 +52,12 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
         />
       )}
       {lengthError && (
-        <Text role="alert" variant="caption" className="px-3.5 pt-2 text-danger">
+        <Text role="alert" aria-live="polite" variant="caption" className="px-3.5 pt-2 text-danger">
           {lengthError}
         </Text>
       )}
       <View className="flex-row items-end py-2 pr-2">
-        <IconButton icon="paperclip" label="Attach" isDisabled={isEditing} onPress={openAttachmentPicker} />
+        <IconButton icon="paperclip" label="Attach" isDisabled={!canChangeAttachment} onPress={openAttachmentPicker} />
         <TextInput
           ref={inputRef}
           aria-label="Message"
@@ -71,9 +74,7 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
           isEditing={isEditing}
           isLoading={isSubmitting}
           isDisabled={isEmpty || isConnectionMissing || lengthError !== undefined}
-          onPress={() =>
-            submitDraft({mentionedUsers: getMentionedUsers(), attachment: isEditing ? undefined : releaseAttachment()})
-          }
+          onPress={() => submitDraft(getMentionedUsers())}
         />
       </View>
     </View>

@@ -1,57 +1,44 @@
-import {useEffect, useRef, useState} from 'react';
-import type {Channel, Document} from '../../../../api/generated';
+import type {Channel} from '../../../../api/generated';
 import DocumentPickerSheet from '../../../../components/documents/DocumentPickerSheet';
 import FileSourceSheet from '../../../../components/sheets/FileSourceSheet';
 import {useNativeServices} from '../../../../hooks/useAppServices';
+import {useDraftAttachmentStore, type DraftAttachment} from '../../../../stores/useDraftAttachmentStore';
 import {openSheet} from '../../../../stores/useSheetStore';
-import type {PickedFile} from '../../../../types/nativeFiles';
-
-export type Attachment = PickedFile | Document;
 
 interface AttachmentChoice {
-  attachment: Attachment | undefined;
+  attachment: DraftAttachment | undefined;
   openAttachmentPicker(): void;
   clearAttachment(): void;
-  /** Clears the choice but keeps its temporary file, which the caller then owns. */
-  releaseAttachment(): Attachment | undefined;
 }
 
-export function useAttachmentChoice({workspaceId}: Channel): AttachmentChoice {
+export function useAttachmentChoice({id: channelId, workspaceId}: Channel): AttachmentChoice {
   const {fileStore} = useNativeServices();
-  const [attachment, setAttachment] = useState<Attachment>();
-  const releasedAttachment = useRef<Attachment>(undefined);
+  const attachment = useDraftAttachmentStore(attachments => attachments[channelId]);
 
-  useEffect(
-    () => () => {
-      if (attachment && 'path' in attachment && attachment !== releasedAttachment.current) {
-        void fileStore.removePath(attachment.path);
-      }
-    },
-    [attachment, fileStore],
-  );
-
-  function releaseAttachment(): Attachment | undefined {
-    releasedAttachment.current = attachment;
-    setAttachment(undefined);
-    return attachment;
+  function replaceAttachment(nextAttachment: DraftAttachment | undefined): void {
+    const previousAttachment = useDraftAttachmentStore.getState()[channelId];
+    useDraftAttachmentStore.setState({[channelId]: nextAttachment});
+    if (previousAttachment && 'path' in previousAttachment) {
+      void fileStore.removePath(previousAttachment.path);
+    }
   }
 
   function openAttachmentPicker(): void {
     openSheet(
       <FileSourceSheet
         title="Add an attachment"
-        onPick={setAttachment}
+        onPick={replaceAttachment}
         otherActions={[
           {
             icon: 'folder-outline',
             label: 'Choose from Documents',
             caption: 'Only people who already have access can open it',
-            onPress: () => openSheet(<DocumentPickerSheet workspaceId={workspaceId} onPick={setAttachment} />),
+            onPress: () => openSheet(<DocumentPickerSheet workspaceId={workspaceId} onPick={replaceAttachment} />),
           },
         ]}
       />,
     );
   }
 
-  return {attachment, openAttachmentPicker, releaseAttachment, clearAttachment: () => setAttachment(undefined)};
+  return {attachment, openAttachmentPicker, clearAttachment: () => replaceAttachment(undefined)};
 }

@@ -1,0 +1,90 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {attachFile, openMessageActions, renderThread} from '../../../../test/chatApp';
+import {createChatTeam, postMessage} from '../../../../test/chatBackend';
+import {setWindowSize, TABLET_LANDSCAPE, TABLET_PORTRAIT} from '../../../../test/display';
+import {listDeviceFiles} from '../../../../test/previews';
+import {pressButton} from '../../../../test/renderApp';
+
+async function renderPickedFile() {
+  const device = await renderThread((await createChatTeam()).member);
+  await attachFile(device, 'notes.txt');
+  return device;
+}
+
+test('a picked file can be sent after a rotation', async () => {
+  await setWindowSize(TABLET_LANDSCAPE);
+  await renderPickedFile();
+  await setWindowSize(TABLET_PORTRAIT);
+  await setWindowSize(TABLET_LANDSCAPE);
+
+  await pressButton('Send');
+
+  expect(await screen.findByLabelText('Open notes.txt')).toBeOnTheScreen();
+});
+
+test('the list shows a picked file as a draft', async () => {
+  await renderPickedFile();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Draft: notes.txt')).toBeOnTheScreen();
+});
+
+test('a picked file stays in the composer when it cannot be queued', async () => {
+  const {nativeServices} = await renderPickedFile();
+  const showMessage = jest.spyOn(nativeServices.toast, 'showMessage');
+  jest.spyOn(nativeServices.fileStore, 'appendBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressButton('Send');
+
+  await waitFor(() => expect(showMessage).toHaveBeenCalled());
+  expect(await screen.findByRole('button', {name: 'Remove attachment'})).toBeOnTheScreen();
+});
+
+test.each([
+  ['removing', () => pressButton('Remove attachment')],
+  ['replacing', device => attachFile(device, 'photos.txt')],
+])('%s a picked file deletes its temporary copy', async (_title, changeAttachment) => {
+  const device = await renderPickedFile();
+  const [path] = listDeviceFiles(device, 'temporaryDirectory');
+  expect(device.files.has(path)).toBe(true);
+
+  await changeAttachment(device);
+
+  await waitFor(() => expect(device.files.has(path)).toBe(false));
+});
+
+test('an existing document can be attached', async () => {
+  const {manager, member, workspace} = await createChatTeam();
+  await manager.upload('/documents', {folderId: workspace.rootFolderId, filename: 'plan.txt'});
+  await renderThread(member);
+
+  await pressButton('Attach');
+  await pressButton('Choose from Documents');
+  await pressButton('plan.txt');
+  await pressButton('Send');
+
+  expect(await screen.findByLabelText('Open plan.txt')).toBeOnTheScreen();
+});
+
+test('an attached document that the reader may not open shows as unavailable', async () => {
+  const {manager, member, workspace, channel} = await createChatTeam();
+  const document = await manager.upload('/documents', {folderId: workspace.rootFolderId, isPrivate: true});
+  await postMessage(manager, channel, '', {attachmentDocId: document.id});
+
+  await renderThread(member);
+
+  await waitFor(() => expect(screen.getByText('Attachment unavailable')).toBeOnTheScreen());
+});
+
+test("a message's actions open its attachment", async () => {
+  const {manager, member, workspace, channel} = await createChatTeam();
+  const document = await manager.upload('/documents', {folderId: workspace.rootFolderId, filename: 'plan.txt'});
+  await postMessage(manager, channel, '', {attachmentDocId: document.id});
+  await renderThread(member);
+  await openMessageActions('plan.txt');
+
+  await pressButton('Open attachment');
+
+  expect(await screen.findByRole('switch', {name: /^Keep offline/})).toBeOnTheScreen();
+});
