@@ -19,7 +19,7 @@ test('a message written offline is pending until the device reconnects', async (
 
   await sender.setAirplaneMode(false);
 
-  await expect(sender.page.getByRole('button', {name: /^Message from you, sent/})).toBeVisible();
+  await expect(sender.page.getByRole('button', {name: /^Boarding now Message from you, sent/})).toBeVisible();
   await expect(getMessage(recipient.page, 'Boarding now')).toHaveCount(1);
 });
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Linking, Text as NativeText} from 'react-native';
+import {Text as NativeText} from 'react-native';
 import type {UserReference} from '../../api/generated';
-import {useNativeServices} from '../../hooks/useAppServices';
 import {parseTextSegments, type TextSegment} from '../../utils/mentions';
 import Text from '../primitives/Text';
+import {useOpenUrl} from './useOpenUrl';
 
 interface MentionTextProps {
   text: string;
@@ -13,11 +13,7 @@ interface MentionTextProps {
 
 /** A user's text, with its mentions highlighted and its links tappable. */
 export default function MentionText({text, mentionedUsers, className}: MentionTextProps): ReactElement {
-  const {toast} = useNativeServices();
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => toast.showMessage('This link could not be opened.'));
-  }
+  const openUrl = useOpenUrl();
 
   function renderSegment(segment: TextSegment, index: number): ReactElement | string {
     switch (segment.type) {
@@ -31,7 +27,7 @@ export default function MentionText({text, mentionedUsers, className}: MentionTe
         );
       case 'link':
         return (
-          <NativeText key={index} role="link" className="text-accent underline" onPress={() => openLink(segment.url)}>
+          <NativeText key={index} role="link" className="text-accent underline" onPress={() => openUrl(segment.url)}>
             {segment.text}
           </NativeText>
         );

@@ -4,6 +4,7 @@ import ButtonRow from '../primitives/ButtonRow';
 import Notice from '../primitives/Notice';
 import {getRefusalReason} from './refusalReasons';
 import {useAppServices} from '../../hooks/useAppServices';
+import {canRetryEntry} from '../../services/outbox/entries';
 import type {OutboxEntry} from '../../stores/useOutboxStore';
 
 interface FailureActionsProps {
@@ -23,7 +24,9 @@ export default function FailureActions({
       <Notice tone="danger" icon="alert-circle-outline" message={message} />
       <ButtonRow>
         <Button variant="secondary" label="Discard" onPress={onDiscard} />
-        <Button icon="refresh" label="Retry" onPress={() => outbox.retryEntry(entry.clientId)} />
+        {canRetryEntry(entry) && (
+          <Button icon="refresh" label="Retry" onPress={() => outbox.retryEntry(entry.clientId)} />
+        )}
       </ButtonRow>
     </>
   );

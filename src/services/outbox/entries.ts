@@ -40,3 +40,8 @@ export function findRootId(entries: OutboxEntry[], clientId: string): string {
   const dependency = entry && findDependency(entries, entry);
   return dependency ? findRootId(entries, dependency.clientId) : clientId;
 }
+
+/** A file that was refused for its type or size would be refused again. */
+export function canRetryEntry({status, errorCode}: OutboxEntry): boolean {
+  return status === 'failed' && errorCode !== 'executable_refused' && errorCode !== 'file_too_large';
+}

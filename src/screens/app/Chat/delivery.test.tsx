@@ -1,9 +1,11 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Socket} from 'socket.io-client';
 import {
+  attachFile,
   disableSocket,
   getListedMessages,
   navigateToThread,
+  openMessageActions,
   renderThread,
   sendText,
   waitForSocket,
@@ -21,9 +23,7 @@ let socketSpy;
 afterEach(() => socketSpy?.mockRestore());
 
 async function sendFile(device) {
-  device.setPickedFile('notes.txt', 'Two pallets are damaged');
-  await pressButton('Attach');
-  await pressButton('File');
+  await attachFile(device);
   await pressButton('Send');
 }
 
@@ -176,6 +176,16 @@ test('a thread read offline is read on the server after reconnecting', async () 
 test('Retry sends a message that failed three times', async () => {
   await renderFailedMessage();
 
+  await fireEvent.press(screen.getByText('Retry'));
+
+  expect(await screen.findByLabelText(/^Message from you, sent/)).toBeOnTheScreen();
+});
+
+test("a failed message's actions offer Retry", async () => {
+  await renderFailedMessage();
+  await openMessageActions('Can they deliver?');
+  await screen.findByText('Copy text');
+
   await pressButton('Retry');
 
   expect(await screen.findByLabelText(/^Message from you, sent/)).toBeOnTheScreen();
@@ -183,7 +193,7 @@ test('Retry sends a message that failed three times', async () => {
 
 test('Discard removes a failed message', async () => {
   await renderFailedMessage();
-  await pressButton('Discard');
+  await fireEvent.press(screen.getByText('Discard'));
 
   await pressButton('Discard message');
 

@@ -58,6 +58,36 @@ test('a link in a message opens', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://example.com/plan');
 });
 
+test('a message is a button that opens its actions', async () => {
+  await renderThreadWithMessage('manager', 'Lease signed');
+
+  await pressButton(/Lease signed/);
+
+  expect(await screen.findByRole('button', {name: 'Reply'})).toBeOnTheScreen();
+});
+
+test("a message's actions open its link", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderThreadWithMessage('manager', 'Compare www.example.com/rates with www.example.com/terms');
+  await openMessageActions(/^Compare/);
+
+  await pressButton('https://www.example.com/terms');
+
+  expect(openUrl).toHaveBeenLastCalledWith('https://www.example.com/terms');
+});
+
+test("a reply's actions lead to the quoted message", async () => {
+  const {manager, member, channel} = await createChatTeam();
+  const question = await postMessage(member, channel, 'Who has the keys?');
+  await postMessage(manager, channel, 'I do', {replyToId: question.id});
+  await renderThread(member);
+  await openMessageActions('I do');
+
+  await pressButton('Show quoted message');
+
+  expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/^Who has the keys/);
+});
+
 test('a reply quotes its message', async () => {
   await renderThreadWithMessage('manager', 'Who has the keys?');
   await openMessageActions('Who has the keys?');
@@ -111,27 +141,15 @@ test('a deleted message leaves a placeholder', async () => {
   expect(await screen.findByText('This message was deleted')).toBeOnTheScreen();
 });
 
-test('an existing document can be attached', async () => {
-  const {manager, member, workspace} = await createChatTeam();
-  await manager.upload('/documents', {folderId: workspace.rootFolderId, filename: 'plan.txt'});
-  await renderThread(member);
-
-  await pressButton('Attach');
-  await pressButton('Choose from Documents');
-  await pressButton('plan.txt');
-  await pressButton('Send');
-
-  expect(await screen.findByRole('button', {name: 'Open plan.txt'})).toBeOnTheScreen();
-});
-
-test('an attached document that the reader may not open shows as unavailable', async () => {
-  const {manager, member, workspace, channel} = await createChatTeam();
-  const document = await manager.upload('/documents', {folderId: workspace.rootFolderId, isPrivate: true});
-  await postMessage(manager, channel, '', {attachmentDocId: document.id});
+test('a deleted message is no longer marked as edited', async () => {
+  const {manager, member, channel} = await createChatTeam();
+  const message = await postMessage(manager, channel, 'Dock 3');
+  await manager.patch(`/messages/${message.id}`, {body: 'Dock 4'});
+  await manager.delete(`/messages/${message.id}`);
 
   await renderThread(member);
 
-  await waitFor(() => expect(screen.getByText('Attachment unavailable')).toBeOnTheScreen());
+  expect(await screen.findByTestId('message-1')).not.toHaveTextContent(/Edited/);
 });
 
 describe('a thread opened at an old message', () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {navigateToThread, sendText} from '../../../../test/chatApp';
+import {attachFile, navigateToThread, sendText} from '../../../../test/chatApp';
 import {createChatTeam, listServerMessages} from '../../../../test/chatBackend';
 import {uploadTestDocument} from '../../../../test/documents';
 import {renderAppOffline} from '../../../../test/offline';
@@ -53,7 +53,7 @@ test('a discarded change is not sent', async () => {
   await device.launchApp();
   await navigateToThread();
   await sendText('Landed');
-  await screen.findByRole('button', {name: /^Message from you, sent/});
+  await screen.findByLabelText(/^Message from you, sent/);
 
   expect(await listServerMessages(manager, channel)).toMatchObject([{body: 'Landed'}]);
 });
@@ -61,10 +61,7 @@ test('a discarded change is not sent', async () => {
 test('discarding a message also discards its attachment', async () => {
   const {device} = await renderTeamOffline();
   await navigateToThread();
-  device.setPickedFile('Notes.txt', 'Site notes');
-  await pressButton('Attach');
-  await pressButton('File');
-  await screen.findByText('Notes.txt');
+  await attachFile(device, 'Notes.txt');
   await sendText('See attached');
   await pressButton(/2 unsent/);
 
@@ -89,6 +86,19 @@ test('Retry sends a refused change', async () => {
   await screen.findByRole('heading', {name: 'Everything has been sent'});
 
   expect(await listServerMessages(manager, channel)).toMatchObject([{body: 'Boarding now'}]);
+});
+
+test('a refused executable offers no Retry', async () => {
+  const {device} = await renderTeamOffline();
+  await navigateToThread();
+  await attachFile(device, 'setup.exe');
+  await sendText('Run this');
+  await pressButton(/2 unsent/);
+
+  await device.setAirplaneMode(false);
+
+  await screen.findAllByText('Programs and scripts cannot be uploaded.');
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
 });
 
 test('an upload with a version conflict offers a choice in place of Retry', async () => {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable} from 'react-native';
 import {isAccessRefusal} from '../../../../api/ApiError';
@@ -7,6 +6,7 @@ import {useDocument} from '../../../../hooks/queries/documents';
 import {NEEDS_CONNECTION_LABEL, useIsOnline} from '../../../../hooks/useIsOnline';
 import {formatFileSize} from '../../../../utils/bytes';
 import AttachmentCard from './AttachmentCard';
+import {useOpenAttachment} from './useOpenAttachment';
 
 export interface AttachedDocumentProps {
   documentId: string;
@@ -15,7 +15,7 @@ export interface AttachedDocumentProps {
 
 /** A message holds only the document's id, because not every member of the channel may read the document. */
 export default function AttachedDocument({documentId, onLongPress}: AttachedDocumentProps): ReactElement {
-  const navigation = useNavigation();
+  const openAttachment = useOpenAttachment();
   const {data: document, error} = useDocument(documentId);
   const placeholderCaption = useIsOnline() ? 'Tap to open' : NEEDS_CONNECTION_LABEL;
   if (isAccessRefusal(error)) {
@@ -26,7 +26,7 @@ export default function AttachedDocument({documentId, onLongPress}: AttachedDocu
     <Pressable
       role="button"
       aria-label={`Open ${name}`}
-      onPress={() => navigation.navigate(document?.folderId ? 'Document' : 'Preview', {documentId})}
+      onPress={() => openAttachment(documentId)}
       onLongPress={onLongPress}
       className="active:opacity-60">
       {document?.mimeType.startsWith('image/') ? (

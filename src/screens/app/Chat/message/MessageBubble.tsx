@@ -27,13 +27,17 @@ interface MessageBubbleProps {
 export default function MessageBubble({message, isOwn, startsGroup, onShowMessage}: MessageBubbleProps): ReactElement {
   const {body, replyTo, attachmentDocId, deletedAt, status} = message;
   const showsAuthor = startsGroup && !isOwn;
-  const openActions = deletedAt ? undefined : (): void => openSheet(<MessageActionsSheet message={message} />);
-  const caption = <MessageCaption message={message} isOwn={isOwn} showsAuthor={showsAuthor} onPress={openActions} />;
+  const openActions = deletedAt
+    ? undefined
+    : (): void => openSheet(<MessageActionsSheet message={message} onShowMessage={onShowMessage} />);
+  const caption = <MessageCaption message={message} isOwn={isOwn} showsAuthor={showsAuthor} />;
   const footer = status === 'failed' ? <SendFailure message={message} /> : caption;
   return (
-    // An accessible bubble would hide its links and buttons from screen readers, which use the caption for the actions.
+    // A screen reader reads the content as one label. VoiceOver cannot focus the nested controls, so the sheet repeats each.
     <Pressable
-      accessible={false}
+      role={openActions && 'button'}
+      accessibilityHint={openActions && 'Opens the actions for this message'}
+      focusable={openActions !== undefined}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={openActions}
       onLongPress={openActions}

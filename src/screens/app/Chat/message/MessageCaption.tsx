@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable} from 'react-native';
+import {View} from 'react-native';
 import type {Message} from '../../../../api/generated';
 import Icon from '../../../../components/primitives/Icon';
 import Text from '../../../../components/primitives/Text';
@@ -11,29 +11,28 @@ interface MessageCaptionProps {
   message: Message;
   isOwn: boolean;
   showsAuthor: boolean;
-  onPress: (() => void) | undefined;
 }
 
-/** A message's author, and its time or delivery status. */
-export default function MessageCaption({message, isOwn, showsAuthor, onPress}: MessageCaptionProps): ReactElement {
+/** A message's author, and its time or delivery status. A screen reader hears the author of every message. */
+export default function MessageCaption({message, isOwn, showsAuthor}: MessageCaptionProps): ReactElement {
   const isSent = message.status === 'sent';
-  const statusText = isSent ? joinCaption(formatTime(message.sentAt), message.editedAt && 'Edited') : 'Pending';
+  const isEdited = message.editedAt !== null && message.deletedAt === null;
+  const statusText = isSent ? joinCaption(formatTime(message.sentAt), isEdited && 'Edited') : 'Pending';
+  const authorLabel = showsAuthor ? '' : `Message from ${isOwn ? 'you' : message.authorName}, `;
   return (
-    <Pressable
-      role={onPress && 'button'}
-      aria-label={`Message from ${isOwn ? 'you' : message.authorName}, ${isSent ? `sent ${statusText}` : 'pending'}`}
-      accessibilityHint={onPress && 'Opens the actions for this message'}
-      onPress={onPress}
-      className={mergeClasses('flex-row items-center gap-1', !showsAuthor && 'justify-end')}>
+    <View className={mergeClasses('flex-row items-center gap-1', !showsAuthor && 'justify-end')}>
       {showsAuthor && (
         <Text variant="caption" numberOfLines={1} className="shrink font-bold text-foreground">
           {message.authorName}
         </Text>
       )}
-      <Text variant="caption" className="text-foreground/75">
+      <Text
+        aria-label={authorLabel + (isSent ? `sent ${statusText}` : 'pending')}
+        variant="caption"
+        className="shrink-0 text-foreground/75">
         {statusText}
       </Text>
       {isOwn && <Icon name={isSent ? 'check' : 'clock-outline'} size={14} />}
-    </Pressable>
+    </View>
   );
 }

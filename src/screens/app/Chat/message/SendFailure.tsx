@@ -8,6 +8,7 @@ import Text from '../../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import {useOutboxEntry} from '../../../../hooks/useOutboxEntries';
+import {canRetryEntry} from '../../../../services/outbox/entries';
 import {openSheet} from '../../../../stores/useSheetStore';
 
 const FAILURE_MESSAGES = {...ERROR_MESSAGES, not_found: 'The conversation or the attachment is no longer available.'};
@@ -16,18 +17,18 @@ interface SendFailureProps {
   message: Message;
 }
 
-export default function SendFailure({message}: SendFailureProps): ReactElement {
+export default function SendFailure({message}: SendFailureProps): ReactElement | null {
   const {outbox} = useAppServices();
   const {clientId} = message;
   const entry = useOutboxEntry(clientId);
-  const isFileRefused = entry?.errorCode === 'executable_refused' || entry?.errorCode === 'file_too_large';
+  if (!entry) {
+    return null;
+  }
   return (
     <View className="-mb-2">
-      {entry?.errorCode && (
-        <Text variant="caption" className="text-foreground/75">
-          {FAILURE_MESSAGES[entry.errorCode]}
-        </Text>
-      )}
+      <Text variant="caption" className="text-foreground/75">
+        {FAILURE_MESSAGES[entry.errorCode ?? 'internal_error']}
+      </Text>
       <View className="-mr-3 flex-row flex-wrap items-center">
         <View className="grow flex-row items-center gap-1">
           <Icon name="alert-circle" size={14} color="danger" />
@@ -39,9 +40,9 @@ export default function SendFailure({message}: SendFailureProps): ReactElement {
           <Button
             variant="link"
             label="Discard"
-            onPress={() => entry && openSheet(<DiscardChangeSheet entry={entry} noun="message" />)}
+            onPress={() => openSheet(<DiscardChangeSheet entry={entry} noun="message" />)}
           />
-          {!isFileRefused && <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />}
+          {canRetryEntry(entry) && <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />}
         </View>
       </View>
     </View>
