@@ -5,19 +5,18 @@ import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import Text from '../../../components/primitives/Text';
 import {useAppServices} from '../../../hooks/useAppServices';
-import {useOpenTarget} from '../../../hooks/useOpenTarget';
 import {formatDayAndTime} from '../../../utils/dates';
-import {getNotificationTarget} from '../../../utils/links';
 import {describeNotification} from '../../../utils/notificationLabels';
 import {KIND_STYLES} from './kindStyles';
 
 interface NotificationRowProps {
   notification: Notification;
+  isSelected: boolean;
+  onOpen: (notification: Notification) => void;
 }
 
-export default function NotificationRow({notification}: NotificationRowProps): ReactElement {
+export default function NotificationRow({notification, isSelected, onOpen}: NotificationRowProps): ReactElement {
   const {notifications} = useAppServices();
-  const openTarget = useOpenTarget();
   const {id, kind, read, createdAt} = notification;
   const {title, body} = describeNotification(notification);
   const {icon, tone} = KIND_STYLES[kind];
@@ -30,7 +29,7 @@ export default function NotificationRow({notification}: NotificationRowProps): R
 
   function openNotification(): void {
     markRead();
-    openTarget(getNotificationTarget(notification));
+    onOpen(notification);
   }
 
   return (
@@ -38,6 +37,7 @@ export default function NotificationRow({notification}: NotificationRowProps): R
       title={title}
       isTitleUnabridged
       leading={<IconDisc icon={icon} tone={read ? 'neutral' : tone} />}
+      isSelected={isSelected}
       onPress={openNotification}
       accessory={
         !read && (

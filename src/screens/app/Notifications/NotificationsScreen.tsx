@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {NotificationKind} from '../../../api/generated';
+import {NotificationKind, type Notification} from '../../../api/generated';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
+import SplitLayout from '../../../components/layout/SplitLayout';
 import IconButton from '../../../components/primitives/IconButton';
 import IconDisc from '../../../components/primitives/IconDisc';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
@@ -13,7 +14,11 @@ import {
   useNotifications,
   useUnreadNotificationCount,
 } from '../../../hooks/queries/notifications';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
+import {useOpenTarget} from '../../../hooks/useOpenTarget';
 import {openSheet} from '../../../stores/useSheetStore';
+import {getNotificationTarget} from '../../../utils/links';
+import TargetPane from '../Search/TargetPane';
 import {KIND_STYLES} from './kindStyles';
 import NotificationRow from './NotificationRow';
 import PermissionBanner from './PermissionBanner';
@@ -40,14 +45,24 @@ export default function NotificationsScreen(): ReactElement {
   const notificationsQuery = useNotifications({kind, read: status === 'unread' ? false : undefined});
   const unreadCount = useUnreadNotificationCount();
   const markAllRead = useMarkAllNotificationsRead();
+  const openTarget = useOpenTarget();
+  const {
+    selectedId: selection,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection<Notification>(notification => openTarget(getNotificationTarget(notification)));
 
   function openKindPicker(): void {
     openSheet(<OptionPickerSheet title="Filter" options={KIND_OPTIONS} value={kindChoice} onPick={setKindChoice} />);
   }
 
+  const detail = selection ? (
+    <TargetPane key={selection.id} target={getNotificationTarget(selection)} onClose={clearSelection} />
+  ) : (
+    <EmptyState icon="bell-outline" title="Choose a notification" message="Its item opens here." />
+  );
   return (
     <ScreenLayout
-      isNarrow
       title="Notifications"
       subtitle={kind && KIND_STYLES[kind].label}
       actions={
@@ -68,27 +83,35 @@ export default function NotificationsScreen(): ReactElement {
           />
         </>
       }>
-      <QueryList
-        query={notificationsQuery}
-        header={
-          <>
-            <PermissionBanner />
-            <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
-          </>
-        }
-        emptyState={
-          kind ? (
-            <NoFilterMatchesState onClearFilter={() => setKindChoice('all')} />
-          ) : (
-            <EmptyState
-              icon="bell-check-outline"
-              title={status === 'unread' ? 'You are all caught up' : 'No notifications yet'}
-              message="Mentions, tasks, approvals, shared documents and events appear here."
+      <SplitLayout detail={detail}>
+        <QueryList
+          query={notificationsQuery}
+          header={
+            <>
+              <PermissionBanner />
+              <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
+            </>
+          }
+          emptyState={
+            kind ? (
+              <NoFilterMatchesState onClearFilter={() => setKindChoice('all')} />
+            ) : (
+              <EmptyState
+                icon="bell-check-outline"
+                title={status === 'unread' ? 'You are all caught up' : 'No notifications yet'}
+                message="Mentions, tasks, approvals, shared documents and events appear here."
+              />
+            )
+          }
+          renderItem={notification => (
+            <NotificationRow
+              notification={notification}
+              isSelected={notification.id === selection?.id}
+              onOpen={openDetail}
             />
-          )
-        }
-        renderItem={notification => <NotificationRow notification={notification} />}
-      />
+          )}
+        />
+      </SplitLayout>
     </ScreenLayout>
   );
 }

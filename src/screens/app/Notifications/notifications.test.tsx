@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePushGateway} from '../../../../dev/standIns/pushGateway';
 import {waitForSocket} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
+import {setWindowSize, TABLET_LANDSCAPE} from '../../../../test/display';
 import {createDevice, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
 const MENTION_TITLE = 'Amara Diallo mentioned you';
@@ -29,6 +30,16 @@ test('a tap on a mention opens its message', async () => {
   await pressButton(MENTION_TITLE);
 
   expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/Your turn/);
+});
+
+test('on a tablet, a mention opens beside the feed', async () => {
+  await setWindowSize(TABLET_LANDSCAPE);
+  await renderFeed();
+
+  await pressButton(MENTION_TITLE);
+
+  await screen.findByTestId('highlighted-message');
+  expect(screen.getByText(SHARE_TITLE)).toBeVisible();
 });
 
 test('a tap on a deleted item says that it is no longer available', async () => {

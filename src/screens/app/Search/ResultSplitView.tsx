@@ -1,10 +1,10 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import type {SearchResult} from '../../../api/generated';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import EmptyState from '../../../components/states/EmptyState';
 import {useOpenDirectChannel} from '../../../hooks/queries/chat';
-import {useIsTablet} from '../../../hooks/useIsTablet';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
 import {useOpenTarget} from '../../../hooks/useOpenTarget';
 import {toTarget, type Target} from '../../../utils/links';
 import ResultRow from './ResultRow';
@@ -17,19 +17,27 @@ export interface ResultListProps {
   renderResult: ResultRenderer;
 }
 
+interface ResultSelection {
+  resultId: string;
+  target: Target;
+}
+
 interface ResultSplitViewProps {
   children: (renderResult: ResultRenderer) => ReactNode;
 }
 
 /** A list whose rows open their result: beside the list on a tablet, and as a screen on a phone. */
 export default function ResultSplitView({children}: ResultSplitViewProps): ReactElement {
-  const isTablet = useIsTablet();
   const openTarget = useOpenTarget();
   const openDirectChannel = useOpenDirectChannel();
-  const [selection, setSelection] = useState<{resultId: string; target: Target}>();
+  const {
+    selectedId: selection,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection<ResultSelection>(({target}) => openTarget(target));
 
   function openResult(result: SearchResult): void {
-    const showTarget = isTablet ? (target: Target) => setSelection({resultId: result.id, target}) : openTarget;
+    const showTarget = (target: Target): void => openDetail({resultId: result.id, target});
     Keyboard.dismiss();
     if (result.targetType === 'user') {
       openDirectChannel.mutate(result.id, {onSuccess: channel => showTarget({targetType: 'channel', id: channel.id})});
@@ -41,18 +49,14 @@ export default function ResultSplitView({children}: ResultSplitViewProps): React
   }
 
   const renderResult: ResultRenderer = result => (
-    <ResultRow
-      result={result}
-      isSelected={isTablet && result.id === selection?.resultId}
-      onPress={() => openResult(result)}
-    />
+    <ResultRow result={result} isSelected={result.id === selection?.resultId} onPress={() => openResult(result)} />
   );
 
   return (
     <SplitLayout
       detail={
         selection ? (
-          <TargetPane key={selection.resultId} target={selection.target} onClose={() => setSelection(undefined)} />
+          <TargetPane key={selection.resultId} target={selection.target} onClose={clearSelection} />
         ) : (
           <EmptyState icon="text-box-search-outline" title="Choose a result" message="It opens here." />
         )

@@ -13,14 +13,14 @@ interface TargetPaneProps {
   onClose: () => void;
 }
 
-/** The opened result beside the list on a tablet. */
+/** The item of a search result or a notification, beside its list on a tablet. */
 export default function TargetPane({target, onClose}: TargetPaneProps): ReactElement | null {
   const [openedAt] = useState(() => startOfHour(new Date()).toISOString());
   switch (target.targetType) {
     case 'channel':
       return <ThreadPane channelId={target.id} initialSequence={target.sequence} />;
     case 'document':
-      return <DocumentDetail hasTitle documentId={target.id} onDeleted={onClose} />;
+      return <DocumentDetail hasTitle documentId={target.id} initialSection={target.section} onDeleted={onClose} />;
     case 'task':
       return <TaskDetail taskId={target.id} onClose={onClose} />;
     case 'event':
