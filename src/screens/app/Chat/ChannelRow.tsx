@@ -8,15 +8,18 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useOutboxEntries} from '../../../hooks/useOutboxEntries';
 import {MESSAGE_KIND} from '../../../services/chat/outboxKinds';
+import {useDraftAttachmentStore} from '../../../stores/useDraftAttachmentStore';
 import {useDraftStore} from '../../../stores/useDraftStore';
 import {formatMessageSummary} from '../../../utils/chatLabels';
 import {formatDay, formatTime} from '../../../utils/dates';
 import {mergeClasses} from '../../../utils/mergeClasses';
-import {getFirstName} from '../../../utils/text';
+import {getFirstName, joinCaption} from '../../../utils/text';
 import ChannelAvatar from './ChannelAvatar';
 
 interface ChannelRowProps {
   channel: Channel;
+  /** Set when the name alone does not identify the channel. */
+  workspaceName: string | undefined;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -35,7 +38,8 @@ function describeLastMessage({kind, lastMessage}: Channel, userId: string): stri
 /** What is still on this device comes before the channel's last message. */
 function useChannelPreview(channel: Channel): {text: string; className?: string} {
   const user = useCurrentUser();
-  const draftText = useDraftStore(drafts => drafts[channel.id]?.text.trim());
+  const attachmentName = useDraftAttachmentStore(attachments => attachments[channel.id]?.name);
+  const draftText = useDraftStore(drafts => drafts[channel.id]?.text.trim()) || attachmentName;
   const unsentEntries = useOutboxEntries(MESSAGE_KIND, payload => payload.channelId === channel.id);
   const failedEntry = unsentEntries.find(entry => entry.status === 'failed');
   const pendingEntry = unsentEntries.at(-1);
@@ -51,8 +55,9 @@ function useChannelPreview(channel: Channel): {text: string; className?: string}
   return {text: describeLastMessage(channel, user.id)};
 }
 
-export default function ChannelRow({channel, isSelected, onPress}: ChannelRowProps): ReactElement {
-  const {name, unreadCount, lastActivityAt} = channel;
+export default function ChannelRow({channel, workspaceName, isSelected, onPress}: ChannelRowProps): ReactElement {
+  const {unreadCount, lastActivityAt} = channel;
+  const name = joinCaption(channel.name, workspaceName);
   const preview = useChannelPreview(channel);
   const isLargeText = useIsLargeText();
   const hasUnread = unreadCount > 0;
@@ -61,6 +66,7 @@ export default function ChannelRow({channel, isSelected, onPress}: ChannelRowPro
     <Pressable
       role="button"
       aria-label={[name, hasUnread && `${unreadCount} unread`, preview.text, activityLabel].filter(Boolean).join(', ')}
+      aria-selected={isSelected}
       onPress={onPress}
       className={mergeClasses(
         'min-h-[68px] flex-row items-center gap-3 rounded-xl px-3.5 py-2.5 active:opacity-60',

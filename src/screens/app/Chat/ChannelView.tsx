@@ -8,16 +8,17 @@ const NOT_A_MEMBER_STATE = <UnavailableState message="You are not a member of th
 
 interface ChannelViewProps {
   channelId: string;
+  skeleton?: ReactElement;
   children: (channel: Channel) => ReactNode;
 }
 
 /** Renders content that needs a channel, or the reason why the user cannot see it. */
-export default function ChannelView({channelId, children}: ChannelViewProps): ReactElement {
+export default function ChannelView({channelId, skeleton, children}: ChannelViewProps): ReactElement {
   const {data, error, isFetchedAfterMount, refetch} = useChannel(channelId);
   // A channel that is missing from the cached list may be new, so only a completed fetch rules it out.
   const isUnconfirmed = data === null && (!isFetchedAfterMount || error !== null);
   return (
-    <QueryView query={{data: isUnconfirmed ? undefined : data, error, refetch}}>
+    <QueryView query={{data: isUnconfirmed ? undefined : data, error, refetch}} skeleton={skeleton}>
       {channel => (channel ? children(channel) : NOT_A_MEMBER_STATE)}
     </QueryView>
   );

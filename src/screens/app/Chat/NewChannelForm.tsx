@@ -1,15 +1,14 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import type {Channel, UserReference} from '../../../api/generated';
+import type {Channel, UserReference, Workspace} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
-import OptionField from '../../../components/forms/OptionField';
 import {useEditorForm} from '../../../components/forms/useEditorForm';
 import UsersField from '../../../components/forms/UsersField';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
+import WorkspaceField from '../../../components/workspaces/WorkspaceField';
 import {useCreateChannel} from '../../../hooks/queries/chat';
-import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {createRequiredRule} from '../../../utils/fieldRules';
 
@@ -26,7 +25,6 @@ interface NewChannelFormProps {
 
 export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChannelFormProps): ReactElement {
   const user = useCurrentUser();
-  const workspaces = useJoinedWorkspaces();
   const createChannel = useCreateChannel();
   const {control, handleSubmit, markSaved} = useEditorForm<ChannelForm>({
     name: '',
@@ -36,11 +34,9 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
   const workspaceField = useController({control, name: 'workspaceId'}).field;
   const membersField = useController({control, name: 'members'}).field;
 
-  function changeWorkspace(workspaceId: string): void {
-    if (workspaceId !== workspaceField.value) {
-      workspaceField.onChange(workspaceId);
-      membersField.onChange([]);
-    }
+  function changeWorkspace(workspace: Workspace): void {
+    workspaceField.onChange(workspace.id);
+    membersField.onChange([]);
   }
 
   function enterChannel(channel: Channel): void {
@@ -64,11 +60,8 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
         placeholder="Such as spring-launch"
         autoCapitalize="none"
       />
-      <OptionField
-        label="Workspace"
-        isRequired
-        icon="account-group-outline"
-        options={workspaces.map(({id, name}) => ({value: id, label: name}))}
+      <WorkspaceField
+        hint="Only people in this workspace can be added."
         value={workspaceField.value}
         onChange={changeWorkspace}
       />

@@ -6,6 +6,7 @@ import ChannelAvatar from './ChannelAvatar';
 import ChannelDetailsButton from './ChannelDetailsButton';
 import ChannelView from './ChannelView';
 import Conversation from './Conversation';
+import ThreadSkeleton from './thread/ThreadSkeleton';
 
 interface ThreadPaneProps {
   channelId: string;
@@ -16,7 +17,7 @@ interface ThreadPaneProps {
 /** The thread beside a list on a tablet. */
 export default function ThreadPane({channelId, initialSequence}: ThreadPaneProps): ReactElement {
   return (
-    <ChannelView channelId={channelId}>
+    <ChannelView channelId={channelId} skeleton={<ThreadSkeleton />}>
       {channel => (
         <>
           <View className="min-h-16 flex-row items-center gap-3 border-b border-divider bg-surface py-1.5 pl-3.5 pr-1">

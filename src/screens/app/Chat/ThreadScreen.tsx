@@ -6,6 +6,7 @@ import {CHAT_OFFLINE_NOTE, describeChannel, formatChannelName} from '../../../ut
 import ChannelDetailsButton from './ChannelDetailsButton';
 import ChannelView from './ChannelView';
 import Conversation from './Conversation';
+import ThreadSkeleton from './thread/ThreadSkeleton';
 
 export default function ThreadScreen({route}: RootScreenProps<'Thread'>): ReactElement {
   const {channelId, aroundSequence} = route.params;
@@ -16,7 +17,7 @@ export default function ThreadScreen({route}: RootScreenProps<'Thread'>): ReactE
       subtitle={channel ? describeChannel(channel) : undefined}
       actions={channel && <ChannelDetailsButton channel={channel} color="on-brand" />}
       offlineNote={CHAT_OFFLINE_NOTE}>
-      <ChannelView key={`${channelId}:${aroundSequence}`} channelId={channelId}>
+      <ChannelView key={`${channelId}:${aroundSequence}`} channelId={channelId} skeleton={<ThreadSkeleton />}>
         {loadedChannel => <Conversation channel={loadedChannel} initialSequence={aroundSequence} />}
       </ChannelView>
     </ScreenLayout>

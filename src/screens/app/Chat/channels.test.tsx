@@ -13,6 +13,17 @@ test('the list shows a new message with its unread count', async () => {
   expect(await screen.findByRole('button', {name: /^depot, 1 unread, Amara: Racking arrived/})).toBeOnTheScreen();
 });
 
+test('the list names the workspace of a channel whose name another workspace also uses', async () => {
+  const {manager} = await createChatTeam();
+  const workspace = await manager.post('/workspaces', {name: 'Lyon'});
+  await manager.post('/channels', {workspaceId: workspace.id, name: 'depot', memberIds: []});
+  await renderApp(manager);
+
+  await pressTab('Chat');
+
+  expect(await screen.findByText('depot · Lyon')).toBeOnTheScreen();
+});
+
 test('a manager creates a channel', async () => {
   await renderApp((await createChatTeam()).manager);
   await pressTab('Chat');

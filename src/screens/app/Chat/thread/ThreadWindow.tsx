@@ -1,18 +1,26 @@
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import type {Channel} from '../../../../api/generated';
+import Text from '../../../../components/primitives/Text';
 import EmptyState from '../../../../components/states/EmptyState';
+import NextPageStatus from '../../../../components/states/NextPageStatus';
 import {getVisibleData} from '../../../../components/states/queryData';
 import QueryFallback from '../../../../components/states/QueryFallback';
 import {useLoadThreadPage, useThread} from '../../../../hooks/queries/messages';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {findFirstUnreadMessage, getFirstSequence} from '../../../../services/chat/thread';
 import MessageList, {type MessageListProps} from './MessageList';
-import PageStatus from './PageStatus';
 import ThreadSkeleton from './ThreadSkeleton';
 import {useReadTracking} from './useReadTracking';
 import {useThreadMessages} from './useThreadMessages';
 import type {ThreadPosition} from './useThreadPosition';
+
+// As high as the `NextPageStatus` that it replaces, so the list does not shift.
+const START_MARKER = (
+  <View className="min-h-12 items-center justify-center px-3">
+    <Text variant="caption">The conversation starts here</Text>
+  </View>
+);
 
 interface ThreadWindowProps extends Pick<MessageListProps, 'listRef' | 'onShowMessage' | 'onShowNewest'> {
   channel: Channel;
@@ -56,10 +64,10 @@ export default function ThreadWindow({channel, position, ...listProps}: ThreadWi
       highlightedMessage={highlightedMessage}
       firstUnreadMessage={firstUnreadMessage}
       hasNewer={hasNewer}
-      header={<PageStatus hasMore={hasOlder} hasFailed={olderPage.isError} onRetry={olderPage.mutate} />}
+      header={hasOlder ? <NextPageStatus hasFailed={olderPage.isError} onRetry={olderPage.mutate} /> : START_MARKER}
       footer={
         hasNewer || threadQuery.isError ? (
-          <PageStatus hasMore hasFailed={newerPage.isError || threadQuery.isError} onRetry={retryNewer} />
+          <NextPageStatus hasFailed={newerPage.isError || threadQuery.isError} onRetry={retryNewer} />
         ) : null
       }
       onStartReached={() => hasOlder && !olderPage.isPending && olderPage.mutate()}
