@@ -61,6 +61,11 @@ export const newShareSchema = z
     userIds: z.array(idSchema).min(1).max(MAX_RECIPIENT_COUNT).optional(),
     level: permissionLevelSchema.optional(),
     isCopy: z.boolean().optional(),
+    versionNumber: z
+      .int()
+      .min(1)
+      .optional()
+      .meta({description: 'With isCopy: the version that is sent. Defaults to the current one.'}),
   })
   .refine(({userIds, isCopy = false}) => isCopy === (userIds === undefined), {
     path: ['userIds'],

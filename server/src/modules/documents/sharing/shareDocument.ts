@@ -1,7 +1,7 @@
 import type {RequestContext} from '../../../context.ts';
 import type {PermissionLevel} from '../../../db/schema/workspaces.ts';
 import {runTransaction} from '../../../db/transaction.ts';
-import {ApiError} from '../../../http/ApiError.ts';
+import {ApiError, createFieldError} from '../../../http/ApiError.ts';
 import {notifyUsers} from '../../notifications/notifyUsers.ts';
 import {assertActiveUsers} from '../../users/directory.ts';
 import {recordDocumentAction} from '../audit.ts';
@@ -32,20 +32,28 @@ async function shareWithUsers(
   await publishDocumentChange(transaction, document.id);
 }
 
+async function recordSentCopy(
+  transaction: RequestContext,
+  {id, currentVersion}: FiledDocument,
+  versionNumber: number = currentVersion,
+): Promise<void> {
+  if (versionNumber > currentVersion) {
+    throw createFieldError('versionNumber', `must not exceed currentVersion (${currentVersion})`);
+  }
+  await recordDocumentAction(transaction, 'share', id, {isCopy: true, versionNumber});
+}
+
 export function shareDocument(
   context: RequestContext,
   documentId: string,
-  {userIds, level = 'view'}: NewShare,
+  {userIds, level = 'view', versionNumber}: NewShare,
 ): Promise<void> {
   return runTransaction(context, async transaction => {
     const document = await lockFiledDocument(transaction, documentId, 'canShare');
     if (userIds) {
       await shareWithUsers(transaction, document, [...new Set(userIds)], level);
     } else {
-      await recordDocumentAction(transaction, 'share', documentId, {
-        isCopy: true,
-        versionNumber: document.currentVersion,
-      });
+      await recordSentCopy(transaction, document, versionNumber);
     }
   });
 }

@@ -56,6 +56,29 @@ describe('sharing with a colleague', () => {
   });
 });
 
+describe('sending a copy', () => {
+  test.each([
+    [1, 1],
+    [undefined, 2],
+  ])('with versionNumber %s is audited as version %i', async (versionNumber, expected) => {
+    const {manager, workspace, documentPath} = await createTeamDocument();
+    await createTestDocument(manager, workspace);
+
+    await manager.post(`${documentPath}/shares`, {isCopy: true, versionNumber});
+
+    const [activity] = await listItems(manager, `${documentPath}/activity`);
+    expect(activity).toMatchObject({action: 'share', versionNumber: expected});
+  });
+
+  test('refuses a version that does not exist', async () => {
+    const {manager, documentPath} = await createTeamDocument();
+
+    const response = await manager.post(`${documentPath}/shares`, {isCopy: true, versionNumber: 2});
+
+    expect(response.body.fieldErrors).toHaveProperty('versionNumber');
+  });
+});
+
 describe('permissions', () => {
   test('are listed with the names of their principals', async () => {
     const {manager, documentPath} = await createTeamDocument();
