@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {useSaveFile, type FileSelection} from '../../hooks/useSaveFile';
+import {useFileActions, type FileSelection} from '../documents/useFileActions';
 import EmptyState from '../states/EmptyState';
 
 export default function PreviewUnavailable({document, version}: FileSelection): ReactElement {
-  const saveFile = useSaveFile();
+  const {download, isPending} = useFileActions({document, version});
   return (
     <EmptyState
       icon="file-hidden"
@@ -14,13 +14,7 @@ export default function PreviewUnavailable({document, version}: FileSelection): 
           ? 'Download this file to open it in another app.'
           : 'This file may be password protected, damaged or too large to preview.'
       }
-      action={{
-        label: 'Download',
-        icon: 'download',
-        needsConnection: true,
-        isLoading: saveFile.isPending,
-        onPress: () => saveFile.mutate({document, version}),
-      }}
+      action={{...download, isLoading: isPending}}
     />
   );
 }

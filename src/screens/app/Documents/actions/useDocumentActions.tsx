@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Document} from '../../../../api/generated';
+import {useFileActions} from '../../../../components/documents/useFileActions';
 import type {MenuAction} from '../../../../components/sheets/ActionMenuSheet';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import TextPromptSheet from '../../../../components/sheets/TextPromptSheet';
 import {useDeleteDocument, useUpdateDocument} from '../../../../hooks/queries/documents';
-import {useSaveFile} from '../../../../hooks/useSaveFile';
 import {openSheet} from '../../../../stores/useSheetStore';
 import {createDocumentNameRule, keepExtension} from '../../../../utils/documentNames';
 import FolderPickerSheet from '../folders/FolderPickerSheet';
@@ -25,7 +25,7 @@ export function useDocumentActions(document: Document, onDeleted?: () => void): 
   const {id, name, folderId, capabilities} = document;
   const navigation = useNavigation();
   const workspace = useJoinedWorkspace(document.workspaceId);
-  const saveFile = useSaveFile();
+  const {download} = useFileActions({document});
   const renameDocument = useUpdateDocument(id, 'Document renamed');
   const moveDocument = useUpdateDocument(id, 'Document moved');
   const deleteDocument = useDeleteDocument();
@@ -77,7 +77,7 @@ export function useDocumentActions(document: Document, onDeleted?: () => void): 
       needsConnection: true,
       onPress: () => navigation.navigate('DocumentPermissions', {documentId: id}),
     },
-    download: {label: 'Download', icon: 'download', needsConnection: true, onPress: () => saveFile.mutate({document})},
+    download,
     rename: capabilities.canEdit && createSheetAction('Rename', 'pencil-outline', renameSheet),
     move: capabilities.canEdit && moveSheet && createSheetAction('Move', 'folder-move-outline', moveSheet),
     deletion: capabilities.canDelete && {

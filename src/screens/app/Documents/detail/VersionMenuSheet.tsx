@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import type {Document, DocumentVersion} from '../../../../api/generated';
+import {useFileActions} from '../../../../components/documents/useFileActions';
 import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useRestoreVersion} from '../../../../hooks/queries/documents';
-import {useSaveFile} from '../../../../hooks/useSaveFile';
 import {createSheetAction} from '../actions/sheetAction';
 
 interface VersionMenuSheetProps {
@@ -13,7 +13,7 @@ interface VersionMenuSheetProps {
 }
 
 export default function VersionMenuSheet({document, version, onPreview}: VersionMenuSheetProps): ReactElement {
-  const saveFile = useSaveFile();
+  const {download} = useFileActions({document, version});
   const restoreVersion = useRestoreVersion();
   const restoreSheet = (
     <ConfirmActionSheet
@@ -30,12 +30,7 @@ export default function VersionMenuSheet({document, version, onPreview}: Version
       title={`Version ${version.number}`}
       actions={[
         {label: 'Preview', icon: 'eye-outline', onPress: onPreview},
-        {
-          label: 'Download',
-          icon: 'download',
-          needsConnection: true,
-          onPress: () => saveFile.mutate({document, version}),
-        },
+        download,
         document.capabilities.canEdit && createSheetAction('Restore as a new version', 'history', restoreSheet),
       ]}
     />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {Document} from '../../../../api/generated';
+import {useFileActions} from '../../../../components/documents/useFileActions';
 import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
-import {useSendCopy} from '../../../../hooks/useSendCopy';
 import {createSheetAction} from '../actions/sheetAction';
 import ShareWithColleaguesSheet from './ShareWithColleaguesSheet';
 
@@ -10,7 +10,7 @@ interface ShareMenuSheetProps {
 }
 
 export default function ShareMenuSheet({document}: ShareMenuSheetProps): ReactElement {
-  const sendCopy = useSendCopy();
+  const {sendCopy} = useFileActions({document});
   const colleaguesSheet = <ShareWithColleaguesSheet document={document} />;
   return (
     <ActionMenuSheet
@@ -20,13 +20,7 @@ export default function ShareMenuSheet({document}: ShareMenuSheetProps): ReactEl
           ...createSheetAction('Share with a colleague', 'account-plus-outline', colleaguesSheet),
           caption: 'They are notified, and open it in Portico',
         },
-        {
-          label: 'Send a copy',
-          caption: 'Through another app. This is recorded in its activity',
-          icon: 'export-variant',
-          needsConnection: true,
-          onPress: () => sendCopy.mutate({document}),
-        },
+        sendCopy,
       ]}
     />
   );
