@@ -1,23 +1,31 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import type {Document} from '../../../../api/generated';
-import FileSourceSheet from '../../../../components/sheets/FileSourceSheet';
+import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
 import {useAppServices} from '../../../../hooks/useAppServices';
-import type {PickedFile} from '../../../../types/nativeFiles';
+import {usePickFile} from '../../../../hooks/usePickFile';
+import type {FileSource} from '../../../../types/nativeFiles';
 import {hasExtension, splitDocumentName} from '../../../../utils/documentNames';
 
 interface NewVersionSheetProps {
   document: Document;
 }
 
+/** A version takes its document's name, so it must have the same format. Only sources of that format are offered. */
 export default function NewVersionSheet({document}: NewVersionSheetProps): ReactElement {
   const {uploads, nativeServices} = useAppServices();
+  const pickFile = usePickFile();
   const {name, folderId, workspaceId, currentVersion} = document;
   const {extension} = splitDocumentName(name);
+  const isCameraFormat = hasExtension(name, '.jpg');
+  const isPhotoFormat = isCameraFormat || hasExtension(name, '.png');
 
-  const upload = useMutation({
-    async mutationFn(file: PickedFile) {
-      // A version takes its document's name, so a file of another format could not be opened under it.
+  const {mutate: uploadVersion} = useMutation({
+    async mutationFn(source: FileSource) {
+      const file = await pickFile(source);
+      if (!file) {
+        return;
+      }
       if (folderId && workspaceId && hasExtension(file.name, extension)) {
         await uploads.enqueueUpload(file, {name, folderId, workspaceId, baseVersion: currentVersion});
       } else {
@@ -27,5 +35,19 @@ export default function NewVersionSheet({document}: NewVersionSheetProps): React
     },
   });
 
-  return <FileSourceSheet title={`Upload version ${currentVersion + 1}`} onPick={upload.mutate} />;
+  return (
+    <ActionMenuSheet
+      title={`Upload version ${currentVersion + 1}`}
+      actions={[
+        {
+          icon: 'file-outline',
+          label: 'Choose a file',
+          caption: extension && `It must be a ${extension} file`,
+          onPress: () => uploadVersion('file'),
+        },
+        isPhotoFormat && {icon: 'image-outline', label: 'Choose a photo', onPress: () => uploadVersion('photo')},
+        isCameraFormat && {icon: 'camera-outline', label: 'Take a photo', onPress: () => uploadVersion('camera')},
+      ]}
+    />
+  );
 }

@@ -57,6 +57,11 @@ test('the sheet says who will be able to read the document', async () => {
   await pickFile(await openDocumentsTab((await createTestTeam()).member));
 
   expect(screen.getByText('Everyone in Operations will be able to read it.')).toBeOnTheScreen();
+});
+
+test('a member is not offered a private upload', async () => {
+  await pickFile(await openDocumentsTab((await createTestTeam()).member));
+
   expect(screen.queryByRole('switch', {name: /^Private/})).toBeNull();
 });
 
@@ -176,14 +181,25 @@ describe('an upload in progress', () => {
     expect(await screen.findByText('Uploading 62%')).toBeVisible();
   });
 
-  test('can be cancelled, which leaves no file', async () => {
-    const {device, transferSpy} = await startUpload();
+  async function cancelUpload() {
     await screen.findByText('Uploading 62%');
     await pressButton('Cancel upload of Plan.txt');
-
     await pressButton('Discard upload');
+  }
+
+  test('aborts its transfer when it is cancelled', async () => {
+    const {transferSpy} = await startUpload();
+
+    await cancelUpload();
 
     expect(transferSpy.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+
+  test('leaves no file when it is cancelled', async () => {
+    const {device} = await startUpload();
+
+    await cancelUpload();
+
     await waitFor(() => expect(device.files.size).toBe(0));
   });
 });
@@ -202,9 +218,21 @@ describe('"New version"', () => {
     const device = await openDocumentDetail((await createTeamDocument()).manager);
     device.setPickedFile(name, 'My draft');
     await pressButton('New version');
-    await pressButton('File');
+    await pressButton('Choose a file');
     return device;
   }
+
+  test.each([
+    ['Plan.txt', ['Choose a file']],
+    ['Floor plan.png', ['Choose a file', 'Choose a photo']],
+    ['Pallet.jpeg', ['Choose a file', 'Choose a photo', 'Take a photo']],
+  ])('for %s offers only the sources of that format', async (filename, expected) => {
+    await openDocumentDetail((await createTeamDocument({filename})).manager, filename);
+
+    await pressButton('New version');
+
+    expect(screen.getAllByText(/^(Choose|Take) a /).map(text => text.props.children)).toEqual(expected);
+  });
 
   test('takes a file with another name', async () => {
     await pickNewVersion('Plan final.txt');
