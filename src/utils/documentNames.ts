@@ -1,5 +1,11 @@
 import {createRequiredRule, type TextRule} from './fieldRules';
 
+const nameCollator = new Intl.Collator(undefined, {numeric: true, sensitivity: 'base'});
+
+export function compareNames(firstName: string, secondName: string): number {
+  return nameCollator.compare(firstName, secondName);
+}
+
 /** Two names in a folder are the same when their keys are equal. */
 export function toNameKey(name: string): string {
   return name.trim().toLowerCase().normalize('NFC');

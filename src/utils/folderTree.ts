@@ -1,7 +1,6 @@
 import type {Folder} from '../api/generated';
+import {compareNames} from './documentNames';
 import {normalizeForSearch} from './text';
-
-const nameCollator = new Intl.Collator(undefined, {numeric: true, sensitivity: 'base'});
 
 export interface FolderTree {
   findFolder(folderId: string | null | undefined): Folder | undefined;
@@ -15,7 +14,7 @@ export interface FolderTree {
 export function createFolderTree(folders: Folder[]): FolderTree {
   const foldersById = new Map(folders.map(folder => [folder.id, folder]));
   const subfoldersByParentId = new Map<string | null, Folder[]>(folders.map(folder => [folder.id, []]));
-  for (const folder of [...folders].sort((first, second) => nameCollator.compare(first.name, second.name))) {
+  for (const folder of [...folders].sort((first, second) => compareNames(first.name, second.name))) {
     subfoldersByParentId.get(folder.parentId)?.push(folder);
   }
 

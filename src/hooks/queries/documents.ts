@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -26,23 +27,36 @@ import {createPagedQueryOptions, type DerivedList, type Page, type PagedQuery} f
 import {DOCUMENT_LIST_KEY, getFolderDocumentsQueryOptions} from '../../services/documents/documentQueries';
 import {findOfflineItem} from '../../stores/useOfflineStore';
 import {toNameKey} from '../../utils/documentNames';
+import {sortDocuments} from '../../utils/sortDocuments';
 import {normalizeForSearch} from '../../utils/text';
 import {useIsOnline} from '../useIsOnline';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
+/** Returns the documents of each cached list that matches `listKey`, the most recently fetched list last. */
+function getCachedLists(queryClient: QueryClient, listKey: QueryKey): Document[][] {
+  return queryClient
+    .getQueryCache()
+    .findAll({queryKey: listKey})
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap(({queryKey}) => queryClient.getQueryData<InfiniteData<Page<Document>>>(queryKey) ?? [])
+    .map(({pages}) => pages.flatMap(page => page.items));
+}
+
 /** Returns each document that a cached list holds, as the most recently fetched list has it. */
 function listCachedDocuments(queryClient: QueryClient): Document[] {
-  const documents = queryClient
-    .getQueryCache()
-    .findAll({queryKey: DOCUMENT_LIST_KEY})
-    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
-    .flatMap(({queryKey}) => queryClient.getQueryData<InfiniteData<Page<Document>>>(queryKey)?.pages ?? [])
-    .flatMap(page => page.items);
+  const documents = getCachedLists(queryClient, DOCUMENT_LIST_KEY).flat();
   return [...new Map(documents.map(document => [document.id, document])).values()];
 }
 
-export function useFolderDocuments(folderId: string, sort: DocumentSort): PagedQuery<Document> {
-  return useInfiniteQuery(getFolderDocumentsQueryOptions(folderId, sort));
+/** Offline, a folder that is cached in another order is sorted on the device. */
+export function useFolderDocuments(folderId: string, sort: DocumentSort): DerivedList<Document> {
+  const queryClient = useQueryClient();
+  const documentsQuery = useInfiniteQuery(getFolderDocumentsQueryOptions(folderId, sort));
+  if (useIsOnline() || documentsQuery.data) {
+    return documentsQuery;
+  }
+  const cachedDocuments = getCachedLists(queryClient, [...DOCUMENT_LIST_KEY, {folderId}]).at(-1);
+  return {...documentsQuery, data: cachedDocuments && sortDocuments(cachedDocuments, sort)};
 }
 
 /** Offline, searches the documents in cached lists. */

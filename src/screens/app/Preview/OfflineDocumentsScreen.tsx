@@ -9,15 +9,15 @@ import {useOpenTab} from '../../../hooks/useOpenTab';
 import {selectOfflineSizeBytes, useOfflineStore, type OfflineItem} from '../../../stores/useOfflineStore';
 import type {RootScreenProps} from '../../../types/navigation';
 import {formatFileSize} from '../../../utils/bytes';
+import {compareNames} from '../../../utils/documentNames';
 import {formatCount, joinCaption} from '../../../utils/text';
 import OfflineDocumentRow from './OfflineDocumentRow';
 import PreviewPane from './PreviewPane';
 
 function toSortedRows(itemsByDocumentId: Record<string, OfflineItem>): {id: string; item: OfflineItem}[] {
-  const collator = new Intl.Collator();
   return Object.entries(itemsByDocumentId)
     .map(([id, item]) => ({id, item}))
-    .sort((first, second) => collator.compare(first.item.document.name, second.item.document.name));
+    .sort((first, second) => compareNames(first.item.document.name, second.item.document.name));
 }
 
 export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'OfflineDocuments'>): ReactElement {

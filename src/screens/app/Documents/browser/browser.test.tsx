@@ -39,12 +39,12 @@ test('a member creates a folder', async () => {
 test.each([
   ['a breadcrumb', () => pressButton('All files')],
   ["Android's back button", pressHardwareBack],
-])('%s goes up a folder', async (_title, goUp) => {
+])('%s opens the parent folder', async (_title, openParentFolder) => {
   await openTree();
   await pressButton('Reports');
   await screen.findByText('Audit.txt');
 
-  await goUp();
+  await openParentFolder();
 
   expect(await screen.findByText('Plan.txt')).toBeVisible();
 });
@@ -105,6 +105,17 @@ test('documents can be sorted by name', async () => {
 
   await waitUntilSheetsClose();
   expect((await screen.findAllByText(/\.txt$/)).map(text => text.props.children)).toEqual(['Plan.txt', 'Zones.txt']);
+});
+
+test('offline, the documents stay listed in an order that was never fetched', async () => {
+  const {device} = await openTree();
+  await device.setAirplaneMode(true);
+
+  await pressButton('Sort');
+  await pressControl('radio', 'By name');
+
+  await waitUntilSheetsClose();
+  expect(screen.getByText('Plan.txt')).toBeVisible();
 });
 
 test('a search finds a document in another folder, with its location', async () => {
