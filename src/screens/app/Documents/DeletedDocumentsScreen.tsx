@@ -69,7 +69,12 @@ export default function DeletedDocumentsScreen(): ReactElement {
               document.deletedByName && `Deleted by ${document.deletedByName}`,
             )}
             leading={<FileTypeDisc name={document.name} />}
-            link={{label: 'Restore', needsConnection: true, onPress: () => confirmRestoration(document)}}>
+            link={{
+              label: 'Restore',
+              accessibilityLabel: `Restore ${document.name}`,
+              needsConnection: true,
+              onPress: () => confirmRestoration(document),
+            }}>
             <RemainingDaysChip purgeAt={document.purgeAt} />
           </ListRow>
         )}

@@ -40,7 +40,7 @@ test('an offline copy is stored encrypted', async () => {
   expect(readDeviceFile(device, path)).not.toContain('First draft');
 });
 
-test('an offline document opens at a cold start without a cache while the server does not answer', async () => {
+test('an offline document opens at a cold start without a cache while the server does not respond', async () => {
   const {device} = await keepDocumentOffline();
   device.network.interceptRequests(/./, () => {}, Infinity);
   await device.nativeServices.secureStore.removeItem('store-key.cache');
@@ -113,7 +113,7 @@ test('an update that does not match its hash leaves the older copy', async () =>
   expect(await screen.findByText('Version 1 is on this device')).toBeOnTheScreen();
 });
 
-test('an outdated copy stands in for the current version in airplane mode', async () => {
+test('in airplane mode, the preview falls back to an outdated copy', async () => {
   const {device} = await keepOutdatedCopy();
   await pressButton('Back');
 

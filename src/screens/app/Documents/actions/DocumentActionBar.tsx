@@ -19,10 +19,7 @@ function ActionButton({icon, label, onPress, isDestructive, needsConnection}: Me
       role="button"
       disabled={isConnectionMissing}
       onPress={() => onPress()}
-      className={mergeClasses(
-        'grow items-center px-1 py-1.5 active:opacity-60',
-        isLargeText ? 'w-1/2' : 'min-w-[25%]',
-      )}>
+      className={mergeClasses('grow items-center px-1 py-1.5 active:opacity-60', isLargeText ? 'w-1/2' : 'min-w-16')}>
       <IconDisc icon={icon} tone={isConnectionMissing ? 'neutral' : tone} />
       <Text variant="caption" className={mergeClasses('mt-1 font-semibold', !isConnectionMissing && 'text-foreground')}>
         {label}

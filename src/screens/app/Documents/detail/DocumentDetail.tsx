@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Document} from '../../../../api/generated';
 import KeepOfflineCard from '../../../../components/previews/KeepOfflineCard';
 import PreviewCard from '../../../../components/previews/PreviewCard';
@@ -19,8 +19,8 @@ import CommentSheet from '../comments/CommentSheet';
 import VersionUploads from '../upload/VersionUploads';
 import {useSectionEntries} from './useSectionEntries';
 
-// A phone's header shortens a longer name, so the page repeats it in full.
-const MAX_HEADER_NAME_LENGTH = 28;
+// At a font scale of 1. A phone's header truncates a longer name, so the page repeats it in full.
+const MAX_HEADER_NAME_LENGTH = 26;
 
 const SECTIONS = [
   {value: 'versions', label: 'Versions'},
@@ -52,6 +52,8 @@ function DocumentContent({
   onDeleted,
 }: DetailOptions & {document: Document}): ReactElement {
   const [section, setSection] = useState(initialSection);
+  const {fontScale} = useWindowDimensions();
+  const isHeaderTruncated = document.name.length * fontScale > MAX_HEADER_NAME_LENGTH;
 
   function startComment(): void {
     setSection('comments');
@@ -70,9 +72,7 @@ function DocumentContent({
       }
       header={
         <>
-          {!hasTitle && document.name.length > MAX_HEADER_NAME_LENGTH && (
-            <Text variant="cardTitle">{document.name}</Text>
-          )}
+          {!hasTitle && isHeaderTruncated && <Text variant="cardTitle">{document.name}</Text>}
           {hasTitle && (
             <View className="-my-2 -mr-2 flex-row items-center">
               <Text role="heading" variant="sectionTitle" className="min-w-0 flex-1">

@@ -22,6 +22,14 @@ test('offline, the actions that need the server are disabled', async () => {
   expect(screen.getAllByRole('button', {name: RESTRICTED_ACTION, disabled: true})).toHaveLength(3);
 });
 
+test('with large text, the page repeats a name that the header truncates', async () => {
+  const {member, document} = await createTeamDocument({filename: 'Operations report.txt'});
+
+  await openDocumentDetail(member, document.name);
+
+  expect(screen.getByText('Operations report.txt')).toBeVisible();
+});
+
 test('an old version is restored as a new one', async () => {
   const {manager, workspace} = await createTeamDocument();
   await uploadTestDocument(manager, workspace);

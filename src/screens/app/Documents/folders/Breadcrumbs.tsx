@@ -33,7 +33,7 @@ export default function Breadcrumbs({path, onOpenFolder}: BreadcrumbsProps): Rea
           <Icon name="chevron-right" size={16} />
         </Fragment>
       ))}
-      <Text role="heading" variant="rowTitle" numberOfLines={1} className="max-w-40">
+      <Text role="heading" variant="rowTitle" numberOfLines={1} className="max-w-60">
         {path.at(-1)?.name}
       </Text>
     </ScrollView>

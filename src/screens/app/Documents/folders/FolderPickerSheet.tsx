@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {ErrorMessages} from '../../../../api/errorMessages';
-import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import ListRow from '../../../../components/primitives/ListRow';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
 import SheetButtons from '../../../../components/sheets/SheetButtons';
@@ -34,12 +33,12 @@ export default function FolderPickerSheet({
 }: FolderPickerSheetProps): ReactElement {
   const [folderId, setFolderId] = useState(initialFolderId);
   const treeQuery = useFolderTree(workspaceId);
-  const choice = useSheetAction(onPick);
+  const submission = useSheetAction(onPick);
   const subfolders = treeQuery.data?.listSubfolders(folderId).filter(folder => folder.id !== excludedFolderId);
   const isMove = purpose === 'move';
 
   function openFolder(id: string): void {
-    choice.reset();
+    submission.reset();
     setFolderId(id);
   }
 
@@ -47,20 +46,19 @@ export default function FolderPickerSheet({
     <BottomSheet
       title={title}
       hasList
+      error={submission.error}
+      errorMessages={errorMessages}
       footer={
         <SheetButtons
           label={isMove ? 'Move here' : 'Choose this folder'}
           needsConnection={isMove}
           isDisabled={isMove && folderId === initialFolderId}
-          isLoading={choice.isPending}
-          onPress={() => choice.mutate(folderId)}
+          isLoading={submission.isPending}
+          onPress={() => submission.mutate(folderId)}
         />
       }>
-      <View className="px-4">
-        <View className="flex-row">
-          <Breadcrumbs path={treeQuery.data?.getPath(folderId) ?? []} onOpenFolder={openFolder} />
-        </View>
-        <ErrorNotice error={choice.error} messages={errorMessages} />
+      <View className="flex-row px-4">
+        <Breadcrumbs path={treeQuery.data?.getPath(folderId) ?? []} onOpenFolder={openFolder} />
       </View>
       <QueryList
         query={{...treeQuery, data: subfolders}}

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {PermissionLevel} from '../../../../api/generated';
-import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import ChoiceRow from '../../../../components/primitives/ChoiceRow';
 import Notice from '../../../../components/primitives/Notice';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
@@ -40,6 +39,7 @@ export default function GrantLevelSheet({documentId, principals, currentLevel}: 
   return (
     <BottomSheet
       title={principals.map(formatPrincipalTitle).join(', ')}
+      error={submission.error}
       footer={
         <SheetButtons
           label="Save"
@@ -78,7 +78,6 @@ export default function GrantLevelSheet({documentId, principals, currentLevel}: 
           />
         )}
       </View>
-      <ErrorNotice error={submission.error} />
     </BottomSheet>
   );
 }

@@ -28,6 +28,7 @@ export default function GrantList({documentId}: GrantListProps): ReactElement {
     return (
       <ListRow
         title={formatPrincipalTitle(grant)}
+        isTitleUnabridged={principalType === 'role'}
         caption={principalId === user.id ? 'You' : undefined}
         leading={
           principalType === 'user' ? (

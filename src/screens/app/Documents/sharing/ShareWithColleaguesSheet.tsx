@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {PermissionLevel, type Document} from '../../../../api/generated';
-import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import SearchField from '../../../../components/forms/SearchField';
 import Avatar from '../../../../components/primitives/Avatar';
 import ChoiceRow from '../../../../components/primitives/ChoiceRow';
@@ -38,6 +37,7 @@ export default function ShareWithColleaguesSheet({document}: ShareWithColleagues
     <BottomSheet
       title="Share with a colleague"
       hasList
+      error={submission.error}
       footer={
         <SheetButtons
           label={userIds.length > 0 ? `Share (${userIds.length})` : 'Share'}
@@ -56,7 +56,6 @@ export default function ShareWithColleaguesSheet({document}: ShareWithColleagues
           </Text>
         )}
         <SearchField label="Search people" onSearch={setQuery} />
-        <ErrorNotice error={submission.error} />
       </View>
       <QueryList
         query={{...candidatesQuery, data: candidatesQuery.data?.filter(candidate => candidate.id !== user.id)}}

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import type {Workspace} from '../../../../api/generated';
-import ErrorNotice from '../../../../components/forms/ErrorNotice';
 import SelectField from '../../../../components/forms/SelectField';
 import TextField from '../../../../components/forms/TextField';
 import Notice from '../../../../components/primitives/Notice';
@@ -64,6 +63,8 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
   return (
     <BottomSheet
       title="Upload a document"
+      error={submission.error}
+      errorMessages={{internal_error: 'The file could not be prepared. Check the free space on your device.'}}
       footer={
         <SheetButtons
           label={existingDocument && !isNameTaken ? 'Upload new version' : 'Upload'}
@@ -96,10 +97,6 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
           message={describeUpload(workspace, existingDocument, isPrivate)}
         />
       )}
-      <ErrorNotice
-        error={submission.error}
-        messages={{internal_error: 'The file could not be prepared. Check the free space on your device.'}}
-      />
     </BottomSheet>
   );
 }
