@@ -1,5 +1,5 @@
 import {useContext, type ReactElement} from 'react';
-import {ActivityIndicator, Pressable, View} from 'react-native';
+import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 import type {ColorToken} from '../../config/theme';
 import {NEEDS_CONNECTION_LABEL, useIsConnectionMissing} from '../../hooks/useIsOnline';
 import {useTheme} from '../../hooks/useTheme';
@@ -60,20 +60,18 @@ export default function Button({
         disabled={isDisabled || isLoading || isConnectionMissing}
         onPress={() => onPress()}
         className={mergeClasses(
-          'min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 active:opacity-70',
+          'min-h-12 justify-center rounded-xl px-4 py-2 active:opacity-70',
           backgroundClass,
           (isDisabled || isConnectionMissing) && 'opacity-40',
         )}>
-        {isLoading ? (
-          <ActivityIndicator color={colors[color]} />
-        ) : (
-          <>
-            {icon && <Icon name={icon} size={18} color={color} />}
-            <Text variant="rowTitle" className={mergeClasses('shrink text-center', textClass)}>
-              {label}
-            </Text>
-          </>
-        )}
+        {/* The label stays under the spinner, so that the button keeps its size. */}
+        <View className="flex-row items-center justify-center gap-2" style={{opacity: isLoading ? 0 : 1}}>
+          {icon && <Icon name={icon} size={18} color={color} />}
+          <Text variant="rowTitle" className={mergeClasses('shrink text-center', textClass)}>
+            {label}
+          </Text>
+        </View>
+        {isLoading && <ActivityIndicator color={colors[color]} style={StyleSheet.absoluteFill} />}
       </Pressable>
       {isConnectionMissing && (
         <Text
