@@ -1,4 +1,5 @@
 import {useShallow} from 'zustand/react/shallow';
+import {MESSAGE_KIND} from '../services/chat/outboxKinds';
 import type {OutboxKind} from '../services/outbox/types';
 import {useOutboxStore, type OutboxEntry} from '../stores/useOutboxStore';
 
@@ -6,6 +7,12 @@ export type TitledOutboxEntry = OutboxEntry & {title: string};
 
 function hasTitle(entry: OutboxEntry): entry is TitledOutboxEntry {
   return entry.title !== undefined;
+}
+
+/** A message and the upload of its attachment are one change to the user. */
+function selectUserChanges(entries: OutboxEntry[]): TitledOutboxEntry[] {
+  const attachmentIds = new Set(entries.filter(MESSAGE_KIND.matchesEntry).map(entry => entry.dependencyId));
+  return entries.filter(hasTitle).filter(entry => !attachmentIds.has(entry.clientId));
 }
 
 /** The unsent entries of `kind`, oldest first. Screens show them over the server's data. */
@@ -20,11 +27,11 @@ export function useOutboxEntries<Payload>(
 
 /** The changes that the user made, without bookkeeping such as read markers. */
 export function useTitledOutboxEntries(): TitledOutboxEntry[] {
-  return useOutboxStore(useShallow(state => state.entries.filter(hasTitle)));
+  return useOutboxStore(useShallow(state => selectUserChanges(state.entries)));
 }
 
 export function useUnsentChangeCount(): number {
-  return useOutboxStore(state => state.entries.filter(hasTitle).length);
+  return useOutboxStore(state => selectUserChanges(state.entries).length);
 }
 
 export function useOutboxEntry(clientId: string): OutboxEntry | undefined {

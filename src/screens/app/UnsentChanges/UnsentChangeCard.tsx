@@ -9,7 +9,7 @@ import Text from '../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../components/records/DiscardChangeSheet';
 import FailureActions from '../../../components/records/FailureActions';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import type {TitledOutboxEntry} from '../../../hooks/useOutboxEntries';
+import {useOutboxEntries, type TitledOutboxEntry} from '../../../hooks/useOutboxEntries';
 import {UPLOAD_KIND} from '../../../services/documents/uploads';
 import {openSheet} from '../../../stores/useSheetStore';
 import {useUploadProgressStore} from '../../../stores/useUploadProgressStore';
@@ -25,14 +25,19 @@ interface UnsentChangeCardProps {
 export default function UnsentChangeCard({entry}: UnsentChangeCardProps): ReactElement {
   const {clientId, title, createdAt} = entry;
   const {icon, text, openItem} = useEntryDetails(entry);
-  const uploadFraction = useUploadProgressStore(state => state[clientId]);
+  const attachment = useOutboxEntries(UPLOAD_KIND).find(upload => upload.clientId === entry.dependencyId);
+  const uploadFraction = useUploadProgressStore(state => state[attachment?.clientId ?? clientId]);
   const pendingLabel = useIsOnline() ? 'Sending' : 'Waiting';
   const isFailed = entry.status === 'failed';
   const confirmDiscard = (): void => openSheet(<DiscardChangeSheet entry={entry} />);
   const discardButton = <IconButton icon="trash-can-outline" label={`Discard: ${title}`} onPress={confirmDiscard} />;
   const rowProps = {
     title,
-    caption: joinCaption(isFailed ? 'Not sent' : pendingLabel, formatDayAndTime(createdAt)),
+    caption: joinCaption(
+      isFailed ? 'Not sent' : pendingLabel,
+      formatDayAndTime(createdAt),
+      attachment?.payload.fields.name,
+    ),
     leading: <IconDisc icon={icon} tone={isFailed ? 'danger' : 'warning'} />,
   };
 

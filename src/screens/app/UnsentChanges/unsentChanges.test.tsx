@@ -20,6 +20,15 @@ async function enqueueMessage() {
   return team;
 }
 
+async function openMessageWithFile(fileName) {
+  const {device} = await renderTeamOffline();
+  await navigateToThread();
+  await attachFile(device, fileName);
+  await sendText('See attached');
+  await pressButton(/1 unsent/);
+  return device;
+}
+
 /** The member is removed from the channel before their message is sent. */
 async function openRefusedMessage() {
   const team = await enqueueMessage();
@@ -58,12 +67,15 @@ test('a discarded change is not sent', async () => {
   expect(await listServerMessages(manager, channel)).toMatchObject([{body: 'Landed'}]);
 });
 
+test('a message with an attachment is listed as one change', async () => {
+  await openMessageWithFile('Notes.txt');
+
+  expect(await screen.findByRole('button', {name: /^Message to/})).toHaveTextContent(/Notes\.txt/);
+  expect(screen.queryByText('Upload Notes.txt')).toBeNull();
+});
+
 test('discarding a message also discards its attachment', async () => {
-  const {device} = await renderTeamOffline();
-  await navigateToThread();
-  await attachFile(device, 'Notes.txt');
-  await sendText('See attached');
-  await pressButton(/2 unsent/);
+  await openMessageWithFile('Notes.txt');
 
   await pressButton('Discard: Message');
   await screen.findByText('Also discarded: Upload Notes.txt');
@@ -89,15 +101,11 @@ test('Retry sends a refused change', async () => {
 });
 
 test('a refused executable offers no Retry', async () => {
-  const {device} = await renderTeamOffline();
-  await navigateToThread();
-  await attachFile(device, 'setup.exe');
-  await sendText('Run this');
-  await pressButton(/2 unsent/);
+  const device = await openMessageWithFile('setup.exe');
 
   await device.setAirplaneMode(false);
 
-  await screen.findAllByText('Programs and scripts cannot be uploaded.');
+  await screen.findByText('Programs and scripts cannot be uploaded.');
   expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
 });
 
