@@ -4,8 +4,13 @@ import {formatCount} from './text';
 export const CHAT_OFFLINE_NOTE = 'Messages will send when you reconnect';
 export const DELETED_MESSAGE_LABEL = 'This message was deleted';
 
+/** Prefixes a number sign, unless `name` already starts with one. */
+export function prefixChannelName(name: string): string {
+  return name.startsWith('#') ? name : `# ${name}`;
+}
+
 export function formatChannelName({kind, name}: Channel): string {
-  return kind === 'channel' ? `# ${name}` : name;
+  return kind === 'channel' ? prefixChannelName(name) : name;
 }
 
 export function describeChannel({kind, memberIds}: Channel): string {

@@ -1,4 +1,5 @@
 import type {Notification} from '../api/generated';
+import {prefixChannelName} from './chatLabels';
 
 const ACTIONS_BY_REASON: Record<Notification['reason'], string> = {
   message_mention: 'mentioned you',
@@ -17,6 +18,6 @@ const ACTIONS_BY_REASON: Record<Notification['reason'], string> = {
 
 /** `title` says what happened, and `body` names the item. */
 export function describeNotification({reason, actorName, title}: Notification): {title: string; body: string} {
-  const channelName = title ? `# ${title}` : 'Direct message';
+  const channelName = title ? prefixChannelName(title) : 'Direct message';
   return {title: `${actorName} ${ACTIONS_BY_REASON[reason]}`, body: reason === 'message_mention' ? channelName : title};
 }

@@ -1,6 +1,7 @@
 import type {SearchResult, SearchTargetType} from '../../../api/generated';
 import type {StatusChipProps} from '../../../components/primitives/StatusChip';
 import {formatDueDate, getTaskChip} from '../../../components/tasks/taskLabels';
+import {prefixChannelName} from '../../../utils/chatLabels';
 import {formatDay, formatDayAndTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/money';
 import {joinCaption} from '../../../utils/text';
@@ -26,7 +27,7 @@ export function formatResultCaption(result: SearchResult): string | undefined {
       );
     case 'message':
       return joinCaption(
-        result.isDirect ? `Chat with ${result.channelName}` : `# ${result.channelName}`,
+        result.isDirect ? `Chat with ${result.channelName}` : prefixChannelName(result.channelName),
         formatDayAndTime(result.sentAt),
       );
     case 'task':
