@@ -59,7 +59,7 @@ export default function NotificationsScreen(): ReactElement {
   const detail = selection ? (
     <TargetPane key={selection.id} target={getNotificationTarget(selection)} onClose={clearSelection} />
   ) : (
-    <EmptyState icon="bell-outline" title="Choose a notification" message="Its item opens here." />
+    <EmptyState icon="bell-outline" title="Choose a notification" message="It opens here." />
   );
   return (
     <ScreenLayout

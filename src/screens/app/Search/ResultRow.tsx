@@ -8,6 +8,7 @@ import ListRow from '../../../components/primitives/ListRow';
 import StatusChip, {type StatusChipProps} from '../../../components/primitives/StatusChip';
 import Text from '../../../components/primitives/Text';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {formatResultCaption, getStatusChip} from './resultLabels';
 import TextWithMatches from './TextWithMatches';
 
@@ -36,6 +37,7 @@ interface ResultRowProps {
 export default function ResultRow({result, isSelected, onPress}: ResultRowProps): ReactElement {
   const isUser = result.targetType === 'user';
   const isCurrentUser = useCurrentUser().id === result.id && isUser;
+  const maxLineCount = useIsLargeText() ? 4 : 2;
   const caption = formatResultCaption(result);
   const statusChip = getStatusChip(result);
   const userChip: StatusChipProps = isCurrentUser
@@ -51,14 +53,14 @@ export default function ResultRow({result, isSelected, onPress}: ResultRowProps)
       {result.snippet ? (
         <Text
           variant={isUser ? 'caption' : 'body'}
-          numberOfLines={isUser || result.snippetMatches.length === 0 ? 1 : 2}
+          numberOfLines={isUser || result.snippetMatches.length === 0 ? 1 : maxLineCount}
           className="text-foreground-muted">
           <TextWithMatches text={result.snippet} ranges={result.snippetMatches} />
         </Text>
       ) : null}
       {caption && (
         <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="caption" className="shrink">
+          <Text variant="caption" numberOfLines={maxLineCount} className="shrink">
             {caption}
           </Text>
           {statusChip && <StatusChip {...statusChip} className="py-0.5" />}

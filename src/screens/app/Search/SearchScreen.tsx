@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import SearchField from '../../../components/forms/SearchField';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import {useIsOnline} from '../../../hooks/useIsOnline';
@@ -20,11 +20,13 @@ export default function SearchScreen(): ReactElement {
       return <GroupedResults query={query} renderResult={renderResult} />;
     }
     return (
-      <SearchState
-        icon="magnify"
-        title="Find anything"
-        message="Documents and the text inside them, messages, tasks, events, purchase orders and people."
-      />
+      <ScrollView keyboardDismissMode="on-drag">
+        <SearchState
+          icon="magnify"
+          title="Find anything"
+          message="Documents and the text inside them, messages, tasks, events, purchase orders and people."
+        />
+      </ScrollView>
     );
   }
 
