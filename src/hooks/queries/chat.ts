@@ -56,7 +56,7 @@ export function useAddChannelMembers(channelId: string): ServerMutation<unknown,
   return useServerMutation(
     'channel',
     userIds => Promise.all(userIds.map(userId => addChannelMember(channelId, userId))),
-    {successMessage: 'Members added'},
+    {successMessage: 'Members added', isErrorHandled: true},
   );
 }
 

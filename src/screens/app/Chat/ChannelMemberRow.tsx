@@ -10,7 +10,6 @@ import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import {useOpenDirectChannel, useRemoveChannelMember} from '../../../hooks/queries/chat';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {openSheet} from '../../../stores/useSheetStore';
-import {formatChannelName} from '../../../utils/chatLabels';
 import {joinCaption} from '../../../utils/text';
 
 interface ChannelMemberRowProps {
@@ -37,7 +36,7 @@ export default function ChannelMemberRow({channel, member}: ChannelMemberRowProp
         isDestructive
         needsConnection
         title={`Remove ${member.name}?`}
-        message={`They will no longer see the messages in ${formatChannelName(channel)}.`}
+        message="They will no longer see the messages in this channel."
         confirmLabel="Remove"
         onConfirm={() => removeMember.mutateAsync(member.id)}
       />,

@@ -6,7 +6,12 @@ import RowGroup from '../../../components/primitives/RowGroup';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import MultiUserPickerSheet from '../../../components/sheets/MultiUserPickerSheet';
 import TextPromptSheet from '../../../components/sheets/TextPromptSheet';
-import {useAddChannelMembers, useRemoveChannelMember, useRenameChannel} from '../../../hooks/queries/chat';
+import {
+  useAddChannelMembers,
+  useChannelMembers,
+  useRemoveChannelMember,
+  useRenameChannel,
+} from '../../../hooks/queries/chat';
 import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {openSheet} from '../../../stores/useSheetStore';
@@ -22,6 +27,7 @@ export default function ChannelSettings({channel, onLeft}: ChannelSettingsProps)
   const {canManage, canLeave} = channel.capabilities;
   const user = useCurrentUser();
   const workspace = useJoinedWorkspaces().find(({id}) => id === channel.workspaceId);
+  const {data: members, hasNextPage} = useChannelMembers(channel.id);
   const renameChannel = useRenameChannel(channel.id);
   const addMembers = useAddChannelMembers(channel.id);
   const removeMember = useRemoveChannelMember(channel.id);
@@ -46,19 +52,24 @@ export default function ChannelSettings({channel, onLeft}: ChannelSettingsProps)
         confirmLabel="Add"
         filter={{workspaceId: channel.workspaceId ?? undefined}}
         excludedIds={channel.memberIds}
-        onPick={users => addMembers.mutate(users.map(({id}) => id))}
+        onPick={users => addMembers.mutateAsync(users.map(({id}) => id))}
       />,
     );
   }
 
   function confirmLeaving(): void {
+    const otherManagers = members?.filter(({id, role, active}) => id !== user.id && role !== 'member' && active);
+    const isIrreversible = otherManagers?.length === 0 && !hasNextPage;
+    const consequence = isIrreversible
+      ? 'No manager stays in it, so nobody can add you or anyone else.'
+      : 'Only a manager in the channel can add you again.';
     openSheet(
       <ConfirmActionSheet
         icon="exit-to-app"
         isDestructive
         needsConnection
         title={`Leave ${formatChannelName(channel)}?`}
-        message="You will no longer see its messages. Only a manager in the channel can add you again."
+        message={`You will no longer see its messages. ${consequence}`}
         confirmLabel="Leave"
         onConfirm={() => removeMember.mutateAsync(user.id).then(onLeft)}
       />,

@@ -57,7 +57,7 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
         label="Name"
         isRequired
         icon="pound"
-        placeholder="Such as spring-launch"
+        placeholder="Such as launch"
         autoCapitalize="none"
       />
       <WorkspaceField

@@ -75,6 +75,19 @@ test('a manager adds a member', async () => {
   expect(await screen.findByText('3 members')).toBeOnTheScreen();
 });
 
+test('the chosen members stay ticked when adding them fails', async () => {
+  const {network} = await renderThread((await createChatTeam()).manager);
+  network.interceptRequests(/^PUT .*\/members\//, ({respond}) => respond(500, {code: 'internal_error'}));
+  await pressButton('Channel details');
+  await pressButton('Add members');
+  await pressControl('checkbox', 'Priya Raman');
+
+  await pressButton('Add (1)');
+
+  await screen.findByRole('alert');
+  expect(screen.getByRole('checkbox', {name: /^Priya Raman/})).toBeChecked();
+});
+
 test('a manager removes a member', async () => {
   await renderThread((await createChatTeam()).manager);
   await pressButton('Channel details');
@@ -94,6 +107,16 @@ test('leaving a channel returns to a list without it', async () => {
   await pressButton(/^Leave$/);
 
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+test('the last manager is warned before leaving a channel', async () => {
+  await renderThread((await createChatTeam()).manager);
+  await pressButton('Channel details');
+  await screen.findByText('Jonas Weber');
+
+  await pressButton('Leave channel');
+
+  expect(await screen.findByText(/No manager stays in it/)).toBeOnTheScreen();
 });
 
 test('an open thread closes for someone who is removed from its channel', async () => {
