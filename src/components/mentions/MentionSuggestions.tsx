@@ -26,6 +26,7 @@ export default function MentionSuggestions({users, onPick}: MentionSuggestionsPr
             key={id}
             role="button"
             aria-label={`Tag ${name}`}
+            accessibilityHint={email}
             onPress={() => onPick({id, name})}
             className="min-h-12 flex-row items-center gap-2.5 px-3.5 py-1 active:opacity-60">
             <Avatar name={name} size={32} />

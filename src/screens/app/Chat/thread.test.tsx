@@ -8,7 +8,7 @@ import {
   sendText,
 } from '../../../../test/chatApp';
 import {createChatTeam, postMessage, postMessages} from '../../../../test/chatBackend';
-import {fillField, openLink, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
+import {createDevice, fillField, openLink, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
 async function renderThreadWithMessage(authorKey, body) {
   const team = await createChatTeam();
@@ -86,6 +86,24 @@ test("a reply's actions lead to the quoted message", async () => {
   await pressButton('Show quoted message');
 
   expect(await screen.findByTestId('highlighted-message')).toHaveTextContent(/^Who has the keys/);
+});
+
+test('offline, a quote of a message that is not cached says so', async () => {
+  const {member, channel} = await createChatTeam();
+  const question = await postMessage(member, channel, 'Who has the keys?');
+  await postMessages(member, channel, 50);
+  await postMessage(member, channel, 'Anyone?', {replyToId: question.id});
+  const device = await createDevice(member);
+  device.network.interceptRequests(/beforeSequence/, () => {}, Infinity);
+  const showMessage = jest.spyOn(device.nativeServices.toast, 'showMessage');
+  await device.launchApp();
+  await navigateToThread();
+  await openMessageActions('Anyone?');
+  await device.setAirplaneMode(true);
+
+  await pressButton('Show quoted message');
+
+  expect(showMessage).toHaveBeenCalledWith('That message is not available offline.');
 });
 
 test('a reply quotes its message', async () => {

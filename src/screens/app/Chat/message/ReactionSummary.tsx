@@ -30,7 +30,7 @@ export default function ReactionSummary({message}: ReactionSummaryProps): ReactE
       {message.reactions.map(({type, userIds}) => (
         <View key={type} className="flex-row gap-2">
           <Icon name={REACTION_STYLES[type].icon} size={16} />
-          <Text variant="caption" className="flex-1">
+          <Text variant="caption" numberOfLines={4} className="flex-1">
             {`${REACTION_STYLES[type].label}: ${formatReactingUsers(userIds, members)}`}
           </Text>
         </View>

@@ -6,6 +6,7 @@ import Button from '../../../../components/primitives/Button';
 import Icon from '../../../../components/primitives/Icon';
 import Text from '../../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import {useOutboxEntry} from '../../../../hooks/useOutboxEntries';
 import {canRetryEntry} from '../../../../services/outbox/entries';
@@ -21,6 +22,7 @@ export default function SendFailure({message}: SendFailureProps): ReactElement |
   const {outbox} = useAppServices();
   const {clientId} = message;
   const entry = useOutboxEntry(clientId);
+  useAnnouncement('A message was not sent');
   if (!entry) {
     return null;
   }
@@ -32,7 +34,7 @@ export default function SendFailure({message}: SendFailureProps): ReactElement |
       <View className="-mr-3 flex-row flex-wrap items-center">
         <View className="grow flex-row items-center gap-1">
           <Icon name="alert-circle" size={14} color="danger" />
-          <Text role="alert" variant="caption" className="font-semibold text-danger">
+          <Text role="alert" aria-live="polite" variant="caption" className="font-semibold text-danger">
             Not sent
           </Text>
         </View>

@@ -1,6 +1,7 @@
 import {useQueryClient, type QueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import type {Channel} from '../../../../api/generated';
+import {useNativeServices} from '../../../../hooks/useAppServices';
 import {findCachedChannel} from '../../../../services/chat/channelCache';
 import {THREAD_PAGE_SIZE, type Thread} from '../../../../services/chat/thread';
 import {getThreadKey} from '../../../../services/chat/threadCache';
@@ -16,13 +17,17 @@ export interface ThreadPosition {
   readSequence?: number;
 }
 
+function isMessageCached(queryClient: QueryClient, channelId: string, sequence: number): boolean {
+  const cachedMessages = queryClient.getQueryData<Thread>(getThreadKey(channelId))?.messages ?? [];
+  return cachedMessages.some(message => message.sequence === sequence);
+}
+
 function getAroundSequence(queryClient: QueryClient, channelId: string, sequence?: number): number | undefined {
   if (sequence === undefined || !useConnectionStore.getState().isOnline) {
     return undefined;
   }
-  const cachedMessages = queryClient.getQueryData<Thread>(getThreadKey(channelId))?.messages ?? [];
   const isOnNewestPage = sequence > (findCachedChannel(queryClient, channelId)?.lastSequence ?? 0) - THREAD_PAGE_SIZE;
-  return isOnNewestPage || cachedMessages.some(message => message.sequence === sequence) ? undefined : sequence;
+  return isOnNewestPage || isMessageCached(queryClient, channelId, sequence) ? undefined : sequence;
 }
 
 interface ThreadPositionState {
@@ -33,6 +38,7 @@ interface ThreadPositionState {
 
 export function useThreadPosition(channel: Channel, initialSequence: number | undefined): ThreadPositionState {
   const queryClient = useQueryClient();
+  const {toast} = useNativeServices();
   const [position, setPosition] = useState((): ThreadPosition => {
     const hasUnread = channel.unreadCount > 0;
     const firstSequence = initialSequence ?? (hasUnread ? channel.readSequence + 1 : undefined);
@@ -46,10 +52,15 @@ export function useThreadPosition(channel: Channel, initialSequence: number | un
 
   const moveToSequence = useCallback(
     (sequence: number | undefined) => {
+      const {isOnline} = useConnectionStore.getState();
+      if (sequence !== undefined && !isOnline && !isMessageCached(queryClient, channel.id, sequence)) {
+        toast.showMessage('That message is not available offline.');
+        return;
+      }
       const aroundSequence = getAroundSequence(queryClient, channel.id, sequence);
       setPosition(({revision}) => ({revision: revision + 1, aroundSequence, highlightedSequence: sequence}));
     },
-    [queryClient, channel.id],
+    [queryClient, channel.id, toast],
   );
   return {position, moveToSequence};
 }
