@@ -20,7 +20,10 @@ export default function MultiUserPickerSheet({
   onPick,
   ...scope
 }: MultiUserPickerSheetProps): ReactElement {
-  const confirmation = useSheetAction(onPick);
+  // The result is dropped: a form field's `onChange` can resolve with false, which would keep the sheet open.
+  const confirmation = useSheetAction(async (pickedUsers: UserReference[]) => {
+    await onPick(pickedUsers);
+  });
   const [users, setUsers] = useState(initialUsers);
   const checkedIds = users.map(user => user.id);
 
