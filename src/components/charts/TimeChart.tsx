@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {useWindowDimensions, View, type AccessibilityActionEvent} from 'react-native';
+import {AccessibilityInfo, Platform, useWindowDimensions, View, type AccessibilityActionEvent} from 'react-native';
 import {GestureDetector, useCompetingGestures, usePanGesture, useTapGesture} from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import type {BucketAxis} from '../../utils/metricDates';
@@ -8,7 +8,7 @@ import BarMarks from './BarMarks';
 import ChartAxes from './ChartAxes';
 import ChartTooltip from './ChartTooltip';
 import LineMarks from './LineMarks';
-import {computePlotLayout, type PlotOptions} from './plotLayout';
+import {computePlotLayout, type ChartPoint, type PlotOptions} from './plotLayout';
 import {findNearestPoint} from './scale';
 import {useMeasuredSize} from './useMeasuredSize';
 
@@ -16,7 +16,11 @@ const LABEL_FONT_SIZE = 12;
 // Larger labels would leave no room for the plot. The tooltip and the table scale fully.
 const MAX_LABEL_FONT_SCALE = 1.4;
 const TOUCH_SLOP = 8;
-const ADJUSTABLE_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+// VoiceOver also lists these in its actions rotor, by `name` unless they have a `label`.
+const ADJUSTABLE_ACTIONS = [
+  {name: 'increment', label: 'Next value'},
+  {name: 'decrement', label: 'Previous value'},
+];
 
 interface TimeChartProps extends Pick<PlotOptions, 'type' | 'points' | 'unit' | 'height'> {
   title: string;
@@ -52,14 +56,23 @@ export default function TimeChart({title, bucketAxis, color, ...plotOptions}: Ti
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);
 
+  function describePoint({value, bucketIndex}: ChartPoint): string {
+    return `${formatValue(value, unit)}, ${bucketAxis.formatBucket(bucketIndex)}`;
+  }
+
   function moveSelection({nativeEvent}: AccessibilityActionEvent): void {
     const offset = nativeEvent.actionName === 'increment' ? 1 : -1;
     const nextPoint = layout.points[layout.points.findIndex(point => point === announcedPoint) + offset];
-    setSelectedBucketIndex((nextPoint ?? announcedPoint)?.bucketIndex);
+    if (!nextPoint) {
+      return;
+    }
+    setSelectedBucketIndex(nextPoint.bucketIndex);
+    // TalkBack reads `aria-valuetext` when it changes. VoiceOver reads it after the swipe, which can precede the render.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(describePoint(nextPoint));
+    }
   }
 
-  const valueLabel = announcedPoint ? formatValue(announcedPoint.value, unit) : '';
-  const dateLabel = announcedPoint ? bucketAxis.formatBucket(announcedPoint.bucketIndex) : '';
   const Marks = type === 'bar' ? BarMarks : LineMarks;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -67,7 +80,7 @@ export default function TimeChart({title, bucketAxis, color, ...plotOptions}: Ti
         accessible
         accessibilityRole="adjustable"
         aria-label={`${title}, ${type} chart`}
-        aria-valuetext={`${valueLabel}, ${dateLabel}`}
+        aria-valuetext={announcedPoint && describePoint(announcedPoint)}
         accessibilityActions={ADJUSTABLE_ACTIONS}
         onAccessibilityAction={moveSelection}
         onLayout={onLayout}
@@ -79,7 +92,12 @@ export default function TimeChart({title, bucketAxis, color, ...plotOptions}: Ti
           </Svg>
         )}
         {selectedPoint && (
-          <ChartTooltip anchor={selectedPoint} chartWidth={width} valueLabel={valueLabel} dateLabel={dateLabel} />
+          <ChartTooltip
+            anchor={selectedPoint}
+            chartWidth={width}
+            valueLabel={formatValue(selectedPoint.value, unit)}
+            dateLabel={bucketAxis.formatBucket(selectedPoint.bucketIndex)}
+          />
         )}
       </View>
     </GestureDetector>

@@ -7,7 +7,8 @@ import IconButton from '../primitives/IconButton';
 interface MoveButtonsProps {
   widget: Widget;
   widgetIds: string[];
-  onReorder: (widgetIds: string[]) => void;
+  /** Calls `onApplied` once the new order holds. */
+  onReorder: (widgetIds: string[], onApplied: () => void) => void;
   isDisabled?: boolean;
 }
 
@@ -15,10 +16,8 @@ export default function MoveButtons({widget, widgetIds, onReorder, isDisabled}: 
   const index = widgetIds.indexOf(widget.id);
 
   function moveWidget(offset: number): void {
-    onReorder(moveId(widgetIds, widget.id, offset));
-    AccessibilityInfo.announceForAccessibility(
-      `${widget.title}, position ${index + offset + 1} of ${widgetIds.length}`,
-    );
+    const announcement = `${widget.title}, position ${index + offset + 1} of ${widgetIds.length}`;
+    onReorder(moveId(widgetIds, widget.id, offset), () => AccessibilityInfo.announceForAccessibility(announcement));
   }
 
   return (

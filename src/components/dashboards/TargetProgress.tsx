@@ -22,7 +22,7 @@ export default function TargetProgress({widget, value}: TargetProgressProps): Re
     <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
       <ProgressBar
         fraction={value / targetValue}
-        label={`${title}, progress to the target`}
+        label={`${title}, ${isExceeded ? 'over the limit' : 'progress to the target'}`}
         className="h-2.5 min-w-24 flex-1 bg-surface-muted"
         fillClassName={isExceeded ? 'bg-danger-fill' : 'bg-success'}
       />

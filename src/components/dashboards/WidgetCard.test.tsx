@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import WidgetCard from './WidgetCard';
@@ -19,6 +20,8 @@ const SERIES = {
   newestPointAt: '2026-03-03T00:00:00Z',
 };
 
+afterEach(() => jest.clearAllMocks());
+
 function renderCard(widget, series) {
   const query = {data: {...SERIES, ...series}, error: null};
   render(<WidgetCard widget={{...WIDGET, ...widget}} query={query} />, {wrapper: GestureHandlerRootView});
@@ -37,6 +40,10 @@ function fireGesture(testId, positions) {
 
 function fireTap(testId, position) {
   fireGesture(testId, [position, position]);
+}
+
+function fireScreenReaderAction(chart, actionName) {
+  fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName}});
 }
 
 test.each(['line', 'bar'])("a tap on a %s chart shows the nearest point's tooltip", type => {
@@ -66,15 +73,30 @@ test('the tooltip follows a drag', () => {
 
 test.each([
   [[], '−€50, 3 Mar 2026'],
+  [['increment'], '−€50, 3 Mar 2026'],
   [['decrement'], '€100, 2 Mar 2026'],
   [['decrement', 'decrement', 'decrement'], '€300, 1 Mar 2026'],
   [['decrement', 'increment'], '−€50, 3 Mar 2026'],
-])('after the screen reader actions %j the chart announces "%s"', (actionNames, text) => {
+])('after the screen reader actions %j the chart has the value "%s"', (actionNames, text) => {
   const chart = renderChart();
 
-  actionNames.forEach(actionName => fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName}}));
+  actionNames.forEach(actionName => fireScreenReaderAction(chart, actionName));
 
   expect(chart).toHaveAccessibilityValue({text});
+});
+
+test('the point that a swipe selects is announced to VoiceOver only', () => {
+  fireScreenReaderAction(renderChart(), 'decrement');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['€100, 2 Mar 2026']] : [],
+  );
+});
+
+test("a chart's screen reader actions have labels", () => {
+  const {accessibilityActions} = renderChart().props;
+
+  expect(accessibilityActions.map(action => action.label)).toEqual(['Next value', 'Previous value']);
 });
 
 test.each(['Lyon, €300, 75%', 'No label, −€50'])('a pie announces "%s"', label => {
@@ -115,6 +137,12 @@ test('a KPI with a target shows its progress', () => {
   renderCard({type: 'kpi', targetValue: 500});
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({now: 70});
+});
+
+test('a KPI above its ceiling says so to a screen reader', () => {
+  renderCard({type: 'kpi', targetValue: 300, isLowerBetter: true});
+
+  expect(screen.getByRole('progressbar', {name: 'Revenue, over the limit'})).toBeVisible();
 });
 
 test.each(['kpi', 'line', 'bar', 'pie'])('a %s without points has an empty state', type => {

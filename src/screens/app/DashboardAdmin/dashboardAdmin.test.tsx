@@ -1,7 +1,10 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {openAdminScreen} from '../../../../test/admin';
 import {createTestDashboard} from '../../../../test/dashboards';
 import {fillField, pressButton, pressControl, pressTab} from '../../../../test/renderApp';
+
+afterEach(() => jest.clearAllMocks());
 
 async function openWithDashboard(rowTitle) {
   const fixture = await openAdminScreen();
@@ -75,6 +78,29 @@ test('a target must be above zero', async () => {
   await pressButton('Save changes');
 
   expect(await screen.findByText('Enter a number above 0.')).toBeVisible();
+});
+
+test("a moved widget's position is announced", async () => {
+  await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+
+  await pressButton('Move Costs up');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Costs, position 1 of 2'),
+  );
+});
+
+test('a move that the server refuses is not announced', async () => {
+  const {device} = await openWithDashboard('Dashboards');
+  const showMessage = jest.spyOn(device.nativeServices.toast, 'showMessage');
+  await pressButton('Finance');
+  device.network.interceptRequests(/^PATCH/, ({respond}) => respond(409, {code: 'conflict', message: 'refused'}));
+
+  await pressButton('Move Costs up');
+  await waitFor(() => expect(showMessage).toHaveBeenCalled());
+
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
 test('deleting a dashboard returns to the list', async () => {
@@ -154,7 +180,7 @@ test('an API key can be revoked', async () => {
   await createApiKey();
   await pressButton('Done');
 
-  await pressButton('Revoke');
+  await pressButton('Revoke Accounting');
   await pressButton('Revoke key');
 
   expect(await screen.findByText('Revoked')).toBeVisible();

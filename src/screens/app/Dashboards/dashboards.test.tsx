@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {addTestWidget, createTestDashboard, postTestPoint} from '../../../../test/dashboards';
 import {waitForPrefetch} from '../../../../test/offline';
@@ -126,6 +127,27 @@ test('a removed widget can be added again', async () => {
   await customiseDashboard('Remove Revenue', 'Remove Costs', 'Add Revenue');
 
   expect(listWidgetTitles()).toEqual(['Revenue']);
+});
+
+test.each([
+  [['Move Costs up'], 'Costs, position 1 of 2'],
+  [['Remove Costs'], 'Costs removed'],
+  [['Remove Costs', 'Add Costs'], 'Costs added'],
+  [['Remove Costs', 'Restore the original layout'], 'Original layout restored'],
+])('after %j a screen reader announces "%s"', async (buttonNames, expected) => {
+  await renderDashboard();
+
+  await customiseDashboard(...buttonNames);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
+});
+
+test('the original layout can be restored', async () => {
+  await renderDashboard();
+
+  await customiseDashboard('Move Costs up', 'Remove Revenue', 'Restore the original layout');
+
+  expect(listWidgetTitles()).toEqual(['Revenue', 'Costs']);
 });
 
 test('a widget that an administrator adds follows the reordered ones', async () => {

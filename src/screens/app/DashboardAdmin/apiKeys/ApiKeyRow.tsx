@@ -40,7 +40,14 @@ export default function ApiKeyRow({
       )}
       leading={<IconDisc icon="key-outline" tone={revokedAt ? 'neutral' : 'warning'} />}
       status={revokedAt !== null && {label: 'Revoked', tone: 'neutral'}}
-      link={revokedAt === null && {label: 'Revoke', needsConnection: true, onPress: confirmRevocation}}
+      link={
+        revokedAt === null && {
+          label: 'Revoke',
+          accessibilityLabel: `Revoke ${name}`,
+          needsConnection: true,
+          onPress: confirmRevocation,
+        }
+      }
     />
   );
 }

@@ -60,7 +60,7 @@ export default function AdminDashboardDetail({dashboardId, onDeleted}: AdminDash
                     widget={widget}
                     widgetIds={dashboard.widgetIds}
                     isDisabled={!isOnline || reorderWidgets.isPending}
-                    onReorder={reorderWidgets.mutate}
+                    onReorder={(widgetIds, onSuccess) => reorderWidgets.mutate(widgetIds, {onSuccess})}
                   />
                 }
                 needsConnection

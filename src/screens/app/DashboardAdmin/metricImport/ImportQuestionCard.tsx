@@ -4,6 +4,7 @@ import type {ImportQuestion, ImportQuestionOptionsItem} from '../../../../api/ge
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
 import Text from '../../../../components/primitives/Text';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {formatPointTime} from '../../../../utils/metricDates';
 
 const QUESTION_TITLES: Record<ImportQuestion['field'], string> = {
@@ -44,6 +45,7 @@ function describeOption(
 
 export default function ImportQuestionCard({question, onChoose}: ImportQuestionCardProps): ReactElement {
   const {field, ambiguousCell, options} = question;
+  useAnnouncement(QUESTION_TITLES[field]);
   return (
     <View className="gap-1.5">
       <Text role="heading" aria-live="polite" variant="cardTitle">
