@@ -18,6 +18,8 @@ test.each([
   [482_310, '€482K'],
   [999_700, '€1M'],
   [-2_450_000_000, '−€2.45B'],
+  [2.054e19, '€2.05E19'],
+  [7.491e-9, '€7.49E−9'],
 ])('abbreviates %d as %s', (value, expected) => {
   expect(formatCompactValue(value, '€')).toBe(expected);
 });

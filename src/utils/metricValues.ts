@@ -14,6 +14,9 @@ const MAGNITUDES = [
 const MAX_SIGNIFICANT_DIGITS = 15;
 const COMPACT_SIGNIFICANT_DIGITS = 3;
 const MIN_COMPACT_VALUE = 10_000;
+// Outside these bounds an abbreviated figure fits a tile or an axis only with an exponent.
+const MIN_FIXED_VALUE = 1e-5;
+const MAX_FIXED_VALUE = 1e15;
 
 const numberFormat = new Intl.NumberFormat('en', {maximumSignificantDigits: MAX_SIGNIFICANT_DIGITS});
 
@@ -23,6 +26,9 @@ function formatDigits(value: number, significantDigits = MAX_SIGNIFICANT_DIGITS)
 
 function abbreviateDigits(value: number, significantDigits = MAX_SIGNIFICANT_DIGITS): string {
   const roundedValue = Number(value.toPrecision(significantDigits));
+  if (roundedValue >= MAX_FIXED_VALUE || (roundedValue > 0 && roundedValue < MIN_FIXED_VALUE)) {
+    return roundedValue.toExponential().replace('e+', 'E').replace('e-', 'E−');
+  }
   const {divisor = 1, suffix = ''} = MAGNITUDES.find(magnitude => roundedValue >= magnitude.divisor) ?? {};
   return formatDigits(roundedValue / divisor, significantDigits) + suffix;
 }

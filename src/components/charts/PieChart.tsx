@@ -9,9 +9,14 @@ import Text from '../primitives/Text';
 import {addSliceAngles, createSlicePath, getPointAngle} from './paths';
 import {useSeriesColor} from './useSeriesColor';
 
+// A longer label would be cut short beside the pie on a small phone.
+const MAX_SIDE_LABEL_LENGTH = 24;
+
 export interface PieItem {
   label: string;
   value: number;
+  /** Defaults to the series colour of the item's index. */
+  color?: string;
 }
 
 interface PieChartProps {
@@ -27,7 +32,8 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
   const radius = diameter / 2;
   const getColor = useSeriesColor();
   const [selectedLabel, setSelectedLabel] = useState<string>();
-  const slices = addSliceAngles(items);
+  const isLegendBelow = isLargeText || items.some(item => item.label.length > MAX_SIDE_LABEL_LENGTH);
+  const slices = addSliceAngles(items.map((item, index) => ({color: getColor(index), ...item})));
   const selectedSlice = slices.find(slice => slice.label === selectedLabel);
 
   const tapGesture = useTapGesture({
@@ -50,14 +56,14 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
               <Path
                 key={index}
                 d={createSlicePath(slice, radius)}
-                fill={getColor(index)}
+                fill={slice.color}
                 fillOpacity={selectedSlice && slice !== selectedSlice ? 0.3 : 1}
               />
             ))}
           </Svg>
         </View>
       </GestureDetector>
-      <View className={isLargeText ? 'w-full gap-2' : 'min-w-40 flex-1 gap-2'}>
+      <View className={isLegendBelow ? 'w-full gap-2' : 'min-w-40 flex-1 gap-2'}>
         {slices.map((slice, index) => {
           const valueLabel = formatValue(slice.value, unit);
           const shareLabel = formatPercentage(slice.end - slice.start);
@@ -67,7 +73,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
               accessible
               aria-label={`${slice.label}, ${valueLabel}${slice.value > 0 ? `, ${shareLabel}` : ''}`}
               className="flex-row items-center gap-2">
-              <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: getColor(index)}} />
+              <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: slice.color}} />
               <Text numberOfLines={2} className={slice === selectedSlice ? 'flex-1 font-bold' : 'flex-1'}>
                 {slice.label}
               </Text>

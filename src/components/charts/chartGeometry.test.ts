@@ -112,6 +112,10 @@ test('date labels are distinct buckets from the first to the last', () => {
   });
 });
 
+test("a week's date labels are evenly spaced where five would fit", () => {
+  expect(selectLabelIndexes(7, 5)).toEqual([0, 2, 4, 6]);
+});
+
 test('slices fill the circle when a value is positive', () => {
   assertProperty(valuesArbitrary, values => {
     const slices = addSliceAngles([...values, 1].map(value => ({value})));

@@ -2,6 +2,8 @@ const ROUND_FACTORS = [1, 2, 5, 10];
 // Smaller differences are rounding errors, or too fine for an axis to label.
 const MIN_RELATIVE_SPAN = 1e-9;
 const MIN_SPAN = 1e-12;
+// From this many buckets between date labels, rounding to whole buckets no longer shows as uneven gaps.
+const MIN_FRACTIONAL_LABEL_STEP = 4;
 
 export type Extent = [min: number, max: number];
 
@@ -41,9 +43,13 @@ export function createValueAxis([min, max]: Extent, stepCount: number, minStep =
   };
 }
 
-/** Spreads at most `maxCount` indexes over `bucketCount` buckets, from the first to the last. */
+/** Spreads at most `maxCount` indexes evenly over `bucketCount` buckets, from the first to the last. */
 export function selectLabelIndexes(bucketCount: number, maxCount: number): number[] {
   const labelCount = Math.min(bucketCount, Math.max(2, maxCount));
+  const step = (bucketCount - 1) / (labelCount - 1);
+  if (labelCount > 2 && step < MIN_FRACTIONAL_LABEL_STEP && !Number.isInteger(step)) {
+    return selectLabelIndexes(bucketCount, labelCount - 1);
+  }
   const scaleIndex = createLinearScale([0, labelCount - 1], [0, bucketCount - 1]);
   return Array.from({length: labelCount}, (_, index) => Math.round(scaleIndex(index)));
 }

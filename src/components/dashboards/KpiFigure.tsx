@@ -22,11 +22,15 @@ export default function KpiFigure({widget, series, value}: KpiFigureProps): Reac
   const isUnitInTitle = widget.title.toLowerCase().split(' ').includes(unitWord.toLowerCase());
   return (
     <View className="grow justify-between gap-1 pb-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-        <Text variant="screenTitle">
-          {formatCompactValue(value, widget.unit)}
-          {unitWord !== '' && !isUnitInTitle && <Text variant="caption">{` ${unitWord}`}</Text>}
-        </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-0.5">
+        <View className="max-w-full flex-row flex-wrap items-baseline gap-x-1">
+          <Text variant="screenTitle">{formatCompactValue(value, widget.unit)}</Text>
+          {unitWord !== '' && !isUnitInTitle && (
+            <Text variant="caption" className="shrink">
+              {unitWord}
+            </Text>
+          )}
+        </View>
         <ChangeChip widget={widget} series={series} />
       </View>
       <Sparkline values={series.points.map(point => point.value)} color={getColor(colorIndex)} />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {WidgetSeries} from '../../api/generated';
+import {useTheme} from '../../hooks/useTheme';
 import {createBucketAxis} from '../../utils/metricDates';
 import PieChart, {type PieItem} from '../charts/PieChart';
 import TimeChart from '../charts/TimeChart';
@@ -17,20 +18,22 @@ interface WidgetChartProps {
 }
 
 /** Merges the smallest labels, so that each slice has a colour of its own. */
-function toPieItems({points, omittedValue}: WidgetSeries): PieItem[] {
+function toPieItems({points, omittedValue}: WidgetSeries, otherColor: string): PieItem[] {
   const items = points.map(({label, value}) => ({label: label ?? NO_LABEL, value}));
   if (items.length <= MAX_SLICE_COUNT) {
     return items;
   }
   const otherValue = items.slice(MAX_SLICE_COUNT - 1).reduce((total, item) => total + item.value, omittedValue ?? 0);
-  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: OTHER_LABELS, value: otherValue}];
+  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: OTHER_LABELS, value: otherValue, color: otherColor}];
 }
 
 /** A KPI is drawn as a line. */
 export default function WidgetChart({widget, series, height}: WidgetChartProps): ReactElement {
+  const {colors} = useTheme();
   const getColor = useSeriesColor();
   if (widget.type === 'pie') {
-    return <PieChart items={toPieItems(series)} unit={widget.unit} diameter={Math.min(height, MAX_PIE_DIAMETER)} />;
+    const items = toPieItems(series, colors['control-outline']);
+    return <PieChart items={items} unit={widget.unit} diameter={Math.min(height, MAX_PIE_DIAMETER)} />;
   }
   const bucketAxis = createBucketAxis(series);
   return (

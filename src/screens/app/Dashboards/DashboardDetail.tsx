@@ -8,6 +8,7 @@ import Button from '../../../components/primitives/Button';
 import Text from '../../../components/primitives/Text';
 import QueryView from '../../../components/states/QueryView';
 import {listVisibleWidgets} from '../../../utils/dashboardLayout';
+import ChartsSkeleton from './ChartsSkeleton';
 import NoWidgetsState from './NoWidgetsState';
 import UnsavedLayoutNotice from './UnsavedLayoutNotice';
 import type {DashboardView} from './useDashboardView';
@@ -21,7 +22,7 @@ interface DashboardDetailProps {
 export default function DashboardDetail({view, hasTitle = false}: DashboardDetailProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <QueryView query={view.query}>
+    <QueryView query={view.query} skeleton={<ChartsSkeleton hasTiles />}>
       {dashboard => {
         const widgets = listVisibleWidgets(dashboard);
         return (

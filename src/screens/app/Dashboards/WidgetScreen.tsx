@@ -7,6 +7,7 @@ import UnavailableState from '../../../components/states/UnavailableState';
 import {useDashboard, useLastUpdatedNote} from '../../../hooks/queries/dashboards';
 import {DEFAULT_RANGE} from '../../../services/dashboards/dashboardQueries';
 import type {RootScreenProps} from '../../../types/navigation';
+import ChartsSkeleton from './ChartsSkeleton';
 import WidgetDetail from './WidgetDetail';
 
 export default function WidgetScreen({route: {params}}: RootScreenProps<'Widget'>): ReactElement {
@@ -20,7 +21,7 @@ export default function WidgetScreen({route: {params}}: RootScreenProps<'Widget'
       subtitle={dashboard?.title}
       offlineNote={useLastUpdatedNote(widget && [widget], range)}
       actions={widget && <PinButton widget={widget} color="on-brand" />}>
-      <QueryView query={dashboardQuery}>
+      <QueryView query={dashboardQuery} skeleton={<ChartsSkeleton />}>
         {() =>
           widget ? (
             <WidgetDetail widget={widget} range={range} onRangeChange={setRange} />
