@@ -1,4 +1,4 @@
-import {createBucketAxis, formatAge} from './metricDates';
+import {createBucketAxis, formatAge, formatDayAge} from './metricDates';
 
 test.each([
   ['day', 31, '2 Jan 2026'],
@@ -24,4 +24,12 @@ test.each([
   ['2026-03-12T01:00:00Z', '3 days ago'],
 ])('at noon on 15 March, %s is "%s"', (instant, expected) => {
   expect(formatAge(instant, Date.parse('2026-03-15T12:00:00Z'))).toBe(expected);
+});
+
+test.each([
+  ['2026-03-15T00:00:00+05:30', 'today'],
+  ['2026-03-14T00:00:00+05:30', 'yesterday'],
+  ['2026-03-12T00:00:00+05:30', '3 days ago'],
+])('at noon on 15 March, the day from %s is "%s"', (dayStart, expected) => {
+  expect(formatDayAge(dayStart, Date.parse('2026-03-15T12:00:00Z'))).toBe(expected);
 });

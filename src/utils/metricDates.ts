@@ -12,6 +12,7 @@ import type {MetricPoint, WidgetSeries} from '../api/generated';
 import {toDate} from './dates';
 
 const MAX_DAY_COUNT_WITHOUT_YEAR = 330;
+const DAY_MS = 86_400_000;
 
 const INTERVALS = {
   day: {addBuckets: addDays, countBuckets: differenceInCalendarDays, pattern: 'd MMM yyyy', axisPattern: 'd MMM'},
@@ -66,6 +67,12 @@ export function formatAge(instant: string, nowMs: number): string {
     return 'just now';
   }
   return `${formatDistanceStrict(toDate(instant), nowMs, {roundingMethod: 'floor'}).replace(/minutes?/, 'min')} ago`;
+}
+
+/** "today", "yesterday" or "3 days ago", for the day that starts at the instant `dayStart`. */
+export function formatDayAge(dayStart: string, nowMs: number): string {
+  const dayCount = Math.floor((nowMs - Date.parse(dayStart)) / DAY_MS);
+  return ['today', 'yesterday'][dayCount] ?? formatAge(dayStart, nowMs);
 }
 
 export function formatPointTime({date, time}: Pick<MetricPoint, 'date' | 'time'>): string {

@@ -17,6 +17,8 @@ interface RangeControlProps {
 }
 
 export default function RangeControl(controlProps: RangeControlProps): ReactElement {
-  const segments = useIsLargeText() ? RANGES.map(range => ({...range, label: range.shortLabel})) : RANGES;
+  const segments = useIsLargeText()
+    ? RANGES.map(range => ({...range, label: range.shortLabel, accessibilityLabel: range.label}))
+    : RANGES;
   return <SegmentedControl segments={segments} {...controlProps} />;
 }

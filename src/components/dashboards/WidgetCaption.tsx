@@ -1,21 +1,24 @@
 import type {ReactElement} from 'react';
+import type {WidgetSeries} from '../../api/generated';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
-import {formatAge} from '../../utils/metricDates';
+import {formatAge, formatDayAge} from '../../utils/metricDates';
 import {joinCaption} from '../../utils/text';
 import Text from '../primitives/Text';
 
 interface WidgetCaptionProps {
-  newestPointAt: string | null | undefined;
+  series: WidgetSeries | undefined;
   /** A unit that the figures above do not show. */
   unitWord?: string;
 }
 
 /** The age of the metric's newest point, which keeps counting while a feed is silent. */
-export default function WidgetCaption({newestPointAt, unitWord}: WidgetCaptionProps): ReactElement {
+export default function WidgetCaption({series, unitWord}: WidgetCaptionProps): ReactElement {
   const nowMs = useCurrentTime().getTime();
+  const formatPointAge = series?.isNewestPointWholeDay ? formatDayAge : formatAge;
   return (
     <Text variant="caption" className="min-h-4">
-      {newestPointAt && joinCaption(unitWord && `In ${unitWord}`, `Updated ${formatAge(newestPointAt, nowMs)}`)}
+      {series?.newestPointAt &&
+        joinCaption(unitWord && `In ${unitWord}`, `Updated ${formatPointAge(series.newestPointAt, nowMs)}`)}
     </Text>
   );
 }

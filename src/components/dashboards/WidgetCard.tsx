@@ -46,7 +46,7 @@ export default function WidgetCard({widget, query, onPress, accessory}: WidgetCa
           {widget.title}
         </Text>
         {renderContent()}
-        <WidgetCaption newestPointAt={series?.newestPointAt} />
+        <WidgetCaption series={series} />
       </Card>
     );
     // Without a series the tile may hold the Retry button, which a screen reader cannot reach inside another button.
@@ -76,10 +76,7 @@ export default function WidgetCard({widget, query, onPress, accessory}: WidgetCa
       </View>
       <View className="gap-1.5">
         {renderContent()}
-        <WidgetCaption
-          newestPointAt={series?.newestPointAt}
-          unitWord={shape === 'timeChart' ? getUnitWord(widget.unit) : ''}
-        />
+        <WidgetCaption series={series} unitWord={shape === 'timeChart' ? getUnitWord(widget.unit) : ''} />
       </View>
     </Card>
   );

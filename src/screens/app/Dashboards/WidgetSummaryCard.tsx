@@ -41,7 +41,7 @@ export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProp
       ) : (
         <SeriesFallback query={query} shape={widget.type === 'pie' ? 'pie' : 'timeChart'} height={CHART_HEIGHT} />
       )}
-      <WidgetCaption newestPointAt={series?.newestPointAt} />
+      <WidgetCaption series={series} />
     </Card>
   );
 }

@@ -52,11 +52,20 @@ test('a widget whose feed stopped three days ago shows that age', async () => {
   expect(screen.getByRole('button', {name: /^Revenue/})).toHaveTextContent(/Updated 3 days ago/);
 });
 
+test('a value dated today is not called hours old', async () => {
+  const {admin} = await renderDashboard();
+  const today = new Date().toISOString().slice(0, 10);
+
+  await admin.post('/metrics/points', {points: [{metricKey: 'revenue', ts: today, value: 30}]});
+
+  expect(await screen.findByText('Updated today')).toBeVisible();
+});
+
 test('a longer range includes older points', async () => {
   const {admin} = await renderDashboard();
   await postTestPoint(admin, 'revenue', 80, 70);
 
-  await pressTab('90');
+  await pressTab('90 days');
 
   expect(await screen.findByText('€200')).toBeVisible();
 });
