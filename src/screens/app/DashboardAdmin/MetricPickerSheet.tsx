@@ -5,10 +5,9 @@ import ChoiceRow from '../../../components/primitives/ChoiceRow';
 import BottomSheet from '../../../components/sheets/BottomSheet';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
-import {useMetrics} from '../../../hooks/queries/metrics';
 import {useCloseSheet} from '../../../hooks/useCloseSheet';
-import {normalizeForSearch} from '../../../utils/text';
-import {BUILT_IN_PREFIX, findBuiltInMetric, formatMetricName, TASK_METRICS} from './builtInMetrics';
+import {findBuiltInMetric, formatMetricName, isWritableKey, matchMetricName, TASK_METRICS} from './builtInMetrics';
+import {useMetricSearch} from './useMetricSearch';
 
 export interface MetricPickerSheetProps {
   metricKey: string;
@@ -17,16 +16,14 @@ export interface MetricPickerSheetProps {
   onPick: (metricKey: string) => void;
 }
 
-/** Offers the task metrics before they have points, and the typed text as a new metric. */
+/** Offers the task metrics before they have points, and after all matches the typed text as a new metric. */
 function listOptions(storedKeys: string[], query: string, includesBuiltIn: boolean): {id: string; caption?: string}[] {
-  const taskKeys = [...TASK_METRICS.keys()].filter(key =>
-    normalizeForSearch(formatMetricName(key)).includes(normalizeForSearch(query)),
-  );
-  const options = [...new Set([...taskKeys, ...storedKeys])]
+  const taskKeys = [...TASK_METRICS.keys()].filter(key => matchMetricName(key, query));
+  const options = [...new Set([...storedKeys, ...taskKeys])]
     .filter(key => includesBuiltIn || !findBuiltInMetric(key))
     .map(key => ({id: key, caption: findBuiltInMetric(key) && 'Built in'}));
-  const isNewKey = query !== '' && !storedKeys.includes(query) && !query.startsWith(BUILT_IN_PREFIX);
-  return isNewKey ? [{id: query, caption: 'New metric'}, ...options] : options;
+  const isNewKey = isWritableKey(query) && !storedKeys.includes(query);
+  return isNewKey ? [...options, {id: query, caption: 'New metric'}] : options;
 }
 
 export default function MetricPickerSheet({
@@ -36,7 +33,7 @@ export default function MetricPickerSheet({
 }: MetricPickerSheetProps): ReactElement {
   const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
-  const metricsQuery = useMetrics(query);
+  const metricsQuery = useMetricSearch(query);
   const storedKeys = metricsQuery.data?.map(metric => metric.key);
   return (
     <BottomSheet title="Metric" hasList>

@@ -1,4 +1,5 @@
 import type {Widget} from '../../../api/generated';
+import {normalizeForSearch} from '../../../utils/text';
 
 /** The name of a built-in metric, with the widget settings that suit it. */
 export type BuiltInMetric = Pick<Widget, 'title' | 'unit' | 'aggregation' | 'isLowerBetter'>;
@@ -22,4 +23,12 @@ export function findBuiltInMetric(metricKey: string): BuiltInMetric | undefined 
 
 export function formatMetricName(metricKey: string): string {
   return findBuiltInMetric(metricKey)?.title ?? metricKey;
+}
+
+export function matchMetricName(metricKey: string, query: string): boolean {
+  return normalizeForSearch(formatMetricName(metricKey)).includes(normalizeForSearch(query));
+}
+
+export function isWritableKey(metricKey: string): boolean {
+  return metricKey.trim() !== '' && !metricKey.startsWith(BUILT_IN_PREFIX);
 }

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {openAdminScreen} from '../../../../test/admin';
-import {createTestDashboard} from '../../../../test/dashboards';
+import {addTestWidget, createTestDashboard} from '../../../../test/dashboards';
 import {fillField, pressButton, pressControl, pressTab} from '../../../../test/renderApp';
 
 afterEach(() => jest.clearAllMocks());
@@ -124,6 +124,30 @@ test('a typed value creates its metric', async () => {
   await pressButton('Save value');
 
   expect(await fetchStoredPoints(admin)).toMatchObject([{value: -12.5, time: null}]);
+});
+
+test('a built-in metric is found by its name', async () => {
+  const {admin} = await openAdminScreen();
+  const {dashboard} = await createTestDashboard(admin);
+  await addTestWidget(admin, dashboard, {title: 'Backlog', metricKey: 'builtin.tasks.open'});
+  await pressButton('Metrics');
+  await screen.findByText('revenue');
+
+  await fillField('Search metrics', 'open tasks');
+  await waitFor(() => expect(screen.queryByText('revenue')).not.toBeOnTheScreen());
+
+  expect(await screen.findByText('Open tasks')).toBeVisible();
+});
+
+test('the picker lists matching metrics before a new one', async () => {
+  await openWithDashboard('Metrics');
+  await pressButton('Add a value');
+  await pressButton('Metric:');
+
+  await fillField('Search, or name a new metric', 'rev');
+  await screen.findByText('New metric');
+
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^revenue/);
 });
 
 test('a wrong value can be deleted', async () => {

@@ -7,32 +7,33 @@ import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
-import {useMetrics} from '../../../../hooks/queries/metrics';
-import {useIsTablet} from '../../../../hooks/useIsTablet';
+import {useDetailSelection} from '../../../../hooks/useDetailSelection';
 import type {RootScreenProps} from '../../../../types/navigation';
 import {formatDay} from '../../../../utils/dates';
 import {joinCaption} from '../../../../utils/text';
 import {formatMetricName} from '../builtInMetrics';
+import {useMetricSearch} from '../useMetricSearch';
 import AddValuesButtons from './AddValuesButtons';
 import MetricDetail from './MetricDetail';
 
 export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminMetrics'>): ReactElement {
-  const isTablet = useIsTablet();
   const [query, setQuery] = useState('');
-  const [selectedMetric, setSelectedMetric] = useState<Metric>();
-  const metricsQuery = useMetrics(query);
+  const {
+    selectedId: selectedMetric,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection<Metric>(metric => navigation.navigate('AdminMetric', {metric}));
+  const metricsQuery = useMetricSearch(query);
   return (
     <ScreenLayout title="Metrics">
       <SplitLayout
         detail={
           selectedMetric ? (
-            <MetricDetail
-              key={selectedMetric.id}
-              metric={selectedMetric}
-              onDeleted={() => setSelectedMetric(undefined)}
-            />
+            <MetricDetail key={selectedMetric.id} metric={selectedMetric} onDeleted={clearSelection} />
           ) : (
-            <EmptyState icon="chart-timeline-variant" title="Choose a metric" message="Its values appear here." />
+            Boolean(metricsQuery.data?.length) && (
+              <EmptyState icon="chart-timeline-variant" title="Choose a metric" message="Its values appear here." />
+            )
           )
         }>
         <QueryList
@@ -68,8 +69,8 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
                 />
               }
               hasChevron
-              isSelected={isTablet && metric.id === selectedMetric?.id}
-              onPress={() => (isTablet ? setSelectedMetric(metric) : navigation.navigate('AdminMetric', {metric}))}
+              isSelected={metric.id === selectedMetric?.id}
+              onPress={() => openDetail(metric)}
             />
           )}
         />
