@@ -18,9 +18,9 @@ async function pickOption(fieldLabel, optionName) {
   await pressControl('radio', optionName);
 }
 
-async function pickCsvFile(content) {
+async function pickCsvFile(content, fileName = 'sales.csv') {
   const {admin, device} = await openAdminScreen('Metrics');
-  device.setPickedFile('sales.csv', content);
+  device.setPickedFile(fileName, content);
   await pressButton('Import CSV');
   await pressButton('Choose a CSV file');
   return admin;
@@ -181,6 +181,24 @@ test('an import explains a faulty row', async () => {
   await pickCsvFile('date,value\n2026-03-15,5\n2026-03-16,five\n');
 
   expect(await screen.findByText(/"five" is not a number/)).toBeVisible();
+});
+
+test('the question about the decimal mark does not round its example', async () => {
+  await pickCsvFile('date;value\n2026-03-15;1.500\n');
+
+  expect(await screen.findByText('It is between 1 and 2')).toBeVisible();
+});
+
+test('an import says when its column has no values', async () => {
+  await pickCsvFile('date,value\n2026-03-15,\n');
+
+  expect(await screen.findByText('The column “value” has no values.')).toBeVisible();
+});
+
+test('a file with a reserved name suggests no metric', async () => {
+  await pickCsvFile('date,value\n2026-03-15,5\n', 'builtin.sales.csv');
+
+  expect(await screen.findByText('Choose or name a metric')).toBeVisible();
 });
 
 async function createApiKey() {

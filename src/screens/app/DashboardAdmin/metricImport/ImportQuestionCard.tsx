@@ -28,6 +28,11 @@ interface ImportQuestionCardProps {
   onChoose: (value: string) => void;
 }
 
+/** Uses whole numbers only, since a point or a comma would be as ambiguous as the cell. */
+function describeNumber(value: number): string {
+  return Number.isInteger(value) ? `It means ${value}` : `It is between ${Math.floor(value)} and ${Math.ceil(value)}`;
+}
+
 function describeOption(
   {field}: ImportQuestion,
   {value, example}: ImportQuestionOptionsItem,
@@ -37,8 +42,7 @@ function describeOption(
     return {title: formatLabel, caption: `It means ${formatPointTime({date: example.slice(0, 10), time: null})}`};
   }
   if (field === 'decimalMark') {
-    const roundedValue = Math.round(Number(example));
-    return {title: formatLabel, caption: `It means ${roundedValue === Number(example) ? '' : 'about '}${roundedValue}`};
+    return {title: formatLabel, caption: describeNumber(Number(example))};
   }
   return {title: value, caption: example && `Such as ${example}`};
 }

@@ -36,27 +36,37 @@ export default function MetricImportReview({filePath, metricKey, onImported}: Me
     if (!preview) {
       return <QueryFallback query={previewQuery} skeleton={<RowsSkeleton />} />;
     }
+    const columns = <ImportColumns preview={preview} onChange={addChoices} />;
+    if (importedCount === 0) {
+      return (
+        <>
+          {columns}
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            message={`The column “${preview.valueColumn}” has no values.`}
+          />
+        </>
+      );
+    }
     const skippedNote =
       skippedCount > 0 ? `${formatCount(skippedCount, 'row')} will be skipped (no value, or a total). ` : '';
     return (
       <>
-        <ImportColumns preview={preview} onChange={addChoices} />
-        {importedCount > 0 && (
-          <RowGroup
-            caption={
-              importedCount > preview.rows.length ? 'The first rows, as they were read' : 'The rows as they were read'
-            }>
-            {preview.rows.map(row => (
-              <PointRow key={row.rowNumber} point={row} note={`Row ${row.rowNumber}`} />
-            ))}
-          </RowGroup>
-        )}
+        {columns}
+        <RowGroup
+          caption={
+            importedCount > preview.rows.length ? 'The first rows, as they were read' : 'The rows as they were read'
+          }>
+          {preview.rows.map(row => (
+            <PointRow key={row.rowNumber} point={row} note={`Row ${row.rowNumber}`} />
+          ))}
+        </RowGroup>
         <Notice message={`${skippedNote}Existing values with the same date and label are replaced.`} />
         <CsvErrorList error={importPoints.error} />
         <Button
           label={`Import ${formatCount(importedCount, 'value')}`}
           needsConnection
-          isDisabled={importedCount === 0}
           isLoading={importPoints.isPending}
           onPress={() => importPoints.mutate(fields, {onSuccess: onImported})}
         />

@@ -9,13 +9,15 @@ import {usePickedFile} from '../../../../hooks/usePickedFile';
 import type {RootScreenProps} from '../../../../types/navigation';
 import {formatFileSize} from '../../../../utils/bytes';
 import {splitDocumentName} from '../../../../utils/documentNames';
+import {isWritableKey} from '../builtInMetrics';
 import MetricField from '../MetricField';
 import MetricImportReview from './MetricImportReview';
 
 export default function MetricImportScreen({navigation, route}: RootScreenProps<'MetricImport'>): ReactElement {
   const {file, pickFile} = usePickedFile();
   const [pickedKey, setPickedKey] = useState(route.params.metricKey);
-  const metricKey = pickedKey ?? splitDocumentName(file?.name ?? '').baseName;
+  const {baseName} = splitDocumentName(file?.name ?? '');
+  const metricKey = pickedKey ?? (isWritableKey(baseName) ? baseName : '');
   return (
     <ScreenLayout title="Import values">
       <ScrollContent isForm>
@@ -30,12 +32,14 @@ export default function MetricImportScreen({navigation, route}: RootScreenProps<
               />
             </RowGroup>
             <MetricField metricKey={metricKey} onPick={setPickedKey} />
-            <MetricImportReview
-              key={file.path}
-              filePath={file.path}
-              metricKey={metricKey}
-              onImported={navigation.goBack}
-            />
+            {metricKey !== '' && (
+              <MetricImportReview
+                key={file.path}
+                filePath={file.path}
+                metricKey={metricKey}
+                onImported={navigation.goBack}
+              />
+            )}
           </>
         ) : (
           <EmptyState
