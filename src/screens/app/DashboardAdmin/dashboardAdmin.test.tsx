@@ -18,6 +18,12 @@ async function pickOption(fieldLabel, optionName) {
   await pressControl('radio', optionName);
 }
 
+async function pickNewMetric(metricKey) {
+  await pressButton('Metric:');
+  await fillField('Search, or name a new metric', metricKey);
+  await pressControl('radio', metricKey);
+}
+
 async function pickCsvFile(content, fileName = 'sales.csv') {
   const {admin, device} = await openAdminScreen('Metrics');
   device.setPickedFile(fileName, content);
@@ -54,6 +60,16 @@ test('the preview follows the widget form', async () => {
   await fillField('Unit', 'USD');
 
   expect(await screen.findByText('$45')).toBeVisible();
+});
+
+test('the preview of a new metric says where its values come from', async () => {
+  await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await pressButton('Add a widget');
+
+  await pickNewMetric('sales');
+
+  expect(await screen.findByText(/^Enter or import its values/)).toBeVisible();
 });
 
 test('a built-in metric brings its own widget settings', async () => {
@@ -117,9 +133,7 @@ test('a typed value creates its metric', async () => {
   const {admin} = await openAdminScreen('Metrics');
 
   await pressButton('Add a value');
-  await pressButton('Metric:');
-  await fillField('Search, or name a new metric', 'sales');
-  await pressControl('radio', 'sales');
+  await pickNewMetric('sales');
   await fillField('Value', '-12,5');
   await pressButton('Save value');
 

@@ -100,13 +100,22 @@ describe('the first steps', () => {
     expect(await screen.findByText('1 of 5 steps done')).toBeVisible();
   });
 
-  test('hold back a step that needs a workspace', async () => {
+  test('lead to a dashboard form without an empty workspace picker', async () => {
+    await renderNewOrganisation();
+
+    await pressButton('Build a dashboard');
+    await screen.findByRole('button', {name: 'Create dashboard'});
+
+    expect(screen.queryByRole('button', {name: /^Limit to a workspace/})).toBeNull();
+  });
+
+  test('disable a step that needs a workspace', async () => {
     await renderNewOrganisation();
 
     expect(await screen.findByRole('button', {name: /^Start a channel/})).toBeDisabled();
   });
 
-  test('are ticked off while Home is open', async () => {
+  test('are marked as done while Home is open', async () => {
     const {user} = await renderNewOrganisation();
     const workspace = await user.post('/workspaces', {name: 'Studio', memberIds: []});
     await screen.findByText('1 of 5 steps done');

@@ -23,11 +23,13 @@ export default function AdminDashboardsScreen({navigation}: RootScreenProps<'Adm
           selectedId ? (
             <AdminDashboardDetail key={selectedId} dashboardId={selectedId} onDeleted={clearSelection} />
           ) : (
-            <EmptyState
-              icon="chart-box-outline"
-              title="Choose a dashboard"
-              message="Its audience and widgets appear here."
-            />
+            Boolean(dashboardsQuery.data?.length) && (
+              <EmptyState
+                icon="chart-box-outline"
+                title="Choose a dashboard"
+                message="Its audience and widgets appear here."
+              />
+            )
           )
         }>
         <QueryList

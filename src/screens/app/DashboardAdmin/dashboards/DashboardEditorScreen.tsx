@@ -58,22 +58,24 @@ export default function DashboardEditorScreen({navigation, route}: RootScreenPro
             />
           )}
         />
-        <Controller
-          control={control}
-          name="workspaceId"
-          render={({field}) => (
-            <OptionField
-              label="Limit to a workspace"
-              hint="Administrators outside it do not see the dashboard either."
-              placeholder="No limit"
-              icon="account-group-outline"
-              options={workspaceOptions}
-              value={field.value}
-              onChange={field.onChange}
-              onClear={() => field.onChange(null)}
-            />
-          )}
-        />
+        {workspaceOptions.length > 0 && (
+          <Controller
+            control={control}
+            name="workspaceId"
+            render={({field}) => (
+              <OptionField
+                label="Limit to a workspace"
+                hint="Administrators outside it do not see the dashboard either."
+                placeholder="No limit"
+                icon="account-group-outline"
+                options={workspaceOptions}
+                value={field.value}
+                onChange={field.onChange}
+                onClear={() => field.onChange(null)}
+              />
+            )}
+          />
+        )}
         <ErrorNotice error={saveDashboard.error} />
         <Button
           label={dashboardId ? 'Save changes' : 'Create dashboard'}

@@ -6,6 +6,7 @@ import RangeControl from '../../../../components/dashboards/RangeControl';
 import FieldFrame from '../../../../components/forms/FieldFrame';
 import {useWidgetPreview} from '../../../../hooks/queries/managedDashboards';
 import {DEFAULT_RANGE} from '../../../../services/dashboards/dashboardQueries';
+import {isWritableKey} from '../builtInMetrics';
 import {toWidgetSettings, type WidgetForm} from './widgetForm';
 
 interface WidgetPreviewProps {
@@ -17,8 +18,13 @@ export default function WidgetPreview({control}: WidgetPreviewProps): ReactEleme
   const widget = useWatch({control, compute: toWidgetSettings});
   const {metricKey, type, aggregation} = widget;
   const previewQuery = useWidgetPreview({metricKey, type, aggregation, range});
+  const needsValues = previewQuery.data?.newestPointAt === null && isWritableKey(metricKey);
   return (
-    <FieldFrame label="Preview">
+    <FieldFrame
+      label="Preview"
+      hint={
+        needsValues ? 'Enter or import its values under Metrics in Admin, or send them with an API key.' : undefined
+      }>
       <View className="gap-3">
         <WidgetCard widget={widget} query={previewQuery} />
         <RangeControl value={range} onChange={setRange} />
