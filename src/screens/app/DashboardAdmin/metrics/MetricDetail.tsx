@@ -57,6 +57,7 @@ export default function MetricDetail({metric, onDeleted}: MetricDetailProps): Re
           <RowGroup>
             <ListRow
               title={formatMetricName(metric.key)}
+              isTitleUnabridged
               caption={
                 metric.isBuiltIn ? 'Portico keeps this up to date' : "Times are in your organisation's time zone"
               }

@@ -69,7 +69,7 @@ export default function NewMetricPointScreen({navigation, route}: RootScreenProp
           rule={validateTypedNumber}
           label="Value"
           isRequired
-          icon="numeric"
+          icon="calculator-variant-outline"
           keyboardType={SIGNED_NUMBER_KEYBOARD}
           hint="It replaces a value with the same date, time and label."
         />
