@@ -14,7 +14,12 @@ import {
   testWithLibreOffice,
 } from '../../../../test/previews/conversions.ts';
 import {createImage, createSvg, getHalfColours} from '../../../../test/previews/imageFixtures.ts';
-import {createFlatDocument, exportFlatText} from '../../../../test/previews/officeFixtures.ts';
+import {
+  addExportMacro,
+  createFlatDocument,
+  exportFlatText,
+  renderWithoutIsolation,
+} from '../../../../test/previews/officeFixtures.ts';
 
 const png = await createImage('png');
 // How a PDF declares that image.
@@ -56,11 +61,16 @@ function createLinkedSectionDocument(url) {
   );
 }
 
-function createFormulaDocument(formula) {
+function createSingleCellDocument(cellAttributes) {
   return createFlatDocument(
     'spreadsheet',
-    `<table:table><table:table-row><table:table-cell table:formula="of:=${formula}"/></table:table-row></table:table>`,
+    `<table:table table:name="Sheet1"><table:table-row><table:table-cell ${cellAttributes}/>
+      </table:table-row></table:table>`,
   );
+}
+
+function createFormulaDocument(formula) {
+  return createSingleCellDocument(`table:formula="of:=${formula}"`);
 }
 
 testWithLibreOffice.each(['odt', 'docx', 'doc'])('a .%s file cannot embed a local image', async extension => {
@@ -72,11 +82,21 @@ testWithLibreOffice.each(['odt', 'docx', 'doc'])('a .%s file cannot embed a loca
   expect(EMBEDDED_IMAGE_PATTERN.test(preview.toString('latin1'))).toBe(false);
 });
 
-testWithLibreOffice.each([
-  ['a linked section', 'invoice.fodt', createLinkedSectionDocument],
-  ['an external cell reference', 'budget.fods', url => createFormulaDocument(`['${url}'#$secret.A1]`)],
-])('%s cannot read a local file', async (_title, filename, createContent) => {
-  const {preview} = await convertUpload(filename, createContent(await createLocalFile('secret.csv', 'Payroll')));
+testWithLibreOffice('a linked section cannot read a local file', async () => {
+  const content = createLinkedSectionDocument(await createLocalFile('secret.txt', 'Payroll'));
+  expect(await readFirstPageText(await renderWithoutIsolation('invoice.fodt', content))).toBe('Payroll');
+
+  const {preview} = await convertUpload('invoice.fodt', content);
+
+  expect(await readFirstPageText(preview)).toBe('Stored text');
+});
+
+testWithLibreOffice('an external cell reference cannot read a local file', async () => {
+  const secret = createSingleCellDocument('office:value-type="string" office:string-value="Payroll"');
+  const content = createFormulaDocument(`['${await createLocalFile('secret.fods', secret)}'#$Sheet1.A1]`);
+  expect(await readFirstPageText(await renderWithoutIsolation('budget.fods', content))).toContain('Payroll');
+
+  const {preview} = await convertUpload('budget.fods', content);
 
   expect(await readFirstPageText(preview)).not.toContain('Payroll');
 });
@@ -84,7 +104,6 @@ testWithLibreOffice.each([
 testWithLibreOffice.each([
   ['a linked image in a .fodt file', 'invoice.fodt', createLinkedImageDocument],
   ['a linked image in a .doc file', 'invoice.doc', url => exportFlatText(createLinkedImageDocument(url), 'doc')],
-  ['a WEBSERVICE formula', 'budget.fods', url => createFormulaDocument(`COM.MICROSOFT.WEBSERVICE(&quot;${url}&quot;)`)],
 ])('%s causes no request', async (_title, filename, createContent) => {
   const {url, onConnection} = await startListener();
   const content = await createContent(url);
@@ -96,23 +115,28 @@ testWithLibreOffice.each([
   expect(onConnection).not.toHaveBeenCalled();
 });
 
-testWithLibreOffice('a macro that is bound to the load event does not run', async () => {
-  const markerPath = path.join(await createTestDirectory(), 'marker');
-  const scripts = `<office:script script:language="ooo:Basic"><ooo:libraries>
-      <ooo:library-embedded ooo:name="Standard"><ooo:module ooo:name="Startup">
-        <ooo:source-code>Sub Main\nMkDir "${markerPath}"\nEnd Sub</ooo:source-code>
-      </ooo:module></ooo:library-embedded></ooo:libraries></office:script>
-    <office:event-listeners><script:event-listener script:language="ooo:script" script:event-name="dom:load"
-      xlink:href="vnd.sun.star.script:Standard.Startup.Main?language=Basic&amp;location=document"/>
-    </office:event-listeners>`;
+testWithLibreOffice('a WEBSERVICE formula causes no request', async () => {
+  const {url, onConnection} = await startListener();
+  const content = createFormulaDocument(`COM.MICROSOFT.WEBSERVICE(&quot;${url}&quot;)`);
+  await renderWithoutIsolation('budget.fods', content);
+  expect(onConnection).toHaveBeenCalled();
+  onConnection.mockClear();
 
-  const {document} = await convertUpload(
-    'invoice.fodt',
-    createFlatDocument('text', '<text:p>Invoice</text:p>', scripts),
-  );
+  const {document} = await convertUpload('budget.fods', content);
 
   expect(document.previewStatus).toBe('ready');
-  expect(existsSync(markerPath)).toBe(false);
+  expect(onConnection).not.toHaveBeenCalled();
+});
+
+testWithLibreOffice('a macro that is bound to the load event does not run', async () => {
+  const exportPath = path.join(await createTestDirectory(), 'export.pdf');
+  const content = createFlatDocument('text', '<text:p>Invoice</text:p>');
+  expect(await readFirstPageText(await renderWithoutIsolation('invoice.fodt', content))).toBe('Invoice');
+
+  const {document} = await convertUpload('invoice.fodt', addExportMacro(content, exportPath));
+
+  expect(document.previewStatus).toBe('ready');
+  expect(existsSync(exportPath)).toBe(false);
 });
 
 test('an SVG cannot embed a local image', async () => {

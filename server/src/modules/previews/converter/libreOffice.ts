@@ -9,7 +9,7 @@ import {promisify} from 'node:util';
 import type {OfficeFormat} from '../formats.ts';
 import {MAX_EXTRACTED_TEXT_SIZE_BYTES} from '../limits.ts';
 import {extractFlatDocumentText} from './flatDocumentText.ts';
-import {writeLibreOfficeSettings} from './libreOfficeSettings.ts';
+import {createRestrictiveSettings, writeLibreOfficeSettings} from './libreOfficeSettings.ts';
 import type {ConverterRequest} from './protocol.ts';
 
 const EXECUTABLE_NAME = 'soffice';
@@ -38,7 +38,7 @@ async function exportDocument(
   const exportDirectory = path.join(workDirectory, 'export');
   await rename(inputPath, documentPath);
   await mkdir(exportDirectory);
-  await writeLibreOfficeSettings(profileDirectory, await startRefusingProxy());
+  await writeLibreOfficeSettings(profileDirectory, createRestrictiveSettings(await startRefusingProxy()));
 
   const startupArguments = [`-env:UserInstallation=${pathToFileURL(profileDirectory)}`, '--headless', '--norestore'];
   const exportArguments = [`--infilter=${importFilter}`, '--convert-to', target, '--outdir', exportDirectory];

@@ -9,7 +9,8 @@ const CALC_NEVER_UPDATE_LINKS = 1;
 
 type Settings = Record<string, Record<string, string | number | boolean>>;
 
-function createSettings(proxyPort: number): Settings {
+/** By default LibreOffice embeds the local images and fetches the URLs that a document links to. */
+export function createRestrictiveSettings(proxyPort: number): Settings {
   return {
     'Office.Common/Security/Scripting': {
       DisableMacrosExecution: true,
@@ -47,9 +48,8 @@ ${items.join('\n')}
 </oor:items>`;
 }
 
-/** By default LibreOffice embeds the local files and fetches the URLs that a document links to. */
-export async function writeLibreOfficeSettings(profileDirectory: string, proxyPort: number): Promise<void> {
+export async function writeLibreOfficeSettings(profileDirectory: string, settings: Settings): Promise<void> {
   const userDirectory = path.join(profileDirectory, 'user');
   await mkdir(userDirectory, {recursive: true});
-  await writeFile(path.join(userDirectory, 'registrymodifications.xcu'), serialiseSettings(createSettings(proxyPort)));
+  await writeFile(path.join(userDirectory, 'registrymodifications.xcu'), serialiseSettings(settings));
 }
