@@ -69,7 +69,7 @@ async function isPdfComplete(pdfPath) {
 
 /**
  * The positive control of the isolation tests: opens `flatDocument` with macros and links allowed, and resolves with
- * the PDF that a macro exports on load. `--convert-to` would allow neither, whatever the settings.
+ * the PDF that a macro exports on load. `--convert-to` runs no macro or external formula, whatever the settings.
  */
 export async function renderWithoutIsolation(filename, flatDocument) {
   const directory = await createTestDirectory();
