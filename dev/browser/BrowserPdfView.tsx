@@ -1,4 +1,4 @@
-import {getDocument, GlobalWorkerOptions, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {getDocument, GlobalWorkerOptions, PDFWorker, type PDFDocumentProxy} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -8,6 +8,8 @@ import {browserFiles} from './contents';
 const CANVAS_WIDTH = 1000;
 
 GlobalWorkerOptions.workerSrc = workerUrl;
+// Started once, at launch: in the browser's offline mode a new worker could not fetch its script.
+const worker = new PDFWorker();
 
 async function renderPage(pdf: PDFDocumentProxy, pageNumber: number): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(pageNumber);
@@ -42,7 +44,7 @@ export default function BrowserPdfView({
   useEffect(() => {
     let isCancelled = false;
     async function renderPages(): Promise<void> {
-      const pdf = await getDocument({data: await browserFiles.get(path), password}).promise;
+      const pdf = await getDocument({data: await browserFiles.get(path), password, worker}).promise;
       reportLoad(pdf.numPages);
       containerRef.current?.replaceChildren();
       for (let pageNumber = 1; pageNumber <= (isThumbnail ? 1 : pdf.numPages) && !isCancelled; pageNumber += 1) {
