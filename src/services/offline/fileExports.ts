@@ -70,7 +70,7 @@ export function createFileExports({nativeServices, localFiles, transfers}: CoreS
     shareDownload,
     saveFile: version => exportDownload(toOriginalDownload(version), file => filePicker.saveFile(file)),
     async sendCopy(version) {
-      await shareDocument(version.documentId, {isCopy: true});
+      await shareDocument(version.documentId, {isCopy: true, versionNumber: version.number});
       await shareDownload(toOriginalDownload(version));
     },
   };

@@ -163,6 +163,20 @@ test('a sent copy exists until the user returns from the receiving app', async (
   await waitFor(() => expect(device.files.has(path)).toBe(false));
 });
 
+test('a sent copy of an earlier version is audited with its number', async () => {
+  const {admin, manager, workspace} = await createTeamDocument();
+  await uploadTestDocument(manager, workspace);
+  const device = await openDocumentDetail(manager);
+  const shareFile = jest.spyOn(device.nativeServices.shareSheet, 'shareFile');
+  await pressButton('v1');
+  await pressButton('File actions');
+
+  await pressButton('Send a copy');
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  expect((await admin.get('/admin/audit-entries?action=share')).items).toMatchObject([{details: {versionNumber: 1}}]);
+});
+
 test('an image in a thread is downloaded once', async () => {
   const {manager, member, channel} = await createChatTeam();
   const attachment = await manager.upload('/documents', {filename: 'Pallet.svg', content: SVG_IMAGE});
