@@ -41,7 +41,7 @@ function LoadedImage({version}: {version: VersionFile}): ReactElement {
   return (
     <>
       <Image source={{uri}} alt={version.name} resizeMode="cover" resizeMethod="resize" style={{flex: 1}} />
-      <PreviewWatermark size="small" />
+      <PreviewWatermark size="small" isOverImage />
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
+import {useTheme} from '../../hooks/useTheme';
+import {mergeClasses} from '../../utils/mergeClasses';
 import Text from '../primitives/Text';
 
 const SIZE_STYLES = {
@@ -11,11 +13,15 @@ const SIZE_STYLES = {
 
 interface PreviewWatermarkProps {
   size: keyof typeof SIZE_STYLES;
+  /** Adds a light edge, because grey alone is invisible on a photo. */
+  isOverImage?: boolean;
 }
 
-export default function PreviewWatermark({size}: PreviewWatermarkProps): ReactElement {
+export default function PreviewWatermark({size, isOverImage}: PreviewWatermarkProps): ReactElement {
   const {email} = useCurrentUser();
+  const {colors} = useTheme();
   const {variant, repeatCount} = SIZE_STYLES[size];
+  const edgeStyle = {textShadowColor: colors['on-brand'], textShadowOffset: {width: 1, height: 1}, textShadowRadius: 1};
   return (
     <View
       aria-hidden
@@ -27,8 +33,10 @@ export default function PreviewWatermark({size}: PreviewWatermarkProps): ReactEl
           key={index}
           variant={variant}
           allowFontScaling={false}
-          className="text-center text-control-outline opacity-30"
-          style={{transform: [{rotate: '-30deg'}]}}>
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          className={mergeClasses('text-center text-control-outline', isOverImage ? 'opacity-50' : 'opacity-30')}
+          style={{transform: [{rotate: '-30deg'}], ...(isOverImage && edgeStyle)}}>
           {email}
         </Text>
       ))}

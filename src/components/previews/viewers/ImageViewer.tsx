@@ -22,7 +22,7 @@ export default function ImageViewer({path, version, onExpand, onUnreadable}: Vie
     />
   );
   return (
-    <ViewerFrame className="bg-backdrop" onExpand={onExpand}>
+    <ViewerFrame isImage className="bg-backdrop" onExpand={onExpand}>
       {onExpand ? image : <ZoomView contentSize={imageSize}>{image}</ZoomView>}
     </ViewerFrame>
   );

@@ -10,12 +10,19 @@ import type {ViewerProps} from './viewerProps';
 interface ViewerFrameProps extends Pick<ViewerProps, 'onExpand'> {
   /** Shown in the corner. `label` is what a screen reader says in place of `text`. */
   indicator?: {text: string; label?: string};
+  isImage?: boolean;
   className: string;
   children: ReactNode;
 }
 
 /** Lays the watermark and the indicator over a viewer's content. */
-export default function ViewerFrame({indicator, className, onExpand, children}: ViewerFrameProps): ReactElement {
+export default function ViewerFrame({
+  indicator,
+  isImage,
+  className,
+  onExpand,
+  children,
+}: ViewerFrameProps): ReactElement {
   const bottomInset = useBottomInset();
   const isThumbnail = Boolean(onExpand);
   return (
@@ -23,7 +30,7 @@ export default function ViewerFrame({indicator, className, onExpand, children}: 
       <View aria-hidden={isThumbnail} className="absolute inset-0">
         {children}
       </View>
-      <PreviewWatermark size={isThumbnail ? 'medium' : 'large'} />
+      <PreviewWatermark size={isThumbnail ? 'medium' : 'large'} isOverImage={isImage} />
       {(indicator || isThumbnail) && (
         <View
           className="absolute right-2 min-h-6 flex-row items-center gap-1 rounded-full bg-tooltip px-2.5 py-1"
