@@ -38,7 +38,7 @@ test('the same name becomes the current version 2, above version 1', async ({ope
 
   await pressButton(page, 'Add a document or folder');
   await pickFile(page, 'File', {name: DOCUMENT_NAME, content: await createContent()});
-  await pressButton(page, 'Upload new version');
+  await pressButton(page, 'Upload version 2');
 
   await expect(page.getByRole('button', {name: DOCUMENT_ROW_NAME})).toContainText('Version 2');
   await pressButton(page, DOCUMENT_ROW_NAME);

@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import Notice from '../primitives/Notice';
 import ConfirmActionSheet from '../sheets/ConfirmActionSheet';
 import {useAppServices} from '../../hooks/useAppServices';
+import {useCloseSheet} from '../../hooks/useCloseSheet';
 import {MESSAGE_KIND} from '../../services/chat/outboxKinds';
 import {collectDependentIds, findRootId} from '../../services/outbox/entries';
 import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
@@ -19,6 +20,7 @@ export default function DiscardChangeSheet({
   onDiscarded,
 }: DiscardChangeSheetProps): ReactElement {
   const {outbox} = useAppServices();
+  const closeSheet = useCloseSheet();
   const entries = useOutboxStore(state => state.entries);
   // A message's queued attachment has no use without it.
   const discardedId = MESSAGE_KIND.matchesEntry(entry) ? findRootId(entries, entry.clientId) : entry.clientId;
@@ -26,6 +28,14 @@ export default function DiscardChangeSheet({
   const otherTitles = entries
     .filter(({clientId}) => clientId !== entry.clientId && discardedIds.has(clientId))
     .map(({title}) => title);
+
+  // An entry that is delivered while the sheet is open can no longer be discarded.
+  const isQueued = entries.some(({clientId}) => clientId === entry.clientId);
+  useEffect(() => {
+    if (!isQueued) {
+      closeSheet();
+    }
+  }, [isQueued, closeSheet]);
 
   return (
     <ConfirmActionSheet

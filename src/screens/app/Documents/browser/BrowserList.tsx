@@ -23,6 +23,7 @@ interface BrowserListProps {
   renderDocument: (document: Document) => ReactElement;
   header?: ReactElement;
   emptyState: ReactElement;
+  scrollResetKey?: string;
 }
 
 export default function BrowserList({

@@ -49,6 +49,8 @@ export default function FolderContents({
   return (
     <BrowserList
       header={isRoot ? <DocumentShortcuts /> : undefined}
+      // A new upload's progress shows at the top of the list.
+      scrollResetKey={uploads.filter(({entry}) => entry.status === 'pending').at(-1)?.id}
       leadingEntries={[
         ...toListEntries('uploads', uploads, ({entry}) => <UploadRow entry={entry} />),
         ...toListEntries('folders', subfolders, folder => (

@@ -27,6 +27,7 @@ export default function NewVersionSheet({document}: NewVersionSheetProps): React
         return;
       }
       if (folderId && workspaceId && hasExtension(file.name, extension)) {
+        nativeServices.toast.showMessage('Preparing the upload…');
         await uploads.enqueueUpload(file, {name, folderId, workspaceId, baseVersion: currentVersion});
       } else {
         nativeServices.toast.showMessage(`A new version of this document must be a ${extension} file.`);

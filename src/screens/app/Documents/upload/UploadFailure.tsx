@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
-import {ERROR_MESSAGES, type ErrorMessages} from '../../../../api/errorMessages';
-import Button, {type ButtonProps} from '../../../../components/primitives/Button';
-import Text from '../../../../components/primitives/Text';
+import {ERROR_MESSAGES} from '../../../../api/errorMessages';
+import type {ButtonProps} from '../../../../components/primitives/Button';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import type {UploadPayload} from '../../../../services/documents/uploads';
 import type {OutboxEntry} from '../../../../stores/useOutboxStore';
 import {openSheet} from '../../../../stores/useSheetStore';
+import SendFailure from '../SendFailure';
 import {NAME_TAKEN_MESSAGE} from './uploadLabels';
 import {useUploadEditor} from './useUploadEditor';
 import VersionConflictSheet from './VersionConflictSheet';
 
-const FAILURE_MESSAGES: ErrorMessages = {
+const FAILURE_MESSAGES: typeof ERROR_MESSAGES = {
   ...ERROR_MESSAGES,
   version_conflict: 'A document with this name was added or changed before yours arrived.',
   not_found: 'Its folder is no longer available.',
@@ -43,13 +43,7 @@ export default function UploadFailure({entry}: UploadFailureProps): ReactElement
     }
   }
 
-  const resolution = getResolution();
   return (
-    <>
-      <Text role="alert" variant="caption" className="text-danger">
-        {isNameTaken ? NAME_TAKEN_MESSAGE : FAILURE_MESSAGES[errorCode]}
-      </Text>
-      {resolution && <Button {...resolution} variant="link" className="-mb-2 -ml-4 self-start" />}
-    </>
+    <SendFailure message={isNameTaken ? NAME_TAKEN_MESSAGE : FAILURE_MESSAGES[errorCode]} action={getResolution()} />
   );
 }

@@ -67,7 +67,7 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
       errorMessages={{internal_error: 'The file could not be prepared. Check the free space on your device.'}}
       footer={
         <SheetButtons
-          label={existingDocument && !isNameTaken ? 'Upload new version' : 'Upload'}
+          label={existingDocument && !isNameTaken ? `Upload version ${existingDocument.currentVersion + 1}` : 'Upload'}
           isDisabled={nameError !== undefined}
           isLoading={submission.isPending || submission.isSuccess}
           onPress={submitUpload}

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {createReportPdf, createTestTeam} from '../../../../../test/backend';
 import {
   createTeamDocument,
@@ -45,7 +46,7 @@ test('the same name becomes version 2, above version 1', async () => {
   await pickFile(device, 'PLAN.txt');
   await screen.findByText(/This will become version 2 of Plan\.txt/);
 
-  await pressButton('Upload new version');
+  await pressButton('Upload version 2');
 
   await screen.findByText(/^Version 2/);
   await pressButton('Plan.txt');
@@ -159,6 +160,24 @@ test("a queued upload is delivered after a restart has removed the picker's file
   await device.setAirplaneMode(false);
 
   expect(await screen.findByText(/^Version 1 · 8 B/)).toBeVisible();
+});
+
+test('the discard confirmation closes when the upload is delivered', async () => {
+  const device = await queueUploadOffline((await createTestTeam()).manager);
+  await pressButton('Cancel upload of Plan.txt');
+  await screen.findByText('Discard this upload?');
+
+  await device.setAirplaneMode(false);
+
+  await waitFor(() => expect(screen.queryByText('Discard this upload?')).not.toBeOnTheScreen());
+});
+
+test('the list scrolls to a queued upload', async () => {
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await queueUploadOffline((await createTestTeam()).manager);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({y: 0}));
 });
 
 describe('an upload in progress', () => {
