@@ -59,7 +59,7 @@ export function useFolderDocuments(folderId: string, sort: DocumentSort): Derive
   return {...documentsQuery, data: cachedDocuments && sortDocuments(cachedDocuments, sort)};
 }
 
-/** Offline, searches the documents in cached lists. */
+/** Offline, searches the documents in cached lists. They are incomplete, so without a match `data` stays undefined. */
 export function useDocumentSearch(workspaceId: string, query: string): DerivedList<Document> {
   const queryClient = useQueryClient();
   const searchQuery = useInfiniteQuery({
@@ -76,7 +76,7 @@ export function useDocumentSearch(workspaceId: string, query: string): DerivedLi
     document =>
       document.workspaceId === workspaceId && normalizeForSearch(document.name).includes(normalizeForSearch(query)),
   );
-  return {...searchQuery, data: matches};
+  return matches.length > 0 ? {...searchQuery, data: matches} : searchQuery;
 }
 
 export function useSharedDocuments(): PagedQuery<Document> {

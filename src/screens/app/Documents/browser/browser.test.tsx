@@ -135,6 +135,15 @@ test('offline, a search covers the cached documents', async () => {
   await waitFor(() => expect(screen.getByRole('button', {name: /^Plan\.txt/})).toHaveTextContent(/All files/));
 });
 
+test('offline, a search without a cached match does not say that none exists', async () => {
+  const {device} = await openTree();
+  await device.setAirplaneMode(true);
+
+  await fillField('Search documents', 'audit');
+
+  expect(await screen.findByText('Not available offline')).toBeVisible();
+});
+
 test('a document leaves the open list when its access is withdrawn', async () => {
   const {manager, member, document} = await createTeamDocument();
   await openDocumentsTab(member);

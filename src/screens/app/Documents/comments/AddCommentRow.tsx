@@ -15,7 +15,7 @@ export default function AddCommentRow({documentId, onPress}: AddCommentRowProps)
   return (
     <RowGroup>
       <ListRow title="Add a comment" leading={<IconDisc icon="comment-plus-outline" />} onPress={onPress}>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {draftText ? `Draft: ${draftText}` : 'Type @ to tag a colleague'}
         </Text>
       </ListRow>

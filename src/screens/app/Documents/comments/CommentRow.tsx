@@ -2,17 +2,19 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ERROR_MESSAGES} from '../../../../api/errorMessages';
 import MentionText from '../../../../components/mentions/MentionText';
+import {useLinkActions} from '../../../../components/mentions/useLinkActions';
 import Avatar from '../../../../components/primitives/Avatar';
-import Button from '../../../../components/primitives/Button';
 import IconButton from '../../../../components/primitives/IconButton';
 import Text from '../../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
+import ActionMenuSheet from '../../../../components/sheets/ActionMenuSheet';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useDeleteComment, type ListedComment} from '../../../../hooks/queries/documentComments';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {openSheet} from '../../../../stores/useSheetStore';
 import {formatDayAndTime} from '../../../../utils/dates';
+import SendFailure from '../SendFailure';
 
 const STATUS_LABELS = {pending: 'Pending', failed: 'Not sent'};
 
@@ -25,6 +27,7 @@ export default function CommentRow({comment}: CommentRowProps): ReactElement {
   const {outbox} = useAppServices();
   const deleteComment = useDeleteComment(comment.documentId);
   const canDelete = useCurrentUser().id === comment.authorId && body !== '';
+  const linkActions = useLinkActions(body);
 
   function confirmDeletion(): void {
     openSheet(
@@ -50,7 +53,7 @@ export default function CommentRow({comment}: CommentRowProps): ReactElement {
         <Avatar name={authorName} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
-            <Text variant="rowTitle" className="max-w-full">
+            <Text variant="rowTitle" numberOfLines={2} className="max-w-full">
               {authorName}
             </Text>
             <Text variant="caption">
@@ -63,16 +66,23 @@ export default function CommentRow({comment}: CommentRowProps): ReactElement {
             <MentionText text={body} mentionedUsers={comment.mentionedUsers} />
           )}
           {outboxEntry?.errorCode && (
-            <View className="flex-row items-center">
-              <Text variant="caption" className="flex-1 text-danger">
-                {ERROR_MESSAGES[outboxEntry.errorCode]}
-              </Text>
-              <Button variant="link" label="Retry" onPress={() => outbox.retryEntry(clientId)} />
-            </View>
+            <SendFailure
+              message={ERROR_MESSAGES[outboxEntry.errorCode]}
+              action={{label: 'Retry', onPress: () => outbox.retryEntry(clientId)}}
+            />
           )}
         </View>
       </View>
-      {canDelete && <IconButton icon="trash-can-outline" label="Delete your comment" onPress={confirmDeletion} />}
+      <View>
+        {canDelete && <IconButton icon="trash-can-outline" label="Delete your comment" onPress={confirmDeletion} />}
+        {linkActions.length > 0 && (
+          <IconButton
+            icon="link-variant"
+            label="Links in this comment"
+            onPress={() => openSheet(<ActionMenuSheet actions={linkActions} />)}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -10,8 +10,10 @@ import SkeletonFrame from '../../../../components/skeleton/SkeletonFrame';
 import QueryList from '../../../../components/states/QueryList';
 import QueryView from '../../../../components/states/QueryView';
 import {useDocument} from '../../../../hooks/queries/documents';
+import {useIsOnline} from '../../../../hooks/useIsOnline';
 import {openSheet} from '../../../../stores/useSheetStore';
 import type {DocumentSection} from '../../../../types/navigation/documents';
+import {splitDocumentName} from '../../../../utils/documentNames';
 import DocumentActionBar from '../actions/DocumentActionBar';
 import DocumentMenuButton from '../actions/DocumentMenuButton';
 import AddCommentRow from '../comments/AddCommentRow';
@@ -20,7 +22,7 @@ import VersionUploads from '../upload/VersionUploads';
 import {useSectionEntries} from './useSectionEntries';
 
 // At a font scale of 1. A phone's header truncates a longer name, so the page repeats it in full.
-const MAX_HEADER_NAME_LENGTH = 26;
+const MAX_HEADER_NAME_LENGTH = 22;
 
 const SECTIONS = [
   {value: 'versions', label: 'Versions'},
@@ -52,8 +54,11 @@ function DocumentContent({
   onDeleted,
 }: DetailOptions & {document: Document}): ReactElement {
   const [section, setSection] = useState(initialSection);
+  const entriesQuery = useSectionEntries(document, section);
+  // Under an offline copy, the list's own "Not available offline" would seem to mean the document.
+  const isSectionUnavailable = !useIsOnline() && entriesQuery.data === undefined;
   const {fontScale} = useWindowDimensions();
-  const isHeaderTruncated = document.name.length * fontScale > MAX_HEADER_NAME_LENGTH;
+  const isHeaderTruncated = splitDocumentName(document.name).baseName.length * fontScale > MAX_HEADER_NAME_LENGTH;
 
   function startComment(): void {
     setSection('comments');
@@ -63,12 +68,14 @@ function DocumentContent({
   // One list serves all sections, so that switching between them does not load the preview again.
   return (
     <QueryList
-      query={useSectionEntries(document, section)}
+      query={isSectionUnavailable ? {...entriesQuery, data: []} : entriesQuery}
       getGroup={entry => entry.group}
       renderItem={entry => entry.renderRow()}
       skeleton={<RowsSkeleton rowCount={3} />}
       emptyState={
-        section === 'comments' ? <Text className="p-4 text-center text-foreground-muted">No comments yet.</Text> : null
+        <Text className="p-4 text-center text-foreground-muted">
+          {isSectionUnavailable ? `The ${section} will load when you reconnect.` : `No ${section} yet.`}
+        </Text>
       }
       header={
         <>

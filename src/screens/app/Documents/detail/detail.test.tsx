@@ -22,6 +22,15 @@ test('offline, the actions that need the server are disabled', async () => {
   expect(screen.getAllByRole('button', {name: RESTRICTED_ACTION, disabled: true})).toHaveLength(3);
 });
 
+test('offline, a section that is not cached says when it will load', async () => {
+  const device = await openDocumentDetail((await createTeamDocument()).member);
+  await device.setAirplaneMode(true);
+
+  await pressTab('Activity');
+
+  expect(await screen.findByText('The activity will load when you reconnect.')).toBeVisible();
+});
+
 test('with large text, the page repeats a name that the header truncates', async () => {
   const {member, document} = await createTeamDocument({filename: 'Operations report.txt'});
 
@@ -61,6 +70,12 @@ test('the activity trail says who did what', async () => {
 });
 
 describe('a comment', () => {
+  async function postComment(text) {
+    await pressButton('Comment');
+    await fillField('Your comment', text);
+    await pressButton('Post comment');
+  }
+
   test('tags a colleague who is picked from the suggestions', async () => {
     const {manager, member, document} = await createTeamDocument();
     await openDocumentDetail(member);
@@ -80,9 +95,7 @@ describe('a comment', () => {
     const {member, document} = await createTeamDocument();
     const device = await openDocumentDetail(member);
     await device.setAirplaneMode(true);
-    await pressButton('Comment');
-    await fillField('Your comment', 'Agreed');
-    await pressButton('Post comment');
+    await postComment('Agreed');
     await screen.findByText('Pending');
 
     await device.setAirplaneMode(false);
@@ -90,6 +103,15 @@ describe('a comment', () => {
     await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
     expect(await screen.findByText('Agreed')).toBeVisible();
     expect((await member.get(`/documents/${document.id}/comments`)).items).toHaveLength(1);
+  });
+
+  test('lists its links in a sheet', async () => {
+    await openDocumentDetail((await createTeamDocument()).member);
+    await postComment('See https://portico.invalid/rates');
+
+    await pressButton('Links in this comment');
+
+    expect(await screen.findByRole('button', {name: /^Open link/})).toHaveTextContent(/portico\.invalid\/rates/);
   });
 
   test('is kept as a draft when its sheet is closed', async () => {
