@@ -64,6 +64,7 @@ export default function DeletedDocumentsScreen(): ReactElement {
         renderItem={document => (
           <ListRow
             title={document.name}
+            isTitleUnabridged
             caption={joinCaption(
               document.workspaceName,
               document.deletedByName && `Deleted by ${document.deletedByName}`,

@@ -10,6 +10,7 @@ import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
 import {useAppointDocumentManager, useUnmanagedDocuments} from '../../../hooks/queries/documentAdministration';
 import {openSheet} from '../../../stores/useSheetStore';
+import {joinCaption} from '../../../utils/text';
 
 export default function UnmanagedDocumentsScreen(): ReactElement {
   const documentsQuery = useUnmanagedDocuments();
@@ -39,7 +40,7 @@ export default function UnmanagedDocumentsScreen(): ReactElement {
   }
 
   return (
-    <ScreenLayout title="Documents without a manager" isNarrow>
+    <ScreenLayout title="Documents" subtitle="Without a manager" isNarrow>
       <QueryList
         query={documentsQuery}
         header={
@@ -58,7 +59,8 @@ export default function UnmanagedDocumentsScreen(): ReactElement {
         renderItem={document => (
           <ListRow
             title={document.name}
-            caption={`${document.workspaceName} · Uploaded by ${document.ownerName}`}
+            isTitleUnabridged
+            caption={joinCaption(document.workspaceName, `Uploaded by ${document.ownerName}`)}
             leading={<FileTypeDisc name={document.name} />}
             hasChevron
             needsConnection

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {Workspace} from '../../../../api/generated';
+import ScrollContent from '../../../../components/layout/ScrollContent';
 import RowsSkeleton from '../../../../components/skeleton/RowsSkeleton';
 import {getVisibleData} from '../../../../components/states/queryData';
 import QueryFallback from '../../../../components/states/QueryFallback';
@@ -22,10 +22,10 @@ export default function WorkspaceDocuments({workspace}: WorkspaceDocumentsProps)
         tree ? (
           <FolderBrowser workspace={workspace} tree={tree} renderDocument={renderDocument} />
         ) : (
-          <View className="flex-1 gap-3 p-3">
+          <ScrollContent>
+            <DocumentShortcuts />
             <QueryFallback query={treeQuery} skeleton={<RowsSkeleton />} />
-            {!treeQuery.isFetching && <DocumentShortcuts />}
-          </View>
+          </ScrollContent>
         )
       }
     </DocumentSplitView>

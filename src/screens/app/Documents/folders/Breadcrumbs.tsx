@@ -12,12 +12,14 @@ interface BreadcrumbsProps {
 /** Fills a row. A long path scrolls, and starts at its end. */
 export default function Breadcrumbs({path, onOpenFolder}: BreadcrumbsProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({animated: false});
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({animated: false})}
+      onContentSizeChange={scrollToEnd}
+      onLayout={scrollToEnd}
       className="flex-1"
       contentContainerStyle={{minHeight: 48, alignItems: 'center', gap: 4}}>
       {path.slice(0, -1).map(({id, name}) => (
@@ -33,7 +35,7 @@ export default function Breadcrumbs({path, onOpenFolder}: BreadcrumbsProps): Rea
           <Icon name="chevron-right" size={16} />
         </Fragment>
       ))}
-      <Text role="heading" variant="rowTitle" numberOfLines={1} className="max-w-60">
+      <Text role="heading" variant="rowTitle" numberOfLines={1} className="max-w-40">
         {path.at(-1)?.name}
       </Text>
     </ScrollView>

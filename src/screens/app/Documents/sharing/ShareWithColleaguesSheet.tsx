@@ -47,18 +47,20 @@ export default function ShareWithColleaguesSheet({document}: ShareWithColleagues
           onPress={() => submission.mutate({userIds, level})}
         />
       }>
-      <View className="gap-2 px-3">
-        {document.capabilities.canSetPermissions ? (
-          <SegmentedControl segments={LEVEL_SEGMENTS} value={level} onChange={setLevel} />
-        ) : (
-          <Text variant="caption" className="px-1">
-            These colleagues can already open it. Its manager can give access to others.
-          </Text>
-        )}
+      <View className="px-3">
         <SearchField label="Search people" onSearch={setQuery} />
       </View>
       <QueryList
         query={{...candidatesQuery, data: candidatesQuery.data?.filter(candidate => candidate.id !== user.id)}}
+        header={
+          document.capabilities.canSetPermissions ? (
+            <SegmentedControl segments={LEVEL_SEGMENTS} value={level} onChange={setLevel} />
+          ) : (
+            <Text variant="caption" className="px-1">
+              These colleagues can already open it. Its manager can give access to others.
+            </Text>
+          )
+        }
         emptyState={
           <EmptyState
             icon="account-search-outline"
