@@ -3,6 +3,7 @@ import IpAllowListScreen from '../../screens/app/Admin/allowList/IpAllowListScre
 import AuditLogScreen from '../../screens/app/Admin/audit/AuditLogScreen';
 import AdminDevicesScreen from '../../screens/app/Admin/devices/AdminDevicesScreen';
 import OrganisationSettingsScreen from '../../screens/app/Admin/organisation/OrganisationSettingsScreen';
+import SsoSettingsScreen from '../../screens/app/Admin/sso/SsoSettingsScreen';
 import UserImportScreen from '../../screens/app/Admin/userImport/UserImportScreen';
 import AdminUserScreen from '../../screens/app/Admin/users/AdminUserScreen';
 import AdminUsersScreen from '../../screens/app/Admin/users/AdminUsersScreen';
@@ -20,6 +21,7 @@ export const adminScreens = (
     <RootStack.Screen name="DeletionRequests" component={DeletionRequestsScreen} />
     <RootStack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
     <RootStack.Screen name="IpAllowList" component={IpAllowListScreen} />
+    <RootStack.Screen name="SsoSettings" component={SsoSettingsScreen} />
     <RootStack.Screen name="AdminDevices" component={AdminDevicesScreen} />
     <RootStack.Screen name="AuditLog" component={AuditLogScreen} />
   </>

@@ -2,7 +2,6 @@ import AuthenticatorScreen from '../../screens/app/Settings/Authenticator/Authen
 import ChangePasswordScreen from '../../screens/app/Settings/ChangePasswordScreen';
 import MyDevicesScreen from '../../screens/app/Settings/MyDevicesScreen';
 import SettingsScreen from '../../screens/app/Settings/SettingsScreen';
-import SsoSettingsScreen from '../../screens/app/Settings/Sso/SsoSettingsScreen';
 import UnsentChangesScreen from '../../screens/app/UnsentChanges/UnsentChangesScreen';
 import {RootStack} from '../RootStack';
 
@@ -12,7 +11,6 @@ export const settingsScreens = (
     <RootStack.Screen name="Authenticator" component={AuthenticatorScreen} />
     <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <RootStack.Screen name="MyDevices" component={MyDevicesScreen} />
-    <RootStack.Screen name="SsoSettings" component={SsoSettingsScreen} />
     <RootStack.Screen name="UnsentChanges" component={UnsentChangesScreen} />
   </>
 );

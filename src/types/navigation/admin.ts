@@ -10,6 +10,7 @@ export type AdminStackParams = {
   DeletionRequests: undefined;
   OrganisationSettings: undefined;
   IpAllowList: undefined;
+  SsoSettings: undefined;
   AdminDevices: undefined;
   AuditLog: {actor: UserReference} | undefined;
 };

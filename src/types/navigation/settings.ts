@@ -3,6 +3,5 @@ export type SettingsStackParams = {
   Authenticator: undefined;
   ChangePassword: undefined;
   MyDevices: undefined;
-  SsoSettings: undefined;
   UnsentChanges: undefined;
 };

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import type {SsoType} from '../../../api/generated';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import RowGroup from '../../../components/primitives/RowGroup';
@@ -8,12 +7,7 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {formatCount} from '../../../utils/text';
 import AdminLinkRow from './AdminLinkRow';
 import OrganisationSummaryCard from './OrganisationSummaryCard';
-
-const SSO_CAPTIONS: Record<SsoType, string> = {
-  password: 'Off: people use a password',
-  saml: 'On, through SAML',
-  oauth: 'On, through OpenID Connect',
-};
+import {SSO_STATUS_LABELS} from './sso/ssoLabels';
 
 function formatAllowListCaption(ipAllowList: string[] | undefined): string {
   if (!ipAllowList) {
@@ -39,7 +33,7 @@ export default function AdminScreen(): ReactElement {
         <RowGroup caption="Security">
           <AdminLinkRow screenName="AdminDevices" />
           <AdminLinkRow screenName="IpAllowList" caption={allowListCaption} />
-          <AdminLinkRow screenName="SsoSettings" caption={SSO_CAPTIONS[ssoType]} />
+          <AdminLinkRow screenName="SsoSettings" caption={SSO_STATUS_LABELS[ssoType]} />
           <AdminLinkRow screenName="AuditLog" />
         </RowGroup>
         <RowGroup caption="Dashboards">

@@ -12,8 +12,8 @@ test('a manager is not offered Admin', async () => {
   expect(screen.queryByRole('button', {name: 'Admin'})).toBeNull();
 });
 
-test('the Admin screens close when the role is lost', async () => {
-  const {admin, organisation} = await openAdminScreen('Users and roles');
+test.each(['Users and roles', 'Single sign-on'])('"%s" closes when the role is lost', async rowTitle => {
+  const {admin, organisation} = await openAdminScreen(rowTitle);
   const otherAdmin = await createTestUser(organisation, 'admin', 'Noor Haddad');
 
   await otherAdmin.patch(`/admin/users/${admin.id}`, {role: 'member'});
