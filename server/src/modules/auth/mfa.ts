@@ -80,7 +80,9 @@ export async function verifyMfaCode(
   );
   if (!isValid) {
     await recordSignInFailure(context, account.organisation.id, challenge.userId, {factor: 'mfa'});
-    throw new ApiError('invalid_code', 'mfaCode is incorrect');
+    throw challenge.attemptCount < MAX_ATTEMPT_COUNT
+      ? new ApiError('invalid_code', 'mfaCode is incorrect')
+      : createExpiredError(challengeId);
   }
 
   // Of two requests with the correct code, only the one that deletes the challenge signs in.

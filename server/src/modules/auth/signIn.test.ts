@@ -169,6 +169,13 @@ describe('POST /auth/mfa', () => {
     expect((await submitCode(correctCode)).body.code).toBe('challenge_expired');
   });
 
+  test('reports the end of the challenge with the fifth wrong code', async () => {
+    const {wrongCode, submitCode} = await createChallenge(await createPasswordAccount());
+    await sendRepeatedly(4, () => submitCode(wrongCode));
+
+    expect((await submitCode(wrongCode)).body.code).toBe('challenge_expired');
+  });
+
   test('counts wrong codes per account across challenges', async () => {
     const account = await createPasswordAccount();
     for (const challenge of [await createChallenge(account), await createChallenge(account)]) {
