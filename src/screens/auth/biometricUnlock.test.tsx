@@ -92,6 +92,16 @@ describe('after the fallback to the full sign-in', () => {
     expect(device.keychain.get('keychain/store-key.cache')).toBe(cacheKey);
   });
 
+  test('an earlier refusal of the network no longer shows', async () => {
+    const {member} = await launchLockedApp('lockout');
+    await act(async () => useConnectionStore.setState({isNetworkRefused: true}));
+
+    await submitPassword(member);
+
+    await findHomeTab();
+    expect(screen.queryByText(ERROR_MESSAGES.ip_not_allowed)).toBeNull();
+  });
+
   test('another user finds nothing of the first', async () => {
     const {device, member, workspace} = await launchLockedApp('lockout');
     const otherUser = await createTestUser(await createTestOrganisation(), 'member', 'Noor Haddad');

@@ -68,7 +68,7 @@ test('the code screen takes the next code after a visit to the authenticator app
   expect(await findHomeTab()).toBeVisible();
 });
 
-test('a recovery code replaces the authenticator', async () => {
+test('a recovery code opens Home', async () => {
   const {recoveryCodes} = await openAuthenticatorStep();
 
   await pressButton('Use a recovery code');

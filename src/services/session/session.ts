@@ -1,4 +1,5 @@
 import {signOut as endServerSession, type AuthenticatedResult, type CurrentUser} from '../../api/generated';
+import {useConnectionStore} from '../../stores/useConnectionStore';
 import {useSessionStore, type SessionEndReason} from '../../stores/useSessionStore';
 import type {NativeServices} from '../../types/nativeServices';
 import type {SessionService} from '../sessionService';
@@ -110,6 +111,8 @@ export function createSession(
     if (!isResumed) {
       await startServices({user, deviceId});
     }
+    // The allow list covers sign-in, so an earlier refusal of the resumed session no longer holds.
+    useConnectionStore.setState({isNetworkRefused: false});
     await appLock?.handleSignIn();
     useSessionStore.setState({status: 'signed_in', user});
   }
