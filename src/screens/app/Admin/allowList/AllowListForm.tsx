@@ -10,25 +10,29 @@ import {useUpdateOrganisation} from '../../../../hooks/queries/organisation';
 import {openSheet} from '../../../../stores/useSheetStore';
 import CallerAddressCard from './CallerAddressCard';
 import IpRangeList from './IpRangeList';
+import {applyRangeEdits, getRangeEdits, NO_RANGE_EDITS} from './rangeEdits';
 
 interface AllowListFormProps {
   savedRanges: string[];
   callerIp: string;
 }
 
+function isLockoutError(error: unknown): boolean {
+  return hasErrorCode(error, 'allow_list_excludes_caller');
+}
+
 /** Changes are saved together, because the first entry alone would lock out every other office. */
 export default function AllowListForm({savedRanges, callerIp}: AllowListFormProps): ReactElement {
   const updateOrganisation = useUpdateOrganisation();
-  const [draftRanges, setDraftRanges] = useState<string[] | null>(null);
-  const ipAllowList = draftRanges ?? savedRanges;
+  const [edits, setEdits] = useState(NO_RANGE_EDITS);
+  const ipAllowList = applyRangeEdits(savedRanges, edits);
   const hasChanges = ipAllowList.join() !== savedRanges.join();
-  const isLockoutError = (error: unknown): boolean => hasErrorCode(error, 'allow_list_excludes_caller');
-  const clearDraft = (): void => setDraftRanges(null);
+  const clearEdits = (): void => setEdits(NO_RANGE_EDITS);
   useUnsavedChangesGuard(hasChanges);
 
   function changeRanges(ranges: string[]): void {
     updateOrganisation.reset();
-    setDraftRanges([...new Set(ranges)]);
+    setEdits(getRangeEdits(savedRanges, ranges));
   }
 
   function confirmLockout(): void {
@@ -40,7 +44,7 @@ export default function AllowListForm({savedRanges, callerIp}: AllowListFormProp
         title="This list locks you out"
         message={`Your address, ${callerIp}, is not on it. You lose access at once, until you connect from a listed network.`}
         confirmLabel="Save anyway"
-        onConfirm={() => updateOrganisation.mutateAsync({ipAllowList, confirmLockout: true}, {onSuccess: clearDraft})}
+        onConfirm={() => updateOrganisation.mutateAsync({ipAllowList, confirmLockout: true}, {onSuccess: clearEdits})}
       />,
     );
   }
@@ -48,7 +52,7 @@ export default function AllowListForm({savedRanges, callerIp}: AllowListFormProp
   function saveList(): void {
     updateOrganisation.mutate(
       {ipAllowList},
-      {onSuccess: clearDraft, onError: error => isLockoutError(error) && confirmLockout()},
+      {onSuccess: clearEdits, onError: error => isLockoutError(error) && confirmLockout()},
     );
   }
 
@@ -68,7 +72,12 @@ export default function AllowListForm({savedRanges, callerIp}: AllowListFormProp
       )}
       <CallerAddressCard callerIp={callerIp} ranges={ipAllowList} onChange={changeRanges} />
       <IpRangeList ranges={ipAllowList} saveError={updateOrganisation.error} onChange={changeRanges} />
-      {!isLockoutError(updateOrganisation.error) && <ErrorNotice error={updateOrganisation.error} />}
+      {!isLockoutError(updateOrganisation.error) && (
+        <ErrorNotice
+          error={updateOrganisation.error}
+          messages={{validation_failed: 'Remove the networks marked “Not valid”, then save again.'}}
+        />
+      )}
       <Button
         label="Save list"
         needsConnection

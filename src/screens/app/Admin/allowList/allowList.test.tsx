@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {openAdminScreen} from '../../../../../test/admin';
 import {createTestTeam} from '../../../../../test/backend';
 import {fillField, pressButton, pressTab, renderApp} from '../../../../../test/renderApp';
@@ -22,6 +22,19 @@ test('an administrator adds their own address with one press', async () => {
 
   await screen.findByText(/^Portico works only from/);
   expect((await admin.get('/admin/organisation')).ipAllowList).toEqual(['127.0.0.1/32']);
+});
+
+test('saving keeps a range that was added meanwhile', async () => {
+  const {admin} = await openAdminScreen('IP allow list');
+  await pressButton('Add to list');
+  await admin.patch('/admin/organisation', {ipAllowList: ['127.0.0.0/8']});
+  await screen.findByText(/^Portico works only from/);
+
+  await pressButton('Save list');
+
+  await waitFor(async () =>
+    expect((await admin.get('/admin/organisation')).ipAllowList).toEqual(['127.0.0.0/8', '127.0.0.1/32']),
+  );
 });
 
 test('a list that excludes the administrator is saved after a confirmation', async () => {

@@ -12,6 +12,7 @@ import Notice from '../../../../components/primitives/Notice';
 import RowGroup from '../../../../components/primitives/RowGroup';
 import SwitchRow from '../../../../components/primitives/SwitchRow';
 import {useUpdateOrganisation} from '../../../../hooks/queries/organisation';
+import {pickChangedFields} from '../../../../utils/changes';
 import {createRequiredRule} from '../../../../utils/fieldRules';
 import TimeZoneField from './TimeZoneField';
 
@@ -24,7 +25,7 @@ export default function OrganisationForm({organisation, timeZones}: Organisation
   const {name, domain, timeZone, mfaRequired} = organisation;
   const navigation = useNavigation();
   const updateOrganisation = useUpdateOrganisation();
-  const {control, handleSubmit, markSaved} = useEditorForm({name, timeZone, mfaRequired});
+  const {control, handleSubmit, initialValues, markSaved} = useEditorForm({name, timeZone, mfaRequired});
   const timeZoneField = useController({control, name: 'timeZone'}).field;
   const mfaField = useController({control, name: 'mfaRequired'}).field;
 
@@ -33,7 +34,9 @@ export default function OrganisationForm({organisation, timeZones}: Organisation
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit(changes => updateOrganisation.mutate(changes, {onSuccess: closeForm}));
+  const submitForm = handleSubmit(values =>
+    updateOrganisation.mutate(pickChangedFields(initialValues, values), {onSuccess: closeForm}),
+  );
 
   return (
     <ScrollContent isForm>
