@@ -54,7 +54,7 @@ test('a revoked device is wiped at its next sync', async ({openDevice}) => {
   await openAdminScreen(adminPage, /^Devices/);
   await adminPage.getByRole('searchbox').fill('Jonas');
   await expect(adminPage.getByRole('button', {name: 'Revoke'})).toHaveCount(1);
-  await pressButton(adminPage, 'Revoke');
+  await pressButton(adminPage, /^Revoke .* of Jonas Weber$/);
   await pressButton(adminPage, 'Revoke device');
   await expect(adminPage.getByText('No devices found')).toBeVisible();
   await setAirplaneMode(false);

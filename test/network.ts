@@ -87,6 +87,15 @@ export async function startNetwork(targetPort) {
     interceptRequests(pattern, handleRequest, count = 1) {
       interceptors.push({pattern, handleRequest, remainingCount: count});
     },
+    /** Answers the requests whose line matches `pattern` with 500, until the returned function is called. */
+    failRequests(pattern) {
+      const handleRequest = ({respond}) => respond(500, {code: 'internal_error'});
+      const interceptor = {pattern, handleRequest, remainingCount: Infinity};
+      interceptors.push(interceptor);
+      return () => {
+        interceptor.remainingCount = 0;
+      };
+    },
     stop() {
       server.close();
       dropConnections();

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Device} from '../../api/generated';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 import {openSheet} from '../../stores/useSheetStore';
 import {formatDay, formatDayAndTime} from '../../utils/dates';
 import {joinCaption} from '../../utils/text';
@@ -28,7 +29,17 @@ function getStatusChip({status, isCurrent}: Device): StatusChipProps {
     : {label: 'Active', tone: 'success', icon: 'check'};
 }
 
+function getRevocationMessage({isCurrent, userId, userName}: Device, currentUserId: string): string {
+  if (isCurrent) {
+    return 'You will be signed out now. Offline files and unsent changes will be erased.';
+  }
+  const subject = userId === currentUserId ? 'You lose' : `${userName} loses`;
+  return `${subject} access on that device at once. Its offline files and unsent changes are erased as soon as it connects.`;
+}
+
 export default function DeviceCard({device, onRevoke}: DeviceCardProps): ReactElement {
+  const currentUser = useCurrentUser();
+
   function confirmRevocation(): void {
     openSheet(
       <ConfirmActionSheet
@@ -36,11 +47,7 @@ export default function DeviceCard({device, onRevoke}: DeviceCardProps): ReactEl
         isDestructive
         needsConnection
         title={device.isCurrent ? 'Revoke this device?' : `Revoke ${device.model}?`}
-        message={
-          device.isCurrent
-            ? 'You will be signed out now. Offline files and unsent changes will be erased.'
-            : `${device.userName} loses access on this device at once. Its offline files are erased as soon as it connects.`
-        }
+        message={getRevocationMessage(device, currentUser.id)}
         confirmLabel="Revoke device"
         onConfirm={() => onRevoke(device.id)}
       />,
@@ -62,6 +69,9 @@ export default function DeviceCard({device, onRevoke}: DeviceCardProps): ReactEl
             variant="dangerSubtle"
             icon="cellphone-remove"
             label="Revoke"
+            accessibilityLabel={
+              device.isCurrent ? 'Revoke this device' : `Revoke ${device.model} of ${device.userName}`
+            }
             needsConnection
             onPress={confirmRevocation}
           />

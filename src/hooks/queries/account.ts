@@ -1,4 +1,4 @@
-import {queryOptions, useInfiniteQuery, useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useInfiniteQuery, useMutation, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   changePassword,
   confirmAuthenticator,
@@ -23,10 +23,8 @@ import {
 import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
-export const accountQueryOptions = queryOptions({queryKey: ['account', 'settings'], queryFn: () => getAccount()});
-
 export function useAccount(): UseQueryResult<Account> {
-  return useQuery(accountQueryOptions);
+  return useQuery({queryKey: ['account', 'settings'], queryFn: () => getAccount()});
 }
 
 export function useUpdateAccount(): ServerMutation<Account, AccountChanges> {

@@ -1,4 +1,4 @@
-import {keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   createUser,
   decideDeletionRequest,
@@ -14,18 +14,16 @@ import {
   type User,
   type UserChanges,
 } from '../../api/generated';
-import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
+import type {PagedQuery} from '../../services/cache/paging';
+import {pickChangedFields} from '../../utils/changes';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
+import {useAdminSearch} from './useAdminSearch';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 export type ManagedUserFilter = Omit<ListManagedUsersParams, 'cursor' | 'limit'>;
 
 export function useManagedUsers(filter: ManagedUserFilter): PagedQuery<ManagedUser> {
-  return useInfiniteQuery({
-    ...createPagedQueryOptions(['user', 'managed', 'list', filter], cursor => listManagedUsers({...filter, cursor})),
-    ...ADMIN_QUERY_OPTIONS,
-    placeholderData: keepPreviousData,
-  });
+  return useAdminSearch(['user', 'managed', 'list'], filter, listManagedUsers);
 }
 
 export function useManagedUser(userId: string): UseQueryResult<ManagedUser> {
@@ -36,12 +34,12 @@ export function useManagedUser(userId: string): UseQueryResult<ManagedUser> {
   });
 }
 
-/** Adds a user when `userId` is undefined. */
-export function useSaveUser(userId: string | undefined): ServerMutation<User, NewUser> {
+/** Adds a user when `user` is undefined. Otherwise only the fields that differ from `user` are sent. */
+export function useSaveUser(user: (NewUser & {id: string}) | undefined): ServerMutation<User, NewUser> {
   return useServerMutation(
     'user',
-    ({name, email, role}) => (userId ? updateUser(userId, {name, email}) : createUser({name, email, role})),
-    {successMessage: userId ? 'Changes saved' : 'Invitation sent', isErrorHandled: true},
+    values => (user ? updateUser(user.id, pickChangedFields<NewUser>(user, values)) : createUser(values)),
+    {successMessage: user ? 'Changes saved' : 'Invitation sent', isErrorHandled: true},
   );
 }
 

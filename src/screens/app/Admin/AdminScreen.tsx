@@ -4,6 +4,7 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import RowGroup from '../../../components/primitives/RowGroup';
 import {useOrganisation, useOrganisationCounts} from '../../../hooks/queries/organisation';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
+import {RECONNECT_NOTE} from '../../../hooks/useIsOnline';
 import {formatCount} from '../../../utils/text';
 import AdminLinkRow from './AdminLinkRow';
 import OrganisationSummaryCard from './OrganisationSummaryCard';
@@ -21,14 +22,14 @@ function formatAllowListCaption(ipAllowList: string[] | undefined): string {
 export default function AdminScreen(): ReactElement {
   const {ssoType} = useCurrentUser().organisation;
   const allowListCaption = formatAllowListCaption(useOrganisation().data?.ipAllowList);
-  const counts = useOrganisationCounts().data;
+  const countsQuery = useOrganisationCounts();
   return (
-    <ScreenLayout title="Admin" offlineNote="Reconnect to make changes">
+    <ScreenLayout title="Admin" offlineNote={RECONNECT_NOTE}>
       <ScrollContent isForm>
-        <OrganisationSummaryCard counts={counts} />
+        <OrganisationSummaryCard countsQuery={countsQuery} />
         <RowGroup caption="People">
           <AdminLinkRow screenName="AdminUsers" />
-          <AdminLinkRow screenName="DeletionRequests" badgeCount={counts?.pendingDeletionCount} />
+          <AdminLinkRow screenName="DeletionRequests" badgeCount={countsQuery.data?.pendingDeletionCount} />
         </RowGroup>
         <RowGroup caption="Security">
           <AdminLinkRow screenName="AdminDevices" />

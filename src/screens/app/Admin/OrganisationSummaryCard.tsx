@@ -4,16 +4,19 @@ import {View} from 'react-native';
 import type {OrganisationCounts} from '../../../api/generated';
 import Card from '../../../components/primitives/Card';
 import IconDisc from '../../../components/primitives/IconDisc';
+import ListRow from '../../../components/primitives/ListRow';
 import Text from '../../../components/primitives/Text';
+import type {QueryState} from '../../../components/states/queryData';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import CountRow from './CountRow';
 
 interface OrganisationSummaryCardProps {
-  counts: OrganisationCounts | undefined;
+  countsQuery: QueryState<OrganisationCounts>;
 }
 
-export default function OrganisationSummaryCard({counts}: OrganisationSummaryCardProps): ReactElement {
+export default function OrganisationSummaryCard({countsQuery}: OrganisationSummaryCardProps): ReactElement {
+  const {data: counts, error, refetch} = countsQuery;
   const navigation = useNavigation();
   const {name, domain} = useCurrentUser().organisation;
   const isOnline = useIsOnline();
@@ -29,13 +32,17 @@ export default function OrganisationSummaryCard({counts}: OrganisationSummaryCar
           <Text variant="caption">{domain}</Text>
         </View>
       </View>
-      <CountRow
-        counts={[
-          {singular: 'Person', plural: 'People', count: counts?.activeUserCount},
-          {singular: 'Has signed in', plural: 'Have signed in', count: counts?.signedInUserCount},
-          {singular: 'Device', plural: 'Devices', count: counts?.activeDeviceCount},
-        ]}
-      />
+      {error && !counts && isOnline ? (
+        <ListRow title="The figures could not be loaded" link={{label: 'Retry', onPress: refetch}} />
+      ) : (
+        <CountRow
+          counts={[
+            {singular: 'Person', plural: 'People', count: counts?.activeUserCount},
+            {singular: 'Has signed in', plural: 'Have signed in', count: counts?.signedInUserCount},
+            {singular: 'Device', plural: 'Devices', count: counts?.activeDeviceCount},
+          ]}
+        />
+      )}
     </Card>
   );
 }

@@ -46,3 +46,27 @@ test("the organisation's settings are saved together", async () => {
     mfaRequired: true,
   });
 });
+
+test('renaming the organisation keeps a setting that was changed meanwhile', async () => {
+  const {admin} = await openAdminScreen('Organisation settings');
+  await fillField('Name', 'Larch');
+  await admin.patch('/admin/organisation', {mfaRequired: true});
+
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen());
+  expect(await admin.get('/admin/organisation')).toMatchObject({name: 'Larch', mfaRequired: true});
+});
+
+test('counts that failed to load can be retried', async () => {
+  const device = await renderApp((await createTestTeam()).admin);
+  const stopFailing = device.network.failRequests(/^GET \/admin\/organisation\/counts/);
+  await pressTab('More');
+  await pressButton('Admin');
+  await screen.findByText('The figures could not be loaded');
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Have signed in')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import Button from '../../../components/primitives/Button';
 import Notice from '../../../components/primitives/Notice';
 import {MIN_PASSWORD_LENGTH} from '../../../config/limits';
 import {useChangePassword} from '../../../hooks/queries/account';
+import {RECONNECT_NOTE} from '../../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../../types/navigation';
 import {createRequiredRule, validateNewPassword} from '../../../utils/fieldRules';
 
@@ -32,7 +33,7 @@ export default function ChangePasswordScreen({navigation}: RootScreenProps<'Chan
   );
 
   return (
-    <ScreenLayout title="Change password">
+    <ScreenLayout title="Change password" offlineNote={RECONNECT_NOTE}>
       <ScrollContent isForm>
         <FormTextField
           {...PASSWORD_INPUT_PROPS}

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import DeviceCard from '../../../components/devices/DeviceCard';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import Notice from '../../../components/primitives/Notice';
+import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import QueryList from '../../../components/states/QueryList';
 import {useMyDevices, useRevokeMyDevice} from '../../../hooks/queries/account';
 
@@ -13,6 +14,7 @@ export default function MyDevicesScreen(): ReactElement {
       <QueryList
         query={devicesQuery}
         variant="cards"
+        skeleton={<RecordSkeleton />}
         header={<Notice message="Revoke a device that you have lost or do not recognise." />}
         emptyState={null}
         renderItem={device => <DeviceCard device={device} onRevoke={revokeDevice.mutateAsync} />}

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
 import RowGroup from '../../../components/primitives/RowGroup';
-import Text from '../../../components/primitives/Text';
 import UnsentChangesRow from '../../../components/records/UnsentChangesRow';
 import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import {useClearOfflineData, useOfflineDataSize} from '../../../hooks/queries/offlineData';
@@ -36,7 +35,7 @@ export default function OfflineDataGroup(): ReactElement {
         title="Offline storage used"
         caption={joinCaption(`Files ${formatFileSize(fileSizeBytes)}`, `Records ${formatFileSize(cacheSizeBytes)}`)}
         leading={<IconDisc icon="cloud-download-outline" tone="success" />}
-        trailing={<Text variant="rowTitle">{formatFileSize(fileSizeBytes + cacheSizeBytes)}</Text>}
+        status={{label: formatFileSize(fileSizeBytes + cacheSizeBytes), tone: 'neutral'}}
         hasChevron
         onPress={() => navigation.navigate('OfflineDocuments')}
       />

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createTeamDocument, openDocumentDetail, openDocumentsTab} from '../../../../test/documents';
 import {
@@ -139,13 +139,24 @@ test('turning e-mail notifications off reaches the server', async () => {
   await waitFor(async () => expect((await member.get('/me/account')).emailNotificationsEnabled).toBe(false));
 });
 
+test('an e-mail notification setting that failed to load can be retried', async () => {
+  const device = await createDevice((await createTestTeam()).member);
+  const stopFailing = device.network.failRequests(/^GET \/me\/account/);
+  await device.launchApp();
+  await pressDrawerItem('Settings');
+  await screen.findByText('This could not be loaded');
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('switch', {name: /^E-mail notifications/})).toBeChecked();
+});
+
 test('a user can revoke their other device', async () => {
   const {member} = await openSettings();
   await pressButton('My devices');
-  const {items} = await member.get('/me/devices');
-  const revokeButtons = await screen.findAllByRole('button', {name: 'Revoke'});
 
-  await fireEvent.press(revokeButtons[items.findIndex(device => device.isCurrent)]);
+  await pressButton(/^Revoke .* of Jonas Weber$/);
   await pressButton('Revoke device');
 
   await waitFor(() => expect(member.get('/me')).rejects.toThrow('device_revoked'));
@@ -162,6 +173,7 @@ test('a data deletion request shows as pending', async () => {
 
 test('settings that need the server are disabled offline', async () => {
   const {device} = await openSettings();
+  await screen.findByRole('switch', {name: /^E-mail notifications/});
 
   await device.setAirplaneMode(true);
 

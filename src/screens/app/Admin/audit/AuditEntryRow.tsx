@@ -17,6 +17,7 @@ export default function AuditEntryRow({entry, isSelected, onPress}: AuditEntryRo
   return (
     <ListRow
       title={entry.description}
+      isTitleUnabridged
       caption={joinCaption(formatDayAndTime(entry.at), entry.deviceModel ?? entry.ip)}
       leading={<IconDisc icon={icon} tone={tone} />}
       isSelected={isSelected}

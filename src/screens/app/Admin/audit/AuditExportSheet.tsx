@@ -10,7 +10,7 @@ interface AuditExportSheetProps {
 export default function AuditExportSheet({filter}: AuditExportSheetProps): ReactElement {
   const exportEntries = useExportAuditEntries();
   const filterSummary = describeAuditFilter(filter);
-  const scope = filterSummary ? `the entries for ${filterSummary}` : 'every entry';
+  const scope = filterSummary ? `the filtered entries (${filterSummary})` : 'every entry';
   return (
     <ConfirmActionSheet
       icon="table-arrow-down"

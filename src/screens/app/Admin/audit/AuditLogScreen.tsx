@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import IconButton from '../../../../components/primitives/IconButton';
+import {RECONNECT_NOTE} from '../../../../hooks/useIsOnline';
 import {openSheet} from '../../../../stores/useSheetStore';
 import type {RootScreenProps} from '../../../../types/navigation';
 import AuditEntryList from './AuditEntryList';
@@ -14,6 +15,7 @@ export default function AuditLogScreen({route}: RootScreenProps<'AuditLog'>): Re
   return (
     <ScreenLayout
       title="Audit log"
+      offlineNote={RECONNECT_NOTE}
       subtitle={filterSummary}
       actions={
         <>

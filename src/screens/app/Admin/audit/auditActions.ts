@@ -31,7 +31,7 @@ export const AUDIT_ACTION_STYLES: Record<AuditAction, {label: string; icon: Icon
   role_change: {label: 'Role change', icon: 'shield-account-outline', tone: 'warning'},
   deactivation: {label: 'Deactivation', icon: 'account-off-outline', tone: 'danger'},
   reactivation: {label: 'Reactivation', icon: 'account-check-outline', tone: 'success'},
-  revocation: {label: 'Device revoked', icon: 'cellphone-remove', tone: 'danger'},
+  revocation: {label: 'Device or API key revoked', icon: 'cancel', tone: 'danger'},
   erasure_request: {label: 'Data deletion request', icon: 'account-question-outline', tone: 'warning'},
   erasure_rejection: {label: 'Data deletion declined', icon: 'account-cancel-outline', tone: 'neutral'},
   erasure: {label: 'Personal data erased', icon: 'account-remove-outline', tone: 'danger'},

@@ -4,6 +4,7 @@ import SearchField from '../../../../components/forms/SearchField';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import SegmentedControl from '../../../../components/primitives/SegmentedControl';
 import EmptyState from '../../../../components/states/EmptyState';
+import {RECONNECT_NOTE} from '../../../../hooks/useIsOnline';
 import DeviceList from './DeviceList';
 
 const STATUS_SEGMENTS = [
@@ -15,12 +16,12 @@ export default function AdminDevicesScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<DeviceStatus>('active');
   return (
-    <ScreenLayout title="Devices" isNarrow>
+    <ScreenLayout title="Devices" offlineNote={RECONNECT_NOTE} isNarrow>
       <DeviceList
         filter={{query, status}}
         header={
           <>
-            <SearchField label="Search by person or model" onSearch={setQuery} />
+            <SearchField label="Search devices" onSearch={setQuery} />
             <SegmentedControl segments={STATUS_SEGMENTS} value={status} onChange={setStatus} />
           </>
         }

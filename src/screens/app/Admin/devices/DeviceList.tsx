@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import DeviceCard from '../../../../components/devices/DeviceCard';
+import RecordSkeleton from '../../../../components/skeleton/RecordSkeleton';
 import QueryList from '../../../../components/states/QueryList';
 import {useManagedDevices, useRevokeDevice, type DeviceFilter} from '../../../../hooks/queries/managedDevices';
 
@@ -16,6 +17,7 @@ export default function DeviceList({filter, header, emptyState}: DeviceListProps
     <QueryList
       query={devicesQuery}
       variant="cards"
+      skeleton={<RecordSkeleton />}
       header={header}
       emptyState={emptyState}
       renderItem={device => <DeviceCard device={device} onRevoke={revokeDevice.mutateAsync} />}

@@ -1,17 +1,17 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {openAdminScreen} from '../../../../../test/admin';
 import {createTestTeam} from '../../../../../test/backend';
 import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../../test/renderApp';
 
-const REVOCATION_MESSAGE = 'Your administrator signed this device out, and its data was removed.';
+const REVOCATION_MESSAGE = 'Access on this device was revoked, and its data was removed.';
 
 test('an administrator revokes a device found by its user', async () => {
   const {member} = await openAdminScreen('Devices');
   await screen.findByText(/^Amara Diallo/);
-  await fillField('Search by person or model', 'jonas');
-  await screen.findByRole('button', {name: 'Revoke'});
+  await fillField('Search devices', 'jonas');
+  await waitFor(() => expect(screen.queryByText(/^Amara Diallo/)).not.toBeOnTheScreen());
 
-  await pressButton('Revoke');
+  await pressButton(/^Revoke .* of Jonas Weber$/);
   await pressButton('Revoke device');
 
   await screen.findByText('No devices found');

@@ -3,13 +3,14 @@ import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import QueryView from '../../../../components/states/QueryView';
 import {useOrganisation, useTimeZones} from '../../../../hooks/queries/organisation';
+import {RECONNECT_NOTE} from '../../../../hooks/useIsOnline';
 import OrganisationForm from './OrganisationForm';
 
 export default function OrganisationSettingsScreen(): ReactElement {
   const organisationQuery = useOrganisation();
   const timeZonesQuery = useTimeZones();
   return (
-    <ScreenLayout title="Organisation settings">
+    <ScreenLayout title="Organisation settings" offlineNote={RECONNECT_NOTE}>
       <QueryView query={organisationQuery} skeleton={<FormSkeleton />}>
         {organisation => (
           <QueryView query={timeZonesQuery} skeleton={<FormSkeleton />}>

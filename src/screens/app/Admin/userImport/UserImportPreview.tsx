@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import type {UserImportResult} from '../../../../api/generated';
+import CsvErrorList from '../../../../components/forms/CsvErrorList';
 import Avatar from '../../../../components/primitives/Avatar';
 import Button from '../../../../components/primitives/Button';
 import Card from '../../../../components/primitives/Card';
@@ -13,11 +14,17 @@ import ImportWorkspaceField from './ImportWorkspaceField';
 
 interface UserImportPreviewProps {
   preview: UserImportResult;
+  importError: unknown;
   isImporting: boolean;
   onImport: (workspaceId: string | undefined) => void;
 }
 
-export default function UserImportPreview({preview, isImporting, onImport}: UserImportPreviewProps): ReactElement {
+export default function UserImportPreview({
+  preview,
+  importError,
+  isImporting,
+  onImport,
+}: UserImportPreviewProps): ReactElement {
   const {importedCount, skippedCount, importedCountByRole, sampleUsers} = preview;
   const [workspaceId, setWorkspaceId] = useState<string>();
   const peopleLabel = formatCount(importedCount, 'person', 'people');
@@ -43,6 +50,7 @@ export default function UserImportPreview({preview, isImporting, onImport}: User
         )}
       </Card>
       <ImportWorkspaceField value={workspaceId} onChange={setWorkspaceId} />
+      <CsvErrorList error={importError} />
       <Button
         label={importedCount > 0 ? `Add ${peopleLabel}` : 'Add them to the workspace'}
         needsConnection

@@ -43,10 +43,10 @@ export default function UserImportReview({file, onChangeFile}: UserImportReviewP
           title={file.name}
           caption={formatFileSize(file.sizeBytes)}
           leading={<IconDisc icon="file-delimited-outline" tone="success" isSquare />}
-          link={{label: 'Change file', isDisabled: importUsers.isPending, onPress: onChangeFile}}
+          link={{label: 'Change file', needsConnection: true, isDisabled: importUsers.isPending, onPress: onChangeFile}}
         />
       </RowGroup>
-      <CsvErrorList error={previewQuery.error ?? importUsers.error} />
+      <CsvErrorList error={previewQuery.error} />
       {previewQuery.isError && !hasErrorCode(previewQuery.error, 'validation_failed', 'file_too_large') && (
         <Button label="Retry" icon="refresh" needsConnection onPress={previewQuery.refetch} />
       )}
@@ -54,6 +54,7 @@ export default function UserImportReview({file, onChangeFile}: UserImportReviewP
       {previewQuery.data && (
         <UserImportPreview
           preview={previewQuery.data}
+          importError={importUsers.error}
           isImporting={importUsers.isPending}
           onImport={workspaceId => importUsers.mutate({workspaceId})}
         />

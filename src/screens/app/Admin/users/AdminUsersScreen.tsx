@@ -9,6 +9,7 @@ import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
 import {useManagedUsers, type ManagedUserFilter} from '../../../../hooks/queries/managedUsers';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
+import {RECONNECT_NOTE} from '../../../../hooks/useIsOnline';
 import {openSheet} from '../../../../stores/useSheetStore';
 import type {RootScreenProps} from '../../../../types/navigation';
 import AddUsersSheet from './AddUsersSheet';
@@ -20,6 +21,7 @@ export default function AdminUsersScreen({navigation}: RootScreenProps<'AdminUse
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ManagedUserFilter>({});
   const usersQuery = useManagedUsers({...filter, query});
+  const isFiltered = USER_FILTER_GROUPS.some(group => group.isActive(filter));
   const {selectedId, openDetail} = useDetailSelection(userId => navigation.navigate('AdminUser', {userId}));
 
   function openFilterSheet(): void {
@@ -29,12 +31,13 @@ export default function AdminUsersScreen({navigation}: RootScreenProps<'AdminUse
   return (
     <ScreenLayout
       title="Users and roles"
+      offlineNote={RECONNECT_NOTE}
       actions={
         <IconButton
           icon="filter-variant"
           label="Filter"
           color="on-brand"
-          hasDot={USER_FILTER_GROUPS.some(group => group.isActive(filter))}
+          hasDot={isFiltered}
           onPress={openFilterSheet}
         />
       }>
@@ -48,9 +51,14 @@ export default function AdminUsersScreen({navigation}: RootScreenProps<'AdminUse
         }>
         <QueryList
           query={usersQuery}
-          header={<SearchField label="Search by name or e-mail" onSearch={setQuery} />}
+          header={<SearchField label="Search people" onSearch={setQuery} />}
           emptyState={
-            <EmptyState icon="account-search-outline" title="Nobody found" message="Try another name or filter." />
+            <EmptyState
+              icon="account-search-outline"
+              title="Nobody found"
+              message="Try another name, address or filter."
+              action={isFiltered ? {label: 'Clear filter', onPress: () => setFilter({})} : undefined}
+            />
           }
           renderItem={user => (
             <ManagedUserRow user={user} isSelected={user.id === selectedId} onPress={() => openDetail(user.id)} />

@@ -60,8 +60,20 @@ export default function DeletionRequestCard({user}: DeletionRequestCardProps): R
       ]}
       actions={
         <>
-          <Button variant="secondary" label="Decline" needsConnection onPress={confirmRejection} />
-          <Button variant="dangerSubtle" label="Erase data" needsConnection onPress={confirmErasure} />
+          <Button
+            variant="secondary"
+            label="Decline"
+            accessibilityLabel={`Decline the request of ${user.name}`}
+            needsConnection
+            onPress={confirmRejection}
+          />
+          <Button
+            variant="dangerSubtle"
+            label="Erase data"
+            accessibilityLabel={`Erase data of ${user.name}`}
+            needsConnection
+            onPress={confirmErasure}
+          />
         </>
       }
     />

@@ -4,6 +4,7 @@ import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useUpdateUser} from '../../../../hooks/queries/managedUsers';
+import {useCurrentUser} from '../../../../hooks/useCurrentUser';
 import {openSheet} from '../../../../stores/useSheetStore';
 
 const DEACTIVATION = {
@@ -12,6 +13,12 @@ const DEACTIVATION = {
   message: 'Every device of theirs is signed out and its offline files are erased. Their documents and messages stay.',
   icon: 'account-off-outline',
   tone: 'danger',
+} as const;
+
+const OWN_DEACTIVATION = {
+  ...DEACTIVATION,
+  caption: 'Ends your own access on every device',
+  message: 'This is your own account. You are signed out at once, and only another administrator can reactivate it.',
 } as const;
 
 const REACTIVATION = {
@@ -28,7 +35,8 @@ interface UserActivationRowProps {
 
 export default function UserActivationRow({user}: UserActivationRowProps): ReactElement {
   const updateUser = useUpdateUser(user.id);
-  const {label, caption, message, icon, tone} = user.active ? DEACTIVATION : REACTIVATION;
+  const deactivation = useCurrentUser().id === user.id ? OWN_DEACTIVATION : DEACTIVATION;
+  const {label, caption, message, icon, tone} = user.active ? deactivation : REACTIVATION;
 
   function confirmChange(): void {
     openSheet(

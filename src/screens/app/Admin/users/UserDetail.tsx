@@ -25,7 +25,11 @@ export default function UserDetail({userId}: UserDetailProps): ReactElement {
               <SectionTitle>Devices</SectionTitle>
             </>
           }
-          emptyState={<Text className="text-foreground-muted">A device appears here when they sign in on it.</Text>}
+          emptyState={
+            <Text className="text-foreground-muted">
+              {user.active ? 'A device appears here when they sign in on it.' : 'They have no access on any device.'}
+            </Text>
+          }
         />
       )}
     </QueryView>

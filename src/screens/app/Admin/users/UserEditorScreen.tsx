@@ -10,6 +10,7 @@ import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
 import {useSaveUser} from '../../../../hooks/queries/managedUsers';
+import {RECONNECT_NOTE} from '../../../../hooks/useIsOnline';
 import type {RootScreenProps} from '../../../../types/navigation';
 import {createRequiredRule, validateEmail} from '../../../../utils/fieldRules';
 import RoleChoices from './RoleChoices';
@@ -18,7 +19,7 @@ const EMPTY_USER: NewUser = {name: '', email: '', role: 'member'};
 
 export default function UserEditorScreen({navigation, route}: RootScreenProps<'UserEditor'>): ReactElement {
   const {user} = route.params;
-  const saveUser = useSaveUser(user?.id);
+  const saveUser = useSaveUser(user);
   const {control, handleSubmit, markSaved, setError, setFocus} = useEditorForm<NewUser>(user ?? EMPTY_USER);
 
   function closeEditor(): void {
@@ -38,7 +39,7 @@ export default function UserEditorScreen({navigation, route}: RootScreenProps<'U
   const submitForm = handleSubmit(values => saveUser.mutate(values, {onSuccess: closeEditor, onError: showEmailError}));
 
   return (
-    <ScreenLayout title={user ? 'Edit user' : 'Add a person'}>
+    <ScreenLayout title={user ? 'Edit user' : 'Add a person'} offlineNote={RECONNECT_NOTE}>
       <ScrollContent isForm>
         <FormTextField
           control={control}

@@ -39,10 +39,32 @@ test('the search narrows the list', async () => {
   await openUsers();
   await screen.findByText('Amara Diallo');
 
-  await fillField('Search by name or e-mail', 'weber');
+  await fillField('Search people', 'weber');
 
   await waitFor(() => expect(screen.queryByText('Amara Diallo')).not.toBeOnTheScreen());
   expect(screen.getByText('Jonas Weber')).toBeVisible();
+});
+
+test('offline, a search does not show the previous results as its matches', async () => {
+  const {device} = await openUsers();
+  await screen.findByText('Amara Diallo');
+  await device.setAirplaneMode(true);
+
+  await fillField('Search people', 'weber');
+
+  expect(await screen.findByText('Not available offline')).toBeVisible();
+});
+
+test('a filter without matches can be cleared', async () => {
+  await openUsers();
+  await pressButton('Filter');
+  await pressControl('tab', 'Status');
+  await pressControl('radio', 'Deactivated');
+  await pressButton('Apply');
+
+  await pressButton('Clear filter');
+
+  expect(await screen.findByText('Amara Diallo')).toBeVisible();
 });
 
 test('an edited name shows on the profile', async () => {
@@ -56,6 +78,19 @@ test('an edited name shows on the profile', async () => {
   expect(await screen.findByRole('heading', {name: 'Jonas Berg'})).toBeVisible();
 });
 
+test('saving a name keeps an address that was changed meanwhile', async () => {
+  const {admin, member} = await openUsers();
+  await pressButton('Jonas Weber');
+  await pressButton('Edit name and e-mail');
+  await fillField('Name', 'Jonas Berg');
+  await admin.patch(`/admin/users/${member.id}`, {email: 'berg@acme.example'});
+
+  await pressButton('Save changes');
+
+  await screen.findByRole('heading', {name: 'Jonas Berg'});
+  expect((await admin.get(`/admin/users/${member.id}`)).email).toBe('berg@acme.example');
+});
+
 test('a new role shows on the profile', async () => {
   await openUsers();
 
@@ -64,7 +99,7 @@ test('a new role shows on the profile', async () => {
   expect(await screen.findByRole('button', {name: /^Change role/})).toHaveTextContent(/Manager/);
 });
 
-test('the last administrator is told why they cannot step down', async () => {
+test('the last administrator is told why they cannot be demoted', async () => {
   await openUsers();
 
   await saveRole('Priya Raman', 'Member');
@@ -81,6 +116,15 @@ test('a deactivated user is offered reactivation', async () => {
   await pressButton('Deactivate');
 
   expect(await screen.findByRole('button', {name: /^Reactivate/})).toBeVisible();
+});
+
+test('an administrator is warned before deactivating their own account', async () => {
+  await openUsers();
+  await pressButton('Priya Raman');
+
+  await pressButton('Deactivate');
+
+  expect(await screen.findByText(/^This is your own account/)).toBeOnTheScreen();
 });
 
 test('approving a deletion request erases the user', async () => {
