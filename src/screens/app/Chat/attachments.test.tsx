@@ -1,5 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {attachFile, openMessageActions, renderThread} from '../../../../test/chatApp';
+import {attachFile, navigateToThread, openMessageActions, renderThread} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {setWindowSize, TABLET_LANDSCAPE, TABLET_PORTRAIT} from '../../../../test/display';
 import {listDeviceFiles} from '../../../../test/previews';
@@ -28,6 +28,15 @@ test('the list shows a picked file as a draft', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Draft: notes.txt')).toBeOnTheScreen();
+});
+
+test('a picked file is not offered after a restart, which removes its temporary copy', async () => {
+  const device = await renderPickedFile();
+
+  await device.launchApp();
+  await navigateToThread();
+
+  expect(screen.queryByText('notes.txt')).toBeNull();
 });
 
 test('a picked file stays in the composer when it cannot be queued', async () => {
