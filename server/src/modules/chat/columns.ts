@@ -1,6 +1,6 @@
 import {getTableColumns, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {channelMembers, channels, messages} from '../../db/schema/chat.ts';
-import type {UserReference} from '../users/schemas.ts';
+import {selectUserReferences} from '../users/userName.ts';
 import type {MessageSummary} from './schemas.ts';
 
 /** `condition` refers to the summarised message as `summarised`. */
@@ -26,8 +26,7 @@ export const messageColumns = {
   ...getTableColumns(messages),
   status: sql<'sent'>`'sent'`,
   authorName: sql<string>`(select name from users where users.id = messages.author_id)`,
-  mentionedUsers: sql<UserReference[]>`case when messages.mentions = '{}' then '[]' else to_json(array(
-    select json_build_object('id', users.id, 'name', users.name) from users where users.id = any(messages.mentions))) end`,
+  mentionedUsers: selectUserReferences(messages.mentions),
   replyTo: selectMessageSummary(sql`summarised.id = messages.reply_to_id`),
 };
 
@@ -50,7 +49,7 @@ export const unreadCountColumn = sql<number>`
 export const channelColumns = {
   ...getTableColumns(channels),
   name: sql<string>`case when channels.kind = 'channel' then channels.name else coalesce((
-    select users.name from channel_members member join users on users.id = member.user_id
+    select (select name from users where users.id = member.user_id) from channel_members member
     where member.channel_id = channels.id and member.user_id <> channel_members.user_id), '') end`,
   memberIds: selectMemberIds(channels.id),
   readSequence: channelMembers.readSequence,

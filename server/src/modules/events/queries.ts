@@ -1,7 +1,6 @@
 import {and, eq, getTableColumns, isNull, sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import type {AuthenticatedUser, RequestContext} from '../../context.ts';
 import {defineFilteredQuery} from '../../db/filteredQuery.ts';
-import {users} from '../../db/schema/accounts.ts';
 import {channels} from '../../db/schema/chat.ts';
 import {eventAttendees, events, type EventRow} from '../../db/schema/events.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
@@ -29,6 +28,11 @@ export function isEventVisibleTo(user: {id: string | SQLWrapper}): SQL {
 
 const USER_ID = sql.placeholder('userId');
 
+const ATTENDEES = sql<UserReference[]>`to_json(array(
+  select attendee from (
+    select user_id as id, ${selectUserName(eventAttendees.userId)} as name
+    from ${eventAttendees} where event_id = ${events.id} order by name, id) attendee))`;
+
 /** Takes `userId`, and a `limit` that is null for all rows. */
 export const selectVisibleEvents = defineFilteredQuery<EventWithNames>(
   'select_events',
@@ -46,10 +50,7 @@ export const selectVisibleEvents = defineFilteredQuery<EventWithNames>(
         ...getTableColumns(events),
         creatorName: selectUserName(events.creatorId),
         channelName: channels.name,
-        attendees: sql<UserReference[]>`to_json(array(
-          select json_build_object('id', ${users.id}, 'name', ${users.name})
-          from ${eventAttendees} join ${users} on ${users.id} = ${eventAttendees.userId}
-          where ${eventAttendees.eventId} = ${events.id} order by ${users.name}, ${users.id}))`,
+        attendees: ATTENDEES,
       })
       .from(events)
       .leftJoin(channels, and(eq(channels.id, events.channelId), isInChannelsOf(channels.id, USER_ID)))
