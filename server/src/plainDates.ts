@@ -26,12 +26,21 @@ export function getOffsetMs(instantMs: number, timeZone: string): number {
 }
 
 function toUtcDate(instantMs: number): string {
-  return new Date(instantMs).toISOString().slice(0, 10);
+  // Several times faster than `toISOString`.
+  const date = new Date(instantMs);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(date.getUTCDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
 }
 
 /** Returns the date of `instant` in `timeZone`. */
 export function toPlainDate(instant: Date | number, timeZone: string): string {
   return toUtcDate(Number(instant) + getOffsetMs(Number(instant), timeZone));
+}
+
+export function isStartOfDay(instant: Date, timeZone: string): boolean {
+  return toPlainDate(instant, timeZone) !== toPlainDate(instant.getTime() - 1, timeZone);
 }
 
 export function addDays(date: string, dayCount: number): string {
