@@ -34,6 +34,8 @@ export function createPool(
     connectionString: DATABASE_URL,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // A connection sends each statement at once, without waiting for earlier results. PostgreSQL runs them in order.
+    pipeline: true,
     // PostgreSQL does not see a stalled connection close, and would keep its row locks for hours.
     idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
     // The planner charges for subqueries that never run, and would then compile for longer than the query takes.

@@ -1,4 +1,5 @@
 import type {Pool} from 'pg';
+import {createBatchingQuery} from '../db/batchingQuery.ts';
 import {createPool} from '../db/database.ts';
 import type {BaseDependencies} from '../dependencies.ts';
 
@@ -35,7 +36,8 @@ export function createAdapterPool(dependencies: BaseDependencies, onListenerRest
   const publisherPool = createPool(dependencies.config, dependencies.logger, 1);
   const adapterPool: Pick<Pool, 'connect' | 'query' | 'end'> = {
     connect: listenerPool.connect.bind(listenerPool),
-    query: publisherPool.query.bind(publisherPool),
+    // At one round trip per event, this connection would fall behind the writes of all the others.
+    query: createBatchingQuery(publisherPool) as Pool['query'],
     async end() {
       await Promise.all([listenerPool.end(), publisherPool.end()]);
     },
