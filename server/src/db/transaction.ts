@@ -24,3 +24,14 @@ export async function runTransaction<Context extends Dependencies, Result>(
   deferredCalls.forEach(runCall => runCall());
   return result;
 }
+
+/**
+ * `Promise.all` for independent steps of one transaction, whose statements then share a round trip. It waits for every
+ * step, so that none sends a statement after the rollback, and rejects with the first error in the order of `steps`.
+ */
+export async function awaitSteps<const Steps extends Promise<unknown>[]>(
+  steps: Steps,
+): Promise<{-readonly [Index in keyof Steps]: Awaited<Steps[Index]>}> {
+  await Promise.allSettled(steps);
+  return Promise.all(steps);
+}

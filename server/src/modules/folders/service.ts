@@ -1,8 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {insertRow} from '../../db/insertRow.ts';
 import {documents, folders} from '../../db/schema/documents.ts';
-import {runTransaction} from '../../db/transaction.ts';
+import {awaitSteps, runTransaction} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
@@ -36,12 +37,15 @@ function assertNotRoot(folder: Folder): asserts folder is Folder & {parentId: st
 
 export function createFolder(context: RequestContext, {parentId, name}: NewFolder): Promise<Folder> {
   return changeTree(context, parentId, async transaction => {
-    const {workspaceId} = await getFolder(transaction, parentId);
-    await assertValidParent(transaction, parentId);
-    const folder = await insertRow(transaction.db, folders, {workspaceId, parentId, name}).catch(error =>
-      throwNameConflict(error, name, parentId),
-    );
-    await recordAuditEntry(transaction, {action: 'creation', targetType: 'folder', targetId: folder.id});
+    const [{workspaceId}] = await awaitSteps([
+      getFolder(transaction, parentId),
+      assertValidParent(transaction, parentId),
+    ]);
+    const folder = {id: randomUUID(), workspaceId, parentId, name};
+    await awaitSteps([
+      insertRow(transaction.db, folders, folder).catch(error => throwNameConflict(error, name, parentId)),
+      recordAuditEntry(transaction, {action: 'creation', targetType: 'folder', targetId: folder.id}),
+    ]);
     return folder;
   });
 }

@@ -6,6 +6,7 @@ import {definePreparedQuery} from '../../db/database.ts';
 import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {purchaseOrderCounters, purchaseOrders} from '../../db/schema/purchaseOrders.ts';
+import {awaitSteps} from '../../db/transaction.ts';
 import {ApiError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
 import {copyAsAttachment} from '../documents/attachments.ts';
@@ -55,8 +56,10 @@ export async function createOrder(
     if (!order) {
       throw new ApiError('conflict', `clientId ${id} belongs to another purchase order`);
     }
-    await recordOrderAction(transaction, order, 'requested');
-    await notifyAboutOrder(transaction, [order.approverId], 'approval_requested', order);
+    await awaitSteps([
+      recordOrderAction(transaction, order, 'requested'),
+      notifyAboutOrder(transaction, [order.approverId], 'approval_requested', order),
+    ]);
   });
   return {entity: await getOrder(context, id), isReplay};
 }

@@ -1,6 +1,7 @@
 import type {RequestContext} from '../../context.ts';
 import {insertRow} from '../../db/insertRow.ts';
 import {purchaseOrderHistory, type PurchaseOrderAction, type PurchaseOrderRow} from '../../db/schema/purchaseOrders.ts';
+import {awaitSteps} from '../../db/transaction.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import type {AuditAction} from '../audit/actions.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
@@ -32,13 +33,16 @@ export async function recordOrderAction(
   formerReaderIds: string[] = [],
 ): Promise<void> {
   const {db, user, clock} = transaction;
-  await insertRow(db, purchaseOrderHistory, {orderId: id, action, actorId: user.id, approverId, at: clock.now()});
-  await recordAuditEntry(transaction, {
-    action: AUDIT_ACTIONS[action],
-    targetType: 'purchase_order',
-    targetId: id,
-    details: {status, approverId},
-  });
-  const readerIds = [requesterId, approverId, ...formerReaderIds, ...(await listAdministratorIds(transaction))];
+  const [administratorIds] = await awaitSteps([
+    listAdministratorIds(transaction),
+    insertRow(db, purchaseOrderHistory, {orderId: id, action, actorId: user.id, approverId, at: clock.now()}),
+    recordAuditEntry(transaction, {
+      action: AUDIT_ACTIONS[action],
+      targetType: 'purchase_order',
+      targetId: id,
+      details: {status, approverId},
+    }),
+  ]);
+  const readerIds = [requesterId, approverId, ...formerReaderIds, ...administratorIds];
   publishEntityChange(transaction, readerIds, {entityType: 'purchase_order', entityId: id});
 }
