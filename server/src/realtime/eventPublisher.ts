@@ -5,9 +5,12 @@ export type ServerEventName =
 
 export type SocketScope = {userId: string} | {orgId: string};
 
+/** User ids, or all users of an organisation. */
+export type Audience = string[] | {orgId: string};
+
 export interface EventPublisher {
-  /** Sends the event to every connected device of `userIds`, on all instances, at most once. */
-  publish(userIds: string[], eventName: ServerEventName, payload: object): void;
+  /** Sends the event to every connected device of `audience`, on all instances, at most once. */
+  publish(audience: Audience, eventName: ServerEventName, payload: object): void;
   /** Authorises the open sockets in `scope` again, and disconnects those that are now refused. */
   revalidateSockets(scope: SocketScope): void;
 }

@@ -40,10 +40,11 @@ export function createSocketServer(dependencies: BaseDependencies): SocketServer
   return {
     io,
     eventPublisher: {
-      publish(userIds, eventName, payload) {
+      publish(audience, eventName, payload) {
+        const scopes = Array.isArray(audience) ? audience.map(userId => ({userId})) : [audience];
         // An empty room list would broadcast to everyone.
-        if (userIds.length > 0) {
-          io.to(userIds.map(userId => getRoomName({userId}))).emit(eventName, payload);
+        if (scopes.length > 0) {
+          io.to(scopes.map(getRoomName)).emit(eventName, payload);
         }
       },
       revalidateSockets(scope) {

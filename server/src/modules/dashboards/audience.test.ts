@@ -65,6 +65,30 @@ test('a user in the audience gets one metric:update per request', async () => {
   expect(await collectUpdatedKeys(socket, admin)).toEqual(['revenue']);
 });
 
+test.each([
+  ['a minimum role', 'member', () => ({minimumRole: 'manager'})],
+  ['a workspace', 'admin', team => ({minimumRole: 'member', workspaceId: team.workspace.id})],
+])('%s alone withholds metric:update from the excluded %s', async (_description, userKey, getRestriction) => {
+  const team = await createTestTeam();
+  const dashboard = await createTestDashboard(team.admin, getRestriction(team));
+  await createTestWidget(team.admin, {dashboardId: dashboard.id});
+  const socket = await team[userKey].connectSocket();
+
+  await postPoints(team.admin, POINTS).expect(204);
+
+  expect(await collectUpdatedKeys(socket, team.admin)).toEqual([]);
+});
+
+test('the metric:update of an unrestricted dashboard stays in its organisation', async () => {
+  const [admin, foreignAdmin] = await Promise.all([createTestAdmin(), createTestAdmin()]);
+  await createTestWidget(admin);
+  const socket = await foreignAdmin.connectSocket();
+
+  await postPoints(admin, POINTS).expect(204);
+
+  expect(await collectUpdatedKeys(socket, foreignAdmin)).toEqual([]);
+});
+
 test('removal from the workspace ends the updates on an open socket', async () => {
   const {admin, manager, workspace} = await createRestrictedWidget();
   const socket = await manager.connectSocket();

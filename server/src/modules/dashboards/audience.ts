@@ -29,15 +29,29 @@ export function isInAudience(viewer: Viewer): SQL {
 }
 
 // `exists` stops at a user's first dashboard. A join would list the user once for each widget on the metric.
-const METRIC_AUDIENCE_IDS = sql`
-  select ${users.id} from ${users}
-  where ${users.orgId} = ${metrics.orgId} and ${users.active} and exists (
+function isMetricShownTo(viewer: Viewer): SQL {
+  return sql`exists (
     select from ${widgets} join ${dashboards} on ${dashboards.id} = ${widgets.dashboardId}
-    where ${widgets.metricKey} = ${metrics.key} and ${isInAudience(users)})`;
+    where ${widgets.metricKey} = ${metrics.key} and ${isInAudience(viewer)})`;
+}
+
+/** Has the lowest role and no workspace, so every user of the metric's organisation may read what this viewer may. */
+const LEAST_PRIVILEGED_VIEWER = {id: sql`null`, orgId: metrics.orgId, role: sql`'member'`};
+
+/** Null when the audience is the whole organisation. */
+const METRIC_AUDIENCE_IDS = sql`
+  case when not ${isMetricShownTo(LEAST_PRIVILEGED_VIEWER)} then array(
+    select ${users.id} from ${users}
+    where ${users.orgId} = ${metrics.orgId} and ${users.active} and ${isMetricShownTo(users)})
+  end`;
 
 const getMetricAudiencesQuery = definePreparedQuery(db =>
   db
-    .select({metricKey: metrics.key, userIds: sql<string[]>`to_json(array(${METRIC_AUDIENCE_IDS}))`})
+    .select({
+      metricKey: metrics.key,
+      orgId: metrics.orgId,
+      userIds: sql<string[] | null>`to_json(${METRIC_AUDIENCE_IDS})`,
+    })
     .from(metrics)
     .where(isAnyId(metrics.id, sql.placeholder('metricIds')))
     .prepare('list_metric_audiences'),
@@ -57,8 +71,8 @@ const getChangeRecipientsQuery = definePreparedQuery(db =>
 /** Sends `metric:update` to the audiences of the dashboards that show each metric. */
 export async function publishMetricUpdates({db, eventPublisher}: Dependencies, metricIds: string[]): Promise<void> {
   const audiences = await getMetricAudiencesQuery(db).execute({metricIds});
-  for (const {metricKey, userIds} of audiences) {
-    eventPublisher.publish(userIds, 'metric:update', {metricKey});
+  for (const {metricKey, orgId, userIds} of audiences) {
+    eventPublisher.publish(userIds ?? {orgId}, 'metric:update', {metricKey});
   }
 }
 
