@@ -2,7 +2,7 @@ import type {RequestContext} from '../../context.ts';
 import {insertRow} from '../../db/insertRow.ts';
 import {documentVersions, type DocumentRow} from '../../db/schema/documents.ts';
 import type {StoredFile} from '../../storage/fileStorage.ts';
-import {schedulePreview} from '../previews/schedulePreview.ts';
+import {getInitialPreviewColumns, schedulePreview} from '../previews/schedulePreview.ts';
 
 export interface VersionFile extends StoredFile {
   fileName: string;
@@ -25,9 +25,9 @@ export async function insertCurrentVersion(
     sha256,
     fileName,
     mimeType,
-    previewStatus: 'pending',
     uploadedBy: transaction.user.id,
     uploadedAt: document.updatedAt,
+    ...getInitialPreviewColumns({storageKey, sizeBytes, sha256}, fileName),
   });
-  await schedulePreview(transaction, version, fileName);
+  await schedulePreview(transaction, version);
 }

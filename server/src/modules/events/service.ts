@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
+import {definePreparedQuery} from '../../db/database.ts';
 import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {isAnyId} from '../../db/queries.ts';
 import {channels} from '../../db/schema/chat.ts';
@@ -30,6 +31,14 @@ async function assertLinkableChannel(
   }
 }
 
+const getInsertAttendeesQuery = definePreparedQuery(db =>
+  db
+    .insert(eventAttendees)
+    .values({eventId: sql.placeholder('eventId'), userId: sql`unnest(${sql.placeholder('attendeeIds')}::uuid[])`})
+    .onConflictDoNothing()
+    .prepare('insert_event_attendees'),
+);
+
 async function inviteAttendees(
   transaction: RequestContext,
   event: Pick<EventRow, 'id' | 'workspaceId' | 'title'>,
@@ -39,10 +48,7 @@ async function inviteAttendees(
     return;
   }
   await lockActiveMembers(transaction, event.workspaceId, attendeeIds, 'attendeeIds');
-  await transaction.db
-    .insert(eventAttendees)
-    .values(attendeeIds.map(userId => ({eventId: event.id, userId})))
-    .onConflictDoNothing();
+  await getInsertAttendeesQuery(transaction.db).execute({eventId: event.id, attendeeIds});
   await notifyAttendees(transaction, attendeeIds, 'event_invited', event);
 }
 

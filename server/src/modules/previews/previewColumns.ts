@@ -6,7 +6,9 @@ export interface PreviewFile extends StoredFile {
   mimeType: string;
 }
 
-export function toReadyPreviewColumns(format: PreviewFormat, file: PreviewFile): Partial<DocumentVersionRow> {
+export type PreviewColumns = Partial<DocumentVersionRow> & Pick<DocumentVersionRow, 'previewStatus'>;
+
+export function toReadyPreviewColumns(format: PreviewFormat, file: PreviewFile): PreviewColumns {
   return {
     previewStatus: 'ready',
     previewKind: PREVIEW_KIND_BY_CATEGORY[format.category],

@@ -1,46 +1,45 @@
 import {eq} from 'drizzle-orm';
 import type {Dependencies} from '../../context.ts';
-import {documentVersions, type DocumentVersionRow} from '../../db/schema/documents.ts';
+import type {DocumentVersionRow} from '../../db/schema/documents.ts';
 import {documentTexts} from '../../db/schema/documentTexts.ts';
 import {enqueueJob} from '../../jobs/job.ts';
+import type {StoredFile} from '../../storage/fileStorage.ts';
 import {getExtension} from '../documents/names.ts';
 import {convertPreviewJob} from './convertPreview.ts';
 import {extractTextJob} from './extractText.ts';
 import {findPreviewFormat, isTextFormat, type PreviewFormat} from './formats.ts';
 import {MAX_TEXT_PREVIEW_SIZE_BYTES} from './limits.ts';
-import {toReadyPreviewColumns, type PreviewFile} from './previewColumns.ts';
+import {toReadyPreviewColumns, type PreviewColumns, type PreviewFile} from './previewColumns.ts';
 import {TEXT_MIME_TYPE} from './renditions.ts';
 
 /** Returns the original as its own preview, unless it needs a rendition. */
-function findDirectPreview(format: PreviewFormat, version: DocumentVersionRow): PreviewFile | undefined {
+function findDirectPreview(format: PreviewFormat, file: StoredFile): PreviewFile | undefined {
   if (format.category === 'pdf') {
-    return {...version, mimeType: 'application/pdf'};
+    return {...file, mimeType: 'application/pdf'};
   }
-  if (isTextFormat(format) && version.sizeBytes <= MAX_TEXT_PREVIEW_SIZE_BYTES) {
-    return {...version, mimeType: TEXT_MIME_TYPE};
+  if (isTextFormat(format) && file.sizeBytes <= MAX_TEXT_PREVIEW_SIZE_BYTES) {
+    return {...file, mimeType: TEXT_MIME_TYPE};
   }
   return undefined;
 }
 
-/** Gives a new `version`, inserted with previewStatus `pending`, its preview. Call it in the inserting transaction. */
-export async function schedulePreview(
-  {db}: Pick<Dependencies, 'db'>,
-  version: DocumentVersionRow,
-  documentName: string,
-): Promise<void> {
+/** The preview columns with which a version of `file` is inserted. */
+export function getInitialPreviewColumns(file: StoredFile, fileName: string): PreviewColumns {
+  const format = findPreviewFormat(getExtension(fileName));
+  if (!format) {
+    return {previewStatus: 'unsupported'};
+  }
+  const directPreview = findDirectPreview(format, file);
+  return directPreview ? toReadyPreviewColumns(format, directPreview) : {previewStatus: 'pending'};
+}
+
+/** Queues the conversion or the text extraction of a new `version`. Call it in the inserting transaction. */
+export async function schedulePreview({db}: Pick<Dependencies, 'db'>, version: DocumentVersionRow): Promise<void> {
   if (version.number > 1) {
     await db.delete(documentTexts).where(eq(documentTexts.documentId, version.documentId));
   }
-  const payload = {versionId: version.id, extension: getExtension(documentName)};
-  const isThisVersion = eq(documentVersions.id, version.id);
-  const format = findPreviewFormat(payload.extension);
-  if (!format) {
-    await db.update(documentVersions).set({previewStatus: 'unsupported'}).where(isThisVersion);
-    return;
+  if (version.previewStatus !== 'unsupported') {
+    const job = version.previewStatus === 'ready' ? extractTextJob : convertPreviewJob;
+    await enqueueJob({db}, job, {versionId: version.id, extension: getExtension(version.fileName)});
   }
-  const directPreview = findDirectPreview(format, version);
-  if (directPreview) {
-    await db.update(documentVersions).set(toReadyPreviewColumns(format, directPreview)).where(isThisVersion);
-  }
-  await enqueueJob({db}, directPreview ? extractTextJob : convertPreviewJob, payload);
 }
