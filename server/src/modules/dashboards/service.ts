@@ -4,6 +4,7 @@ import type {RequestContext} from '../../context.ts';
 import {insertRow} from '../../db/insertRow.ts';
 import {dashboards, widgets} from '../../db/schema/dashboards.ts';
 import {workspaces} from '../../db/schema/workspaces.ts';
+import {getStatement} from '../../db/statements.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {createFieldError, createNotFoundError} from '../../http/ApiError.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
@@ -16,11 +17,16 @@ export async function lockDashboard(
   dashboardId: string,
   lockStrength: LockStrength = 'update',
 ): Promise<typeof dashboards.$inferSelect> {
-  const [dashboard] = await db
-    .select()
-    .from(dashboards)
-    .where(and(eq(dashboards.id, dashboardId), eq(dashboards.orgId, user.orgId)))
-    .for(lockStrength);
+  const statementName = `lock_dashboard ${lockStrength}`;
+  const statement = getStatement(db, statementName, () =>
+    db
+      .select()
+      .from(dashboards)
+      .where(and(eq(dashboards.id, sql.placeholder('dashboardId')), eq(dashboards.orgId, sql.placeholder('orgId'))))
+      .for(lockStrength)
+      .prepare(statementName),
+  );
+  const [dashboard] = await statement.execute({dashboardId, orgId: user.orgId});
   if (!dashboard) {
     throw createNotFoundError('dashboard', dashboardId);
   }

@@ -1,8 +1,10 @@
-import {and, count, eq, max} from 'drizzle-orm';
+import {and, count, eq, max, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {insertRow} from '../../db/insertRow.ts';
+import {definePreparedQuery} from '../../db/database.ts';
+import {insertRow, insertRowIfAbsent} from '../../db/insertRow.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {dashboards, widgets} from '../../db/schema/dashboards.ts';
+import {metrics} from '../../db/schema/metrics.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
 import type {AuditAction} from '../audit/actions.ts';
@@ -28,26 +30,38 @@ async function lockWidget({db, user}: RequestContext, widgetId: string): Promise
   return row.widget;
 }
 
+/** A built-in metric has no points until its first refresh. Any other is listed, so that values can be added to it. */
+async function registerMetric(transaction: RequestContext, metricKey: string): Promise<void> {
+  const {db, user} = transaction;
+  if (isBuiltInKey(metricKey)) {
+    await refreshBuiltInMetrics(transaction, user.orgId);
+  } else {
+    await insertRowIfAbsent(db, metrics, {orgId: user.orgId, key: metricKey});
+  }
+}
+
 async function recordWidgetChange(transaction: RequestContext, widget: Widget, action: AuditAction): Promise<void> {
   const {id, dashboardId, metricKey} = widget;
-  // A built-in metric has no points until its first refresh.
-  if (action !== 'deletion' && isBuiltInKey(metricKey)) {
-    await refreshBuiltInMetrics(transaction, transaction.user.orgId);
+  if (action !== 'deletion') {
+    await registerMetric(transaction, metricKey);
   }
   await recordAuditEntry(transaction, {action, targetType: 'widget', targetId: id, details: {dashboardId}});
   await publishDashboardChange(transaction, dashboardId);
 }
 
+const getWidgetCountQuery = definePreparedQuery(db =>
+  db
+    .select({widgetCount: count(), maxSortIndex: max(widgets.sortIndex)})
+    .from(widgets)
+    .where(eq(widgets.dashboardId, sql.placeholder('dashboardId')))
+    .prepare('count_widgets'),
+);
+
 export function createWidget(context: RequestContext, dashboardId: string, newWidget: NewWidget): Promise<Widget> {
   return runTransaction(context, async transaction => {
     const {db} = transaction;
     await lockDashboard(transaction, dashboardId);
-    const {widgetCount, maxSortIndex} = getFirstRow(
-      await db
-        .select({widgetCount: count(), maxSortIndex: max(widgets.sortIndex)})
-        .from(widgets)
-        .where(eq(widgets.dashboardId, dashboardId)),
-    );
+    const {widgetCount, maxSortIndex} = getFirstRow(await getWidgetCountQuery(db).execute({dashboardId}));
     if (widgetCount >= MAX_WIDGET_COUNT) {
       throw new ApiError('conflict', `dashboard ${dashboardId} has reached the limit of ${MAX_WIDGET_COUNT} widgets`);
     }
