@@ -72,6 +72,9 @@ export const documents = pgTable(
     index('documents_updated_index').on(table.folderId, table.updatedAt, table.id),
     index('documents_workspace_index').on(table.workspaceId, table.updatedAt, table.id),
     index('documents_search_index').using('gin', table.searchName.op('gin_trgm_ops')).with({fastupdate: false}),
+    index('documents_name_index')
+      .on(table.orgId, table.name, table.id)
+      .where(sql`deleted_at is null and workspace_id is not null`),
     index('documents_deleted_index')
       .on(table.orgId, table.deletedAt, table.id)
       .where(sql`deleted_at is not null`),
@@ -132,6 +135,9 @@ export const permissions = pgTable(
   table => [
     unique('permissions_principal_unique').on(table.documentId, table.principalType, table.principalId),
     index('permissions_principal_index').on(table.principalId, table.workspaceId, table.documentId),
+    index('permissions_manage_index')
+      .on(table.documentId, table.principalId)
+      .where(sql`level = 'manage'`),
   ],
 );
 

@@ -1,4 +1,4 @@
-import {and, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, eq, inArray, isNotNull, isNull, sql, type SQL} from 'drizzle-orm';
 import type {RequestContext} from '../../../context.ts';
 import {users} from '../../../db/schema/accounts.ts';
 import {documents, permissions} from '../../../db/schema/documents.ts';
@@ -20,19 +20,32 @@ import {publishDocumentChange} from '../readers.ts';
 import {saveGrants} from '../sharing/permissions.ts';
 import type {UnmanagedDocument} from './schemas.ts';
 
+/** Matches the `documents` rows on which no active manager or administrator has the level `manage`. */
+function hasNoManager(orgId: string): SQL {
+  const managerPrincipalIds = sql`(
+    with managers as (select id, role from ${users} where ${isActiveManagerOf(orgId)})
+    select id::text from managers
+    union all select role::text from managers
+    union all select workspace_id::text from ${workspaceMembers} where user_id = any(array(select id from managers)))`;
+  // `is true` and `offset 0` keep both subqueries from becoming joins, which would read every document for each page.
+  return sql`not exists (
+    select from ${permissions}
+    where document_id = ${documents.id} and level = 'manage' and (principal_id in ${managerPrincipalIds}) is true
+    offset 0)`;
+}
+
 function selectUnmanagedDocuments(
   {db, user}: RequestContext,
   condition: SQL | undefined,
   limit: number,
 ): Promise<UnmanagedDocument[]> {
-  const managerPrincipalIds = sql`(
-    with managers as (select id, role from ${users} where ${isActiveManagerOf(user.orgId)})
-    select id::text from managers
-    union select role::text from managers
-    union select workspace_id::text from ${workspaceMembers} join managers on managers.id = user_id)`;
-  const hasNoManager = sql`not exists (
-    select from ${permissions}
-    where document_id = ${documents.id} and level = 'manage' and principal_id in ${managerPrincipalIds})`;
+  const isFiled = and(isNotNull(documents.workspaceId), isNull(documents.deletedAt));
+  const pageIds = db
+    .select({id: documents.id})
+    .from(documents)
+    .where(and(eq(documents.orgId, user.orgId), isFiled, hasNoManager(user.orgId), condition))
+    .orderBy(documents.name, documents.id)
+    .limit(limit);
   return db
     .select({
       id: documents.id,
@@ -44,9 +57,8 @@ function selectUnmanagedDocuments(
     .from(documents)
     .innerJoin(workspaces, eq(workspaces.id, documents.workspaceId))
     .innerJoin(users, eq(users.id, documents.ownerId))
-    .where(and(eq(documents.orgId, user.orgId), isNull(documents.deletedAt), hasNoManager, condition))
-    .orderBy(documents.name, documents.id)
-    .limit(limit);
+    .where(inArray(documents.id, pageIds))
+    .orderBy(documents.name, documents.id);
 }
 
 export async function listUnmanagedDocuments(
