@@ -1,0 +1,2 @@
+CREATE INDEX "documents_name_index" ON "documents" USING btree ("org_id","name","id") WHERE deleted_at is null and workspace_id is not null;--> statement-breakpoint
+CREATE INDEX "permissions_manage_index" ON "permissions" USING btree ("document_id","principal_id") WHERE level = 'manage';
