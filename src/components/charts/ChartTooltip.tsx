@@ -15,17 +15,19 @@ interface ChartTooltipProps {
 
 /** Stands above and beside `anchor`, on the side with more room, so that the finger does not cover it. */
 export default function ChartTooltip({anchor, chartWidth, valueLabel, dateLabel}: ChartTooltipProps): ReactElement {
-  const {height, onLayout} = useMeasuredSize();
+  const {width, height, onLayout} = useMeasuredSize();
   const isOnLeft = anchor.x > chartWidth / 2;
-  const inset = (isOnLeft ? chartWidth - anchor.x : anchor.x) + ANCHOR_GAP;
+  // A tooltip that is wider than its side extends past `anchor`, so that its value stays on one line.
+  const inset = Math.min((isOnLeft ? chartWidth - anchor.x : anchor.x) + ANCHOR_GAP, chartWidth - width);
   return (
     <View
       onLayout={onLayout}
       className="absolute rounded-lg bg-tooltip px-2.5 py-1"
       style={{
-        [isOnLeft ? 'right' : 'left']: inset,
+        [isOnLeft ? 'right' : 'left']: 0,
         top: Math.max(0, anchor.y - height - 2),
-        maxWidth: chartWidth - inset,
+        maxWidth: chartWidth,
+        transform: [{translateX: isOnLeft ? -inset : inset}],
         pointerEvents: 'none',
       }}>
       <Text className="font-bold text-on-brand">{valueLabel}</Text>

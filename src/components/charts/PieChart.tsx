@@ -4,12 +4,13 @@ import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Circle, Path} from 'react-native-svg';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useTheme} from '../../hooks/useTheme';
+import {mergeClasses} from '../../utils/mergeClasses';
 import {formatPercentage, formatValue} from '../../utils/metricValues';
 import Text from '../primitives/Text';
 import {addSliceAngles, createSlicePath, getPointAngle} from './paths';
 import {useSeriesColor} from './useSeriesColor';
 
-// A longer label would be cut short beside the pie on a small phone.
+// A longer label would be truncated beside the pie on a phone, so its legend is made wide enough to wrap below.
 const MAX_SIDE_LABEL_LENGTH = 24;
 
 export interface PieItem {
@@ -32,7 +33,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
   const radius = diameter / 2;
   const getColor = useSeriesColor();
   const [selectedLabel, setSelectedLabel] = useState<string>();
-  const isLegendBelow = isLargeText || items.some(item => item.label.length > MAX_SIDE_LABEL_LENGTH);
+  const isLegendWide = isLargeText || items.some(item => item.label.length > MAX_SIDE_LABEL_LENGTH);
   const slices = addSliceAngles(items.map((item, index) => ({color: getColor(index), ...item})));
   const selectedSlice = slices.find(slice => slice.label === selectedLabel);
 
@@ -63,23 +64,23 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
           </Svg>
         </View>
       </GestureDetector>
-      <View className={isLegendBelow ? 'w-full gap-2' : 'min-w-40 flex-1 gap-2'}>
+      <View className={mergeClasses('max-w-form flex-1 gap-2', isLegendWide ? 'min-w-64' : 'min-w-40')}>
         {slices.map((slice, index) => {
           const valueLabel = formatValue(slice.value, unit);
           const shareLabel = formatPercentage(slice.end - slice.start);
+          const hasShare = slice.value > 0;
           return (
             <View
               key={index}
               accessible
-              aria-label={`${slice.label}, ${valueLabel}${slice.value > 0 ? `, ${shareLabel}` : ''}`}
+              aria-label={`${slice.label}, ${valueLabel}${hasShare ? `, ${shareLabel}` : ''}`}
               className="flex-row items-center gap-2">
               <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: slice.color}} />
-              <Text numberOfLines={2} className={slice === selectedSlice ? 'flex-1 font-bold' : 'flex-1'}>
-                {slice.label}
-              </Text>
-              <Text className="shrink font-bold">
-                {slice === selectedSlice || slice.value <= 0 ? valueLabel : shareLabel}
-              </Text>
+              <View className="flex-1">
+                <Text numberOfLines={isLargeText ? 4 : 2}>{slice.label}</Text>
+                {(slice === selectedSlice || !hasShare) && <Text className="font-bold">{valueLabel}</Text>}
+              </View>
+              {hasShare && <Text className="font-bold">{shareLabel}</Text>}
             </View>
           );
         })}

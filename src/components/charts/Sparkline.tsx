@@ -22,7 +22,7 @@ export default function Sparkline({values, color}: SparklineProps): ReactElement
   const lastPoint = points.at(-1);
   return (
     <View aria-hidden onLayout={onLayout} style={{height: HEIGHT}}>
-      {width > 0 && lastPoint && (
+      {width > 0 && points.length > 1 && lastPoint && (
         <Svg width={width} height={HEIGHT}>
           <Path d={createLinePath(points)} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />
           <Circle cx={lastPoint.x} cy={lastPoint.y} r={DOT_RADIUS} fill={color} />

@@ -11,6 +11,8 @@ const MAX_BAR_WIDTH = 40;
 
 /** The average width of a character in a label, relative to its font size. */
 export const CHARACTER_WIDTH_RATIO = 0.62;
+// What a suffix such as "%" or "M" adds to that average.
+const SUFFIX_WIDTH_RATIO = 0.2;
 
 export interface ChartPoint {
   bucketIndex: number;
@@ -53,7 +55,8 @@ export function computePlotLayout({type, points, bucketCount, unit, width, heigh
   const scaleValue = createLinearScale(domain, [bottom, EDGE_PADDING]);
   const labelledTicks = ticks.map(tick => ({label: formatTick(tick, unit), y: scaleValue(tick)}));
 
-  const left = Math.max(...labelledTicks.map(tick => tick.label.length)) * fontSize * CHARACTER_WIDTH_RATIO + LABEL_GAP;
+  const maxLabelLength = Math.max(...labelledTicks.map(tick => tick.label.length));
+  const left = (maxLabelLength * CHARACTER_WIDTH_RATIO + SUFFIX_WIDTH_RATIO) * fontSize + LABEL_GAP;
   const right = Math.max(left, width - EDGE_PADDING);
   const bandWidth = type === 'bar' ? (right - left) / bucketCount : 0;
   const getBucketX = createLinearScale([0, bucketCount - 1], [left + bandWidth / 2, right - bandWidth / 2]);

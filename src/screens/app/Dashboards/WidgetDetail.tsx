@@ -54,9 +54,9 @@ export default function WidgetDetail({widget, range, onRangeChange}: WidgetDetai
         </>
       }
       renderItem={({label, value}) => (
-        <View accessible role="row" className="min-h-12 flex-row items-center justify-between gap-3 px-3.5 py-2">
-          <Text className="shrink">{label}</Text>
-          <Text className="shrink text-right font-bold">{formatValue(value, widget.unit)}</Text>
+        <View accessible role="row" className="flex-row flex-wrap gap-x-3 p-3.5">
+          <Text className="max-w-full">{label}</Text>
+          <Text className="ml-auto max-w-full text-right font-bold">{formatValue(value, widget.unit)}</Text>
         </View>
       )}
     />

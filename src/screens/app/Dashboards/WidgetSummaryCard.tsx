@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {Widget, WidgetSeries} from '../../../api/generated';
 import ChangeChip from '../../../components/dashboards/ChangeChip';
 import SeriesFallback from '../../../components/dashboards/SeriesFallback';
@@ -13,6 +13,8 @@ import {getVisibleData, type QueryState} from '../../../components/states/queryD
 import {formatValue} from '../../../utils/metricValues';
 
 const CHART_HEIGHT = 280;
+// At the larger font size, a longer figure would wrap within its digits on a small phone.
+const MAX_LARGE_FIGURE_LENGTH = 20;
 
 interface WidgetSummaryCardProps {
   widget: Widget;
@@ -21,6 +23,13 @@ interface WidgetSummaryCardProps {
 
 export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProps): ReactElement {
   const series = getVisibleData(query);
+  const {fontScale} = useWindowDimensions();
+
+  function renderFigure(figure: string): ReactElement {
+    const isLong = figure.length * fontScale > MAX_LARGE_FIGURE_LENGTH;
+    return <Text className={isLong ? 'font-bold text-base' : 'font-bold text-2xl'}>{figure}</Text>;
+  }
+
   return (
     <Card className="gap-3">
       {series && series.currentValue !== null ? (
@@ -28,7 +37,7 @@ export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProp
           <View>
             <Text variant="caption">{AGGREGATION_LABELS[widget.aggregation]}</Text>
             <View className="flex-row flex-wrap items-center gap-x-3">
-              <Text className="font-bold text-2xl">{formatValue(series.currentValue, widget.unit)}</Text>
+              {renderFigure(formatValue(series.currentValue, widget.unit))}
               <ChangeChip widget={widget} series={series} />
             </View>
             {series.previousValue !== null && (
