@@ -18,6 +18,7 @@ import {
   type WidgetSeries,
 } from '../../api/generated';
 import {createPagedQueryOptions, type PagedQuery} from '../../services/cache/paging';
+import {pickChangedFields} from '../../utils/changes';
 import {ADMIN_QUERY_OPTIONS} from './adminQueryOptions';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
@@ -36,12 +37,15 @@ export function useManagedDashboard(dashboardId: string): UseQueryResult<Dashboa
   });
 }
 
-/** Creates a dashboard when there is no `dashboardId`. */
-export function useSaveDashboard(dashboardId: string | undefined): ServerMutation<Dashboard, NewDashboard> {
+/** Sends the fields that differ from `dashboard`, or creates one when it is undefined. */
+export function useSaveDashboard(dashboard: DashboardSummary | undefined): ServerMutation<Dashboard, NewDashboard> {
   return useServerMutation(
     'dashboard',
-    fields => (dashboardId ? updateDashboard(dashboardId, fields) : createDashboard(fields)),
-    {successMessage: dashboardId ? 'Dashboard saved' : 'Dashboard created', isErrorHandled: true},
+    fields =>
+      dashboard
+        ? updateDashboard(dashboard.id, pickChangedFields<NewDashboard>(dashboard, fields))
+        : createDashboard(fields),
+    {successMessage: dashboard ? 'Dashboard saved' : 'Dashboard created', isErrorHandled: true},
   );
 }
 
@@ -56,12 +60,15 @@ export function useDeleteDashboard(dashboardId: string): ServerMutation<void> {
   });
 }
 
-/** Creates a widget when there is no `widgetId`. */
-export function useSaveWidget(dashboardId: string, widgetId: string | undefined): ServerMutation<Widget, NewWidget> {
+/** Sends the fields that differ from `widget`, or creates one when it is undefined. */
+export function useSaveWidget(dashboardId: string, widget: Widget | undefined): ServerMutation<Widget, NewWidget> {
   return useServerMutation(
     'dashboard',
-    fields => (widgetId ? updateWidget(widgetId, fields) : createWidget(dashboardId, fields)),
-    {successMessage: widgetId ? 'Widget saved' : 'Widget added', isErrorHandled: true},
+    fields =>
+      widget
+        ? updateWidget(widget.id, pickChangedFields<NewWidget>(widget, fields))
+        : createWidget(dashboardId, fields),
+    {successMessage: widget ? 'Widget saved' : 'Widget added', isErrorHandled: true},
   );
 }
 

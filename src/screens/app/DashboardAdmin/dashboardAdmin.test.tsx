@@ -50,6 +50,31 @@ test('a new dashboard gets the chosen audience', async () => {
   expect(await screen.findByText('Managers and administrators in Operations')).toBeVisible();
 });
 
+test('renaming a dashboard keeps an audience that was narrowed meanwhile', async () => {
+  const {admin, dashboard} = await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await screen.findByText('Title and audience');
+  await pressButton('Finance');
+  await fillField('Title', 'Treasury');
+  await admin.patch(`/admin/dashboards/${dashboard.id}`, {minimumRole: 'admin'});
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('button', {name: /^Treasury/})).toHaveTextContent(/Administrators/);
+});
+
+test('renaming a widget keeps a metric that was changed meanwhile', async () => {
+  const {admin, revenueWidget} = await openWithDashboard('Dashboards');
+  await pressButton('Finance');
+  await pressButton('Revenue');
+  await fillField('Title', 'Turnover');
+  await admin.patch(`/admin/widgets/${revenueWidget.id}`, {metricKey: 'sales'});
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('button', {name: /^Turnover/})).toHaveTextContent(/Number · sales/);
+});
+
 test('the preview follows the widget form', async () => {
   await openWithDashboard('Dashboards');
   await pressButton('Finance');

@@ -21,7 +21,7 @@ type DashboardForm = Pick<Dashboard, 'title' | 'minimumRole' | 'workspaceId'>;
 export default function DashboardEditorScreen({navigation, route}: RootScreenProps<'DashboardEditor'>): ReactElement {
   const {id: dashboardId, title = '', minimumRole = 'member', workspaceId = null} = route.params.dashboard ?? {};
   const workspaceOptions = useWorkspaces().data?.map(({id, name}) => ({value: id, label: name})) ?? [];
-  const saveDashboard = useSaveDashboard(dashboardId);
+  const saveDashboard = useSaveDashboard(route.params.dashboard);
   const {control, handleSubmit, markSaved} = useEditorForm<DashboardForm>({title, minimumRole, workspaceId});
 
   function leaveEditor(savedDashboard: Dashboard): void {

@@ -12,7 +12,7 @@ import {toWidgetForm, toWidgetSettings} from './widgetForm';
 
 export default function WidgetEditorScreen({navigation, route}: RootScreenProps<'WidgetEditor'>): ReactElement {
   const {dashboardId, widget} = route.params;
-  const saveWidget = useSaveWidget(dashboardId, widget?.id);
+  const saveWidget = useSaveWidget(dashboardId, widget);
   const deleteWidget = useDeleteWidget();
   const form = useEditorForm(toWidgetForm(widget));
 
