@@ -165,10 +165,26 @@ test('a typed value creates its metric', async () => {
   expect(await fetchStoredPoints(admin)).toMatchObject([{value: -12.5, time: null}]);
 });
 
-test('a built-in metric is found by its name', async () => {
-  const {admin} = await openAdminScreen();
+async function openAdminWithBuiltInMetric() {
+  const {admin, device} = await openAdminScreen();
   const {dashboard} = await createTestDashboard(admin);
   await addTestWidget(admin, dashboard, {title: 'Backlog', metricKey: 'builtin.tasks.open'});
+  return device;
+}
+
+test('Retry also loads the built-in metrics', async () => {
+  const device = await openAdminWithBuiltInMetric();
+  const refusal = {code: 'conflict', message: 'refused'};
+  device.network.interceptRequests(/\/admin\/metrics/, ({respond}) => respond(409, refusal), 2);
+  await pressButton('Metrics');
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Open tasks')).toBeVisible();
+});
+
+test('a built-in metric is found by its name', async () => {
+  await openAdminWithBuiltInMetric();
   await pressButton('Metrics');
   await screen.findByText('revenue');
 
