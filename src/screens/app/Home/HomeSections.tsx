@@ -31,28 +31,15 @@ export default function HomeSections({home}: HomeSectionsProps): ReactElement {
         </>
       );
     }
-    if (isTablet) {
-      return (
-        <View className="flex-row gap-3">
-          <View className="flex-1 gap-3">
-            <PinnedWidgets />
-            <NextEventSection home={home} />
-          </View>
-          <View className="w-2/5 min-w-[360px]">
-            <DueTasksSection dueTasks={dueTasks} />
-          </View>
-        </View>
-      );
-    }
     return (
-      <>
-        <PinnedWidgets />
+      <View className={isTablet ? 'flex-row gap-3' : 'gap-3'}>
+        <PinnedWidgets className={isTablet ? 'flex-[3]' : undefined} />
         {/* The touch area of a card's link tab is already the gap below it. */}
-        <View>
+        <View className={isTablet ? 'min-w-[360px] flex-[2]' : undefined}>
           <DueTasksSection dueTasks={dueTasks} />
           <NextEventSection home={home} />
         </View>
-      </>
+      </View>
     );
   }
 
