@@ -9,6 +9,8 @@ import Icon, {type IconName} from './primitives/Icon';
 import StatusChip, {type StatusChipProps} from './primitives/StatusChip';
 import Text from './primitives/Text';
 
+const MAX_HALF_WIDTH_VALUE_LENGTH = 40;
+
 export interface RecordField {
   icon: IconName;
   label: string;
@@ -39,14 +41,17 @@ export default function RecordCard({
 }: RecordCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const maxLineCount = onPress ? 2 : undefined;
+  const isFullWidth = (value: string): boolean =>
+    isLargeText || (!onPress && value.length > MAX_HALF_WIDTH_VALUE_LENGTH);
   const content = (
     <View className="gap-3">
       <View className="gap-0.5">
-        <View className={isLargeText ? 'items-start gap-1' : 'flex-row items-start gap-3'}>
-          <Text variant="sectionTitle" className={isLargeText ? 'w-full' : 'min-w-0 flex-1'}>
+        {/* The chip wraps before the title does, so that an amount stays on one line. */}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Text variant="sectionTitle" className="max-w-full">
             {title}
           </Text>
-          {status && <StatusChip {...status} className="mt-0.5" />}
+          {status && <StatusChip {...status} />}
         </View>
         <Text variant="caption" numberOfLines={maxLineCount}>
           {caption}
@@ -54,16 +59,19 @@ export default function RecordCard({
       </View>
       <View className="flex-row flex-wrap gap-y-3">
         {fields.map(({icon, label, value, isAccented}) => (
-          <View
-            key={label}
-            className={mergeClasses('flex-row gap-2 pr-1', isLargeText ? 'w-full items-center' : 'w-1/2')}>
-            <Icon name={icon} size={16} />
-            <View className="flex-1">
-              <Text variant="caption">{label}</Text>
-              <Text variant="rowTitle" numberOfLines={maxLineCount} className={isAccented ? 'text-accent' : undefined}>
-                {value}
+          <View key={label} accessible={!onPress} className={isFullWidth(value) ? 'w-full' : 'w-1/2 pr-1'}>
+            <View className="flex-row items-center gap-2">
+              <Icon name={icon} size={16} />
+              <Text variant="caption" className="flex-1">
+                {label}
               </Text>
             </View>
+            <Text
+              variant="rowTitle"
+              numberOfLines={maxLineCount}
+              className={mergeClasses('ml-6', isAccented && 'text-accent')}>
+              {value}
+            </Text>
           </View>
         ))}
       </View>
@@ -72,7 +80,7 @@ export default function RecordCard({
   return (
     <Card className={mergeClasses('gap-3 border', isSelected ? 'border-selection' : 'border-surface')}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className="active:opacity-60">
+        <Pressable role="button" aria-selected={isSelected} onPress={() => onPress()} className="active:opacity-60">
           {content}
         </Pressable>
       ) : (
