@@ -24,7 +24,11 @@ function validateAmount(amountText: string, {currency}: OrderValues): string | u
 }
 
 export default function AmountFields({control, currencies}: AmountFieldsProps): ReactElement {
-  const currencyInput = useController({control, name: 'currency', rules: {required: 'Choose a currency.'}});
+  const currencyInput = useController({
+    control,
+    name: 'currency',
+    rules: {required: 'Choose a currency.', deps: 'amountText'},
+  });
   const amountInput = useController({control, name: 'amountText', rules: {validate: validateAmount}});
   const currency = currencyInput.field.value;
   const amount = currency && parseAmount(amountInput.field.value, currency).amount;

@@ -8,12 +8,14 @@ import OrderForm from './OrderForm';
 
 export default function NewOrderScreen({navigation}: RootScreenProps<'NewPurchaseOrder'>): ReactElement {
   const currenciesQuery = useCurrencies();
-  const {data: ownOrders, isLoading} = usePurchaseOrders('requested');
+  const {data: ownOrders, isLoading, isFetched} = usePurchaseOrders('requested');
+  // A failed query is loading again during each refetch, which must not unmount the form.
+  const isAwaitingOrders = isLoading && !isFetched;
   return (
     <ScreenLayout title="New purchase order">
       <QueryView
         skeleton={<FormSkeleton />}
-        query={{...currenciesQuery, data: isLoading ? undefined : currenciesQuery.data}}>
+        query={{...currenciesQuery, data: isAwaitingOrders ? undefined : currenciesQuery.data}}>
         {currencies => (
           <OrderForm
             currencies={currencies}
