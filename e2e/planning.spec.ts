@@ -36,7 +36,7 @@ test('a purchase order is rejected only with a comment, after which it is final'
   await openFeature(page, 'Approvals');
   await pressButton(page, /^€12,480\.50/);
   await expect(page.getByText('Forty bays of racking')).toBeVisible();
-  await pressButton(page, 'Reject');
+  await pressButton(page, 'Reject PO-0001');
   await expect(page.getByText('Reject PO-0001?')).toBeVisible();
   await pressButton(page, 'Reject');
   await expect(page.getByText('Say why you are rejecting this order.')).toBeVisible();

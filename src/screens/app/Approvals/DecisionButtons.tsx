@@ -41,8 +41,21 @@ export default function DecisionButtons({order}: DecisionButtonsProps): ReactEle
 
   return (
     <>
-      <Button variant="dangerSubtle" icon="close" label="Reject" needsConnection onPress={confirmRejection} />
-      <Button icon="check" label="Approve" needsConnection onPress={confirmApproval} />
+      <Button
+        variant="dangerSubtle"
+        icon="close"
+        label="Reject"
+        accessibilityLabel={`Reject ${order.number}`}
+        needsConnection
+        onPress={confirmRejection}
+      />
+      <Button
+        icon="check"
+        label="Approve"
+        accessibilityLabel={`Approve ${order.number}`}
+        needsConnection
+        onPress={confirmApproval}
+      />
     </>
   );
 }

@@ -31,7 +31,11 @@ export default function OrderCard({order, isSelected, onPress}: OrderCardProps):
   return (
     <RecordCard
       title={formatAmount(order)}
-      caption={joinCaption(order.number, order.description, formatDay(order.decidedAt ?? order.createdAt))}
+      caption={joinCaption(
+        order.number,
+        formatDay(order.decidedAt ?? order.createdAt),
+        order.description.replace(/\s+/g, ' '),
+      )}
       status={ORDER_STATUS_CHIPS[order.status]}
       fields={listOrderFields(order, user.id)}
       actions={order.capabilities.canDecide && <DecisionButtons order={order} />}

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createTestOrder} from '../../../../test/planning';
 import {openFeature, waitForResponse} from '../../../../test/planningScreens';
-import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+import {createDevice, fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
 
 /** Opens Approvals for `userKey`, with one order that the member raised for the manager. */
 async function openApprovals(userKey) {
@@ -38,6 +38,12 @@ test('a member is offered no "To approve" list', async () => {
   await openApprovals('member');
 
   expect(screen.queryByRole('tab', {name: 'To approve'})).toBeNull();
+});
+
+test("a card's date precedes its description, which may be truncated", async () => {
+  await openApprovals('member');
+
+  expect(screen.getByText('PO-0001 · Today · Replacement racking')).toBeVisible();
 });
 
 describe('deciding', () => {
@@ -102,7 +108,7 @@ describe('deciding', () => {
 
     await device.setAirplaneMode(true);
 
-    expect(screen.getAllByRole('button', {name: /^(Approve|Reject)$/, disabled: true})).toHaveLength(2);
+    expect(screen.getAllByRole('button', {name: /^(Approve|Reject) PO-0001$/, disabled: true})).toHaveLength(2);
     expect(screen.getAllByText('Needs connection')[0]).toBeVisible();
   });
 
@@ -132,6 +138,38 @@ describe('raising', () => {
     await pressButton('Send for approval');
 
     expect(await screen.findByText(/^1,250 can be read two ways/)).toBeVisible();
+  });
+
+  test('changing the currency validates the amount again', async () => {
+    await openApprovals('member');
+    await fillOrderForm('1,250');
+    await pressButton('Send for approval');
+    await screen.findByText(/^1,250 can be read two ways/);
+
+    await pressButton('Currency');
+    await fillField('Search', 'JPY');
+    await pressControl('radio', 'JPY');
+
+    expect(await screen.findByText('Read as ¥1,250')).toBeVisible();
+  });
+
+  test('the form keeps its text when a failed list of orders is refetched', async () => {
+    const team = await createTestTeam();
+    const device = await createDevice(team.manager);
+    device.network.interceptRequests(
+      /^GET \/purchase-orders\?requesterId/,
+      ({respond}) => respond(500, {code: 'internal_error'}),
+      Infinity,
+    );
+    await device.launchApp();
+    await openFeature('Approvals');
+    await pressButton('New purchase order');
+    await fillField('Supplier', 'Kansai Scan');
+
+    await createTestOrder(team);
+    await screen.findByText('€12,480.00', {includeHiddenElements: true});
+
+    expect(await screen.findByLabelText('Supplier')).toHaveDisplayValue('Kansai Scan');
   });
 
   test('the approver receives the order with its uploaded attachment', async () => {
