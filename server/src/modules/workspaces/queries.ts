@@ -1,6 +1,7 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
 import {defineFilteredQuery} from '../../db/filteredQuery.ts';
+import {users} from '../../db/schema/accounts.ts';
 import {folders} from '../../db/schema/documents.ts';
 import {workspaceMembers, workspaces} from '../../db/schema/workspaces.ts';
 import {ApiError, createNotFoundError} from '../../http/ApiError.ts';
@@ -28,8 +29,10 @@ const selectWorkspaces = defineFilteredQuery(
       .select({
         workspace: workspaces,
         rootFolderId: folders.id,
-        memberIds: sql<string[]>`
-          to_json(array(select user_id from ${workspaceMembers} where workspace_id = ${workspaces.id}))`,
+        // A deactivated user keeps their membership, but is omitted here as in the directory.
+        memberIds: sql<string[]>`to_json(array(
+          select user_id from ${workspaceMembers} where workspace_id = ${workspaces.id}
+          and user_id not in (select id from ${users} where org_id = ${sql.placeholder('orgId')} and not active)))`,
       })
       .from(workspaces)
       .innerJoin(folders, and(eq(folders.workspaceId, workspaces.id), isNull(folders.parentId)))

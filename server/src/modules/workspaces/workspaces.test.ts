@@ -15,6 +15,14 @@ test('the creator joins a new workspace', async () => {
   expect(response.body.memberIds).toEqual([manager.id]);
 });
 
+test('memberIds omits a deactivated member', async () => {
+  const {admin, member, workspace} = await createTestTeam();
+
+  await admin.patch(`/admin/users/${member.id}`, {active: false});
+
+  expect((await admin.get(`/workspaces/${workspace.id}`)).body.memberIds).not.toContain(member.id);
+});
+
 test('a member cannot create a workspace', async () => {
   const {member} = await createTestTeam();
 
