@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../components/skeleton/FormSkeleton';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
 import {useAppServices} from '../../../hooks/useAppServices';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -21,7 +22,7 @@ export default function NewTaskScreen({navigation}: RootScreenProps<'NewTask'>):
 
   return (
     <ScreenLayout title="New task">
-      <CurrentWorkspaceView>
+      <CurrentWorkspaceView skeleton={<FormSkeleton />}>
         {workspace => (
           <TaskForm
             isNew

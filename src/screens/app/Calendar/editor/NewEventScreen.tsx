@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
+import FormSkeleton from '../../../../components/skeleton/FormSkeleton';
 import CurrentWorkspaceView from '../../../../components/workspaces/CurrentWorkspaceView';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import {useCurrentUser} from '../../../../hooks/useCurrentUser';
@@ -20,7 +21,7 @@ export default function NewEventScreen({navigation, route}: RootScreenProps<'New
 
   return (
     <ScreenLayout title="New event">
-      <CurrentWorkspaceView>
+      <CurrentWorkspaceView skeleton={<FormSkeleton />}>
         {workspace => (
           <EventForm isNew values={createEventValues(route.params.date, workspace.id, user)} onSave={saveEvent} />
         )}
