@@ -1,4 +1,5 @@
 import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {
   addWorkspaceMember,
   createWorkspace,
@@ -11,7 +12,8 @@ import {
 } from '../../api/generated';
 import type {PagedQuery} from '../../services/cache/paging';
 import {getWorkspaceMembersQueryOptions, workspacesQueryOptions} from '../../services/directory/directoryQueries';
-import {useWorkspaceStore} from '../../stores/useWorkspaceStore';
+import {selectWorkspace, useWorkspaceStore} from '../../stores/useWorkspaceStore';
+import {useCurrentUser} from '../useCurrentUser';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 /** For an administrator this includes workspaces of which they are not a member. */
@@ -27,7 +29,17 @@ export function useJoinedWorkspaces(): Workspace[] {
 export function useCurrentWorkspace(): Workspace | undefined {
   const workspaces = useJoinedWorkspaces();
   const selectedWorkspaceId = useWorkspaceStore(state => state.selectedWorkspaceId);
-  return workspaces.find(workspace => workspace.id === selectedWorkspaceId) ?? workspaces[0];
+  const currentWorkspace = workspaces.find(workspace => workspace.id === selectedWorkspaceId) ?? workspaces[0];
+  const currentWorkspaceId = currentWorkspace?.id;
+
+  // The default is stored too. The list is in name order, so a rename or a new membership would otherwise change it.
+  useEffect(() => {
+    if (currentWorkspaceId) {
+      selectWorkspace(currentWorkspaceId);
+    }
+  }, [currentWorkspaceId]);
+
+  return currentWorkspace;
 }
 
 export function useWorkspaceMembers(workspaceId: string): PagedQuery<User> {
@@ -50,13 +62,21 @@ export function useAddWorkspaceMembers(workspaceId: string): ServerMutation<unkn
   return useServerMutation(
     'workspace',
     userIds => Promise.all(userIds.map(userId => addWorkspaceMember(workspaceId, userId))),
-    {successMessage: 'Members added'},
+    {successMessage: 'Members added', isErrorHandled: true},
   );
 }
 
 export function useRemoveWorkspaceMember(workspaceId: string): ServerMutation<void, string> {
   return useServerMutation('workspace', userId => removeWorkspaceMember(workspaceId, userId), {
     successMessage: 'Member removed',
+    isErrorHandled: true,
+  });
+}
+
+export function useLeaveWorkspace(workspaceId: string): ServerMutation<void> {
+  const user = useCurrentUser();
+  return useServerMutation('workspace', () => removeWorkspaceMember(workspaceId, user.id), {
+    successMessage: 'You left the workspace',
     isErrorHandled: true,
   });
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import SectionTitle from '../../../components/primitives/SectionTitle';
 import EmptyState from '../../../components/states/EmptyState';
 import QueryList from '../../../components/states/QueryList';
+import QueryView from '../../../components/states/QueryView';
 import UnavailableState from '../../../components/states/UnavailableState';
 import {useWorkspaceMembers, useWorkspaces} from '../../../hooks/queries/workspaces';
 import {formatCount} from '../../../utils/text';
@@ -10,13 +11,20 @@ import WorkspaceSettings from './WorkspaceSettings';
 
 interface WorkspaceDetailProps {
   workspaceId: string;
+  /** Called when the user has left the workspace. */
+  onClose: () => void;
 }
 
-export default function WorkspaceDetail({workspaceId}: WorkspaceDetailProps): ReactElement {
-  const workspace = useWorkspaces().data?.find(({id}) => id === workspaceId);
+export default function WorkspaceDetail({workspaceId, onClose}: WorkspaceDetailProps): ReactElement {
+  const workspacesQuery = useWorkspaces();
+  const workspace = workspacesQuery.data?.find(({id}) => id === workspaceId);
   const membersQuery = useWorkspaceMembers(workspaceId);
   if (!workspace) {
-    return <UnavailableState message="You are no longer a member of this workspace." />;
+    return (
+      <QueryView query={workspacesQuery}>
+        {() => <UnavailableState message="You are no longer a member of this workspace." />}
+      </QueryView>
+    );
   }
   return (
     <QueryList
@@ -34,7 +42,7 @@ export default function WorkspaceDetail({workspaceId}: WorkspaceDetailProps): Re
           message="Add the people who work in this workspace."
         />
       }
-      renderItem={member => <WorkspaceMemberRow workspace={workspace} member={member} />}
+      renderItem={member => <WorkspaceMemberRow workspace={workspace} member={member} onLeft={onClose} />}
     />
   );
 }

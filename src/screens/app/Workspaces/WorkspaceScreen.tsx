@@ -3,10 +3,10 @@ import ScreenLayout from '../../../components/layout/ScreenLayout';
 import type {RootScreenProps} from '../../../types/navigation';
 import WorkspaceDetail from './WorkspaceDetail';
 
-export default function WorkspaceScreen({route}: RootScreenProps<'Workspace'>): ReactElement {
+export default function WorkspaceScreen({navigation, route}: RootScreenProps<'Workspace'>): ReactElement {
   return (
-    <ScreenLayout title="Workspace">
-      <WorkspaceDetail workspaceId={route.params.workspaceId} />
+    <ScreenLayout isNarrow title="Workspace">
+      <WorkspaceDetail workspaceId={route.params.workspaceId} onClose={navigation.goBack} />
     </ScreenLayout>
   );
 }

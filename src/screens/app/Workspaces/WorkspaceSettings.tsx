@@ -45,7 +45,7 @@ export default function WorkspaceSettings({workspace}: WorkspaceSettingsProps): 
         title="Add members"
         confirmLabel="Add"
         excludedIds={workspace.memberIds}
-        onPick={users => addMembers.mutate(users.map(user => user.id))}
+        onPick={users => addMembers.mutateAsync(users.map(user => user.id))}
       />,
     );
   }
@@ -54,6 +54,7 @@ export default function WorkspaceSettings({workspace}: WorkspaceSettingsProps): 
     <RowGroup>
       <ListRow
         title={workspace.name}
+        isTitleUnabridged
         caption={isCurrent ? 'Your current workspace' : undefined}
         leading={<IconDisc icon="account-group-outline" />}
         accessory={canManage && <IconButton icon="pencil-outline" label="Rename workspace" onPress={openRenameSheet} />}

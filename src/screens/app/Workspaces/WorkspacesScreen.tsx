@@ -18,13 +18,15 @@ export default function WorkspacesScreen({navigation}: RootScreenProps<'Workspac
   const workspacesQuery = useWorkspaces();
   const currentWorkspace = useCurrentWorkspace();
   const {canCreateWorkspace} = useCurrentUser().capabilities;
-  const {selectedId, openDetail} = useDetailSelection(workspaceId => navigation.navigate('Workspace', {workspaceId}));
+  const {selectedId, openDetail, clearSelection} = useDetailSelection(workspaceId =>
+    navigation.navigate('Workspace', {workspaceId}),
+  );
   return (
     <ScreenLayout title="Workspaces">
       <SplitLayout
         detail={
           selectedId ? (
-            <WorkspaceDetail key={selectedId} workspaceId={selectedId} />
+            <WorkspaceDetail key={selectedId} workspaceId={selectedId} onClose={clearSelection} />
           ) : (
             <EmptyState
               icon="account-group-outline"

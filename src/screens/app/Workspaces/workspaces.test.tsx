@@ -1,11 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam, createTestUser} from '../../../../test/backend';
-import {fillField, pressButton, pressControl, pressHardwareBack, pressTab, renderApp} from '../../../../test/renderApp';
+import {openFeature} from '../../../../test/planningScreens';
+import {fillField, pressButton, pressControl, pressHardwareBack, renderApp} from '../../../../test/renderApp';
 
 async function openWorkspaces(user) {
   const device = await renderApp(user);
-  await pressTab('More');
-  await pressButton('Workspaces');
+  await openFeature('Workspaces');
   await screen.findByRole('button', {name: /^Operations/});
   return device;
 }
@@ -18,6 +18,16 @@ test('a created workspace becomes the current one', async () => {
   await pressButton('Create workspace');
 
   expect(await screen.findByRole('button', {name: /^Sales/})).toHaveTextContent(/Current/);
+});
+
+test('being added to a workspace does not change the current one', async () => {
+  const {manager, member} = await createTestTeam();
+  await openWorkspaces(member);
+
+  await manager.post('/workspaces', {name: 'Accounts', memberIds: [member.id]});
+
+  await screen.findByRole('button', {name: /^Accounts/});
+  expect(screen.getByRole('button', {name: /^Operations/})).toHaveTextContent(/Current/);
 });
 
 test('leaving the form with a typed name asks first', async () => {
@@ -58,6 +68,41 @@ test('a manager adds a member', async () => {
   await pressButton('Add (1)');
 
   expect(await screen.findByText('4 members')).toBeVisible();
+});
+
+test('a failed addition keeps the chosen people', async () => {
+  const {organisation, manager} = await createTestTeam();
+  await createTestUser(organisation, 'member', 'Mei Tanaka');
+  const {network} = await openWorkspaces(manager);
+  network.interceptRequests(/^PUT \/workspaces/, ({respond}) => respond(500, {code: 'internal_error'}));
+  await pressButton('Operations');
+  await pressButton('Add members');
+  await pressControl('checkbox', 'Mei Tanaka');
+
+  await pressButton('Add (1)');
+
+  await screen.findByText('Something went wrong. Try again.');
+  expect(screen.getByRole('checkbox', {name: /Mei Tanaka/})).toBeChecked();
+});
+
+test('a manager removes a member', async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('Operations');
+
+  await pressButton('Remove Jonas Weber');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('2 members')).toBeVisible();
+});
+
+test('a manager who leaves a workspace returns to the list', async () => {
+  await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('Operations');
+
+  await pressButton('Leave workspace');
+  await pressButton('Leave');
+
+  expect(await screen.findByText('No workspaces yet')).toBeVisible();
 });
 
 test('a rename on another device appears live', async () => {
