@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {CalendarEvent} from '../../api/generated';
 import {useUnsentChanges} from '../../hooks/queries/records';
 import {EVENT_RECORD_TYPE} from '../../services/calendar/eventRecordType';
+import {prefixChannelName} from '../../utils/chatLabels';
 import {formatDay} from '../../utils/dates';
 import {formatTimesOnDate, FREQUENCY_LABELS} from '../../utils/eventLabels';
 import {getLocalDates} from '../../utils/eventPeriods';
@@ -29,7 +30,7 @@ export default function EventRow({event, date, onPress, isSelected}: EventRowPro
         !date && formatDay(startDate),
         formatTimesOnDate(event, date ?? startDate),
         recurrence && FREQUENCY_LABELS[recurrence.frequency],
-        channelName && `# ${channelName}`,
+        channelName && prefixChannelName(channelName),
       )}
       leading={<IconDisc isSquare tone="success" icon={recurrence ? 'calendar-sync' : 'calendar-clock'} />}
       hasChevron

@@ -15,6 +15,8 @@ export interface RecordQuery<Data> {
 }
 
 export interface RecordListQuery<Item> extends RecordQuery<Item[]> {
+  /** This list was never loaded, so `data` holds only the items known from other lists and the outbox. */
+  isPartial: boolean;
   hasNextPage: boolean;
   fetchNextPage(options: {cancelRefetch: boolean}): Promise<unknown>;
 }
@@ -49,7 +51,7 @@ export function useRecordList<Item extends {id: string}, Filter>(
     return loadedItems || items.length > 0 ? items : undefined;
   }, [loadedItems, isOnline, entries, filterJson, recordType, queryClient]);
 
-  return {data, error, refetch, hasNextPage, fetchNextPage};
+  return {data, isPartial: !loadedItems, error, refetch, hasNextPage, fetchNextPage};
 }
 
 export function useUnsentChanges<Item extends {id: string}, Filter>(

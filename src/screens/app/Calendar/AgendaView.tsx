@@ -11,6 +11,7 @@ import {formatDayHeading, toDate} from '../../../utils/dates';
 import {joinCaption} from '../../../utils/text';
 import type {TargetSelection} from './calendarDays';
 import DayItems from './DayItems';
+import MissingDueDatesRow from './MissingDueDatesRow';
 import {useCalendarDays} from './useCalendarDays';
 
 interface AgendaViewProps extends TargetSelection {
@@ -25,6 +26,7 @@ export default function AgendaView({onCreateEvent, ...selection}: AgendaViewProp
     <QueryList
       variant="cards"
       query={daysQuery}
+      header={daysQuery.isMissingDueDates ? <MissingDueDatesRow onRetry={daysQuery.refetch} /> : undefined}
       emptyState={
         <EmptyState
           icon="calendar-month-outline"

@@ -8,7 +8,7 @@ import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import EmptyState from '../../../components/states/EmptyState';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
 import {useCurrentWorkspace} from '../../../hooks/queries/workspaces';
-import {useIsTablet} from '../../../hooks/useIsTablet';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
 import type {RootScreenProps} from '../../../types/navigation';
 import {toPlainDate} from '../../../utils/dates';
 import TaskDetail from '../Tasks/TaskDetail';
@@ -23,30 +23,24 @@ const VIEW_SEGMENTS = [
 ] as const;
 
 export default function CalendarScreen({navigation, route}: RootScreenProps<'Calendar'>): ReactElement {
-  const isTablet = useIsTablet();
   const hasWorkspace = useCurrentWorkspace() !== undefined;
   const [view, setView] = useState<'month' | 'agenda'>('month');
-  const [selectedTarget, setSelectedTarget] = useState<CalendarTarget>();
+  const {
+    selectedId: selectedTarget,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection<CalendarTarget>(target =>
+    'taskId' in target ? navigation.navigate('Task', target) : navigation.navigate('Event', target),
+  );
   const today = toPlainDate(new Date());
   const selectedDate = route.params?.date ?? today;
   const selectDate = (date: string): void => navigation.setParams({date});
   const createEvent = (): void => navigation.navigate('NewEvent', {date: view === 'month' ? selectedDate : today});
 
-  function openTarget(target: CalendarTarget): void {
-    if (isTablet) {
-      setSelectedTarget(target);
-    } else if ('taskId' in target) {
-      navigation.navigate('Task', target);
-    } else {
-      navigation.navigate('Event', target);
-    }
-  }
-
   function renderDetail(): ReactElement {
     if (!selectedTarget) {
       return <EmptyState icon="calendar-month-outline" title="Choose an event" message="Its details appear here." />;
     }
-    const clearSelection = (): void => setSelectedTarget(undefined);
     return 'taskId' in selectedTarget ? (
       <TaskDetail key={selectedTarget.taskId} {...selectedTarget} onClose={clearSelection} />
     ) : (
@@ -54,11 +48,7 @@ export default function CalendarScreen({navigation, route}: RootScreenProps<'Cal
     );
   }
 
-  const viewProps = {
-    selectedTarget: isTablet ? selectedTarget : undefined,
-    onOpenTarget: openTarget,
-    onCreateEvent: createEvent,
-  };
+  const viewProps = {selectedTarget, onOpenTarget: openDetail, onCreateEvent: createEvent};
   return (
     <ScreenLayout
       title="Calendar"

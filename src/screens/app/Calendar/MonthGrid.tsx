@@ -10,6 +10,7 @@ import {View} from 'react-native';
 import Card from '../../../components/primitives/Card';
 import IconButton from '../../../components/primitives/IconButton';
 import Text from '../../../components/primitives/Text';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {toDate, toPlainDate} from '../../../utils/dates';
 import type {CalendarDay} from './calendarDays';
 import DayCell from './DayCell';
@@ -27,6 +28,8 @@ export default function MonthGrid({selectedDate, days, onSelectDate}: MonthGridP
   const month = startOfMonth(toDate(selectedDate));
   const mondays = eachWeekOfInterval({start: month, end: endOfMonth(month)}, {weekStartsOn: 1});
   const itemCounts = new Map(days.map(({id, events, tasks}) => [id, events.length + tasks.length]));
+  const monthLabel = format(month, 'MMMM yyyy');
+  useAnnouncement(monthLabel);
 
   function changeMonth(monthOffset: number): void {
     const newMonth = addMonths(month, monthOffset);
@@ -54,7 +57,7 @@ export default function MonthGrid({selectedDate, days, onSelectDate}: MonthGridP
       <View className="flex-row items-center">
         <IconButton icon="chevron-left" label="Previous month" color="foreground" onPress={() => changeMonth(-1)} />
         <Text role="heading" aria-live="polite" variant="sectionTitle" className="flex-1 text-center">
-          {format(month, 'MMMM yyyy')}
+          {monthLabel}
         </Text>
         <IconButton icon="chevron-right" label="Next month" color="foreground" onPress={() => changeMonth(1)} />
       </View>

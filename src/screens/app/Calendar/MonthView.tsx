@@ -10,6 +10,7 @@ import {formatDayHeading, toDate} from '../../../utils/dates';
 import {getMonthRange} from '../../../utils/eventPeriods';
 import type {TargetSelection} from './calendarDays';
 import DayItems from './DayItems';
+import MissingDueDatesRow from './MissingDueDatesRow';
 import MonthGrid from './MonthGrid';
 import {useCalendarDays} from './useCalendarDays';
 
@@ -34,6 +35,7 @@ export default function MonthView({
       header={
         <>
           <MonthGrid selectedDate={selectedDate} days={daysQuery.data ?? []} onSelectDate={onSelectDate} />
+          {daysQuery.isMissingDueDates && <MissingDueDatesRow onRetry={daysQuery.refetch} />}
           <SectionTitle>{formatDayHeading(selectedDate)}</SectionTitle>
         </>
       }
@@ -41,7 +43,7 @@ export default function MonthView({
       emptyState={
         <RowGroup>
           <ListRow
-            title="Nothing planned"
+            title={daysQuery.isPartial ? 'No events saved on this device' : 'Nothing planned'}
             caption="Add an event on this day"
             leading={<IconDisc isSquare icon="calendar-plus" tone="neutral" />}
             onPress={onCreateEvent}

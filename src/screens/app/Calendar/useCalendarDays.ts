@@ -7,11 +7,13 @@ import {toDate} from '../../../utils/dates';
 import {getLocalDates, toLocalPeriod, type EventRange} from '../../../utils/eventPeriods';
 import {groupByDay, type CalendarDay} from './calendarDays';
 
+interface CalendarDaysQuery extends RecordListQuery<CalendarDay> {
+  /** The events loaded and the tasks failed to, so `data` lacks the due dates. */
+  isMissingDueDates: boolean;
+}
+
 /** Joins the events of `range` with the due dates of the user's open tasks. */
-export function useCalendarDays(
-  eventsQuery: RecordListQuery<CalendarEvent>,
-  range: EventRange,
-): RecordListQuery<CalendarDay> {
+export function useCalendarDays(eventsQuery: RecordListQuery<CalendarEvent>, range: EventRange): CalendarDaysQuery {
   const {startDate, endDate} = toLocalPeriod(toDate(range.from), toDate(range.to));
   const tasksQuery = useWholeTaskList({
     assigneeId: useCurrentUser().id,
@@ -28,5 +30,10 @@ export function useCalendarDays(
     return events && groupByDay(events, tasks ?? [], startDate, lastLoadedDate);
   }, [events, tasks, hasNextPage, startDate, endDate]);
 
-  return {...eventsQuery, data: days, refetch: () => Promise.all([eventsQuery.refetch(), tasksQuery.refetch()])};
+  return {
+    ...eventsQuery,
+    data: days,
+    isMissingDueDates: Boolean(events && !tasks && tasksQuery.error),
+    refetch: () => Promise.all([eventsQuery.refetch(), tasksQuery.refetch()]),
+  };
 }

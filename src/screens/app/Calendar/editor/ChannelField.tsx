@@ -14,7 +14,11 @@ interface ChannelFieldProps {
 
 export default function ChannelField({control, onChange}: ChannelFieldProps): ReactElement {
   const [workspaceId, channelId, channelName] = useWatch({control, name: ['workspaceId', 'channelId', 'channelName']});
-  const {data: channels = []} = useChannels();
+  const channelsQuery = useChannels();
+  const channels = channelsQuery.data ?? [];
+  const noOptionsHint = channelsQuery.data
+    ? 'You have no channels in this workspace.'
+    : 'Your channels have not loaded yet.';
   const options = channels
     .filter(channel => channel.workspaceId === workspaceId)
     .map(({id, name}) => ({value: id, label: name, leading: <IconDisc icon="pound" />}));
@@ -28,7 +32,7 @@ export default function ChannelField({control, onChange}: ChannelFieldProps): Re
       label="Channel"
       icon="pound"
       placeholder="None"
-      hint={options.length === 0 ? 'You have no channels in this workspace.' : undefined}
+      hint={options.length === 0 ? noOptionsHint : undefined}
       isDisabled={options.length === 0 && !channelId}
       valueLabel={channelId ? (channelName ?? 'A channel that you are not in') : undefined}
       onPress={() =>

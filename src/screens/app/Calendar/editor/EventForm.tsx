@@ -21,9 +21,15 @@ interface EventFormProps {
 }
 
 export default function EventForm({values, isNew = false, onSave}: EventFormProps): ReactElement {
-  const {control, handleSubmit, watch, getValues, formState, initialValues, changeValues, markSaved} =
+  const {control, handleSubmit, watch, getValues, trigger, formState, initialValues, changeValues, markSaved} =
     useEditorForm(values);
   const workspaceId = watch('workspaceId');
+
+  /** Validates at once, because these fields are out of view from the submit button. */
+  function changeSchedule(changes: Partial<EventValues>): void {
+    changeValues(changes);
+    void trigger(['end', 'frequency', 'until']);
+  }
 
   function changeWorkspace({id, memberIds}: Workspace): void {
     const attendees = getValues('attendees').filter(attendee => memberIds.includes(attendee.id));
@@ -51,7 +57,7 @@ export default function EventForm({values, isNew = false, onSave}: EventFormProp
         isRequired
         placeholder="Such as Supplier review"
       />
-      <ScheduleFields control={control} onChange={changeValues} />
+      <ScheduleFields control={control} onChange={changeSchedule} />
       {isNew && <WorkspaceField value={workspaceId} hint="Its members can see the event." onChange={changeWorkspace} />}
       <Controller
         control={control}

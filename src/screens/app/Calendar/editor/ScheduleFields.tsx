@@ -71,7 +71,12 @@ export default function ScheduleFields({control, onChange}: ScheduleFieldsProps)
         errorMessage={endError}
         onChange={value => onChange({end: value})}
       />
-      <FieldFrame label="Repeat" errorMessage={frequencyError}>
+      <FieldFrame
+        label="Repeat"
+        hint={
+          frequency === 'monthly' && start.getDate() > 28 ? 'In a shorter month it falls on the last day.' : undefined
+        }
+        errorMessage={frequencyError}>
         <SegmentedControl
           segments={FREQUENCY_SEGMENTS}
           value={frequency}
@@ -83,9 +88,6 @@ export default function ScheduleFields({control, onChange}: ScheduleFieldsProps)
           mode="date"
           label="Repeat until"
           placeholder="No end date"
-          hint={
-            frequency === 'monthly' && start.getDate() > 28 ? 'In a shorter month it falls on the last day.' : undefined
-          }
           value={until ? toDate(until) : null}
           minimumDate={startOfDay(start)}
           errorMessage={untilError}
