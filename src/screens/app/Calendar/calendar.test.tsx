@@ -111,7 +111,7 @@ describe('an end before the start', () => {
 });
 
 test('an event that was refused for a deactivated attendee is saved without them', async () => {
-  const {device, admin, member} = await openCalendar();
+  const {device, admin, member, workspace} = await openCalendar();
   await pressButton(getDayLabel(12));
   await pressButton('New event');
   await fillField('Title', 'Stocktake');
@@ -124,6 +124,9 @@ test('an event that was refused for a deactivated attendee is saved without them
   await device.setAirplaneMode(false);
   await pressButton('Stocktake');
   await screen.findByText(/One of the attendees is no longer/);
+  // The new name shows that the device has refetched the workspace, with its memberIds.
+  await admin.patch(`/workspaces/${workspace.id}`, {name: 'Logistics'});
+  await screen.findByText('Logistics');
 
   await pressButton('Edit');
   await pressButton('Save changes');
@@ -231,7 +234,8 @@ test('an offline edit to an event that was cancelled meanwhile is refused with t
 });
 
 test('offline, a day in a month that was never loaded is not shown as free', async () => {
-  const {device} = await openCalendar({start: getTimeInMonth(0, 9)});
+  const lastDayOfPreviousMonth = getTimeInMonth(0);
+  const {device} = await openCalendar({start: lastDayOfPreviousMonth});
   await device.setAirplaneMode(true);
 
   await pressButton('Previous month');
