@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {createTestDashboard, createTestWidget} from '../../../test/dashboardFactories.ts';
+import {createTestDashboard, createTestWidget, fetchFirstMetric} from '../../../test/dashboardFactories.ts';
 import {createTestAdmin, createTestTeam, findAuditEntries} from '../../../test/factories.ts';
 
 test('a manager cannot create a dashboard', async () => {
@@ -103,4 +103,12 @@ test.each(CHANGES)("refuses %s on another organisation's %s with %j", async (met
   const foreignAdmin = await createTestAdmin();
 
   expect((await foreignAdmin[method](`/admin/${collection}/${targetId}`, body)).status).toBe(404);
+});
+
+test("a widget's metric is listed before its first point", async () => {
+  const admin = await createTestAdmin();
+
+  await createTestWidget(admin, {metricKey: 'orders'});
+
+  expect(await fetchFirstMetric(admin)).toMatchObject({key: 'orders', lastDay: null});
 });

@@ -4,7 +4,7 @@ import {definePreparedQuery} from '../../../db/database.ts';
 import {dashboards, widgets} from '../../../db/schema/dashboards.ts';
 import {metricPoints, metricRollups, metrics} from '../../../db/schema/metrics.ts';
 import {createNotFoundError} from '../../../http/ApiError.ts';
-import {toPlainDate} from '../../../plainDates.ts';
+import {isStartOfDay} from '../../../plainDates.ts';
 import {toDatabaseZone} from '../../metrics/timeZones.ts';
 import {isInAudience, VIEWER_PLACEHOLDERS} from '../audience.ts';
 import type {Widget} from '../schemas.ts';
@@ -14,7 +14,7 @@ import type {PeriodQuery, PreviewQuery, WidgetSeries} from './schemas.ts';
 
 const MAX_LABEL_COUNT = 200;
 
-/** The metric's properties are null while it has no points. */
+/** `metricId` is null while the metric does not exist, and the days and `newestPointAt` while it has no points. */
 interface SeriesSource extends Pick<Widget, 'type' | 'aggregation'> {
   metricId: string | null;
   firstDay: string | null;
@@ -42,10 +42,6 @@ const getWidgetSourceQuery = definePreparedQuery(db =>
     .where(and(eq(widgets.id, sql.placeholder('widgetId')), isInAudience(VIEWER_PLACEHOLDERS)))
     .prepare('get_widget_source'),
 );
-
-function isStartOfDay(instant: Date, timeZone: string): boolean {
-  return toPlainDate(instant, timeZone) !== toPlainDate(instant.getTime() - 1, timeZone);
-}
 
 async function getPeriodValue({db}: RequestContext, source: SeriesSource, period: Period): Promise<number | null> {
   if (source.firstDay === null || period.to < source.firstDay) {
