@@ -167,3 +167,13 @@ test.each([
 ])('with PUBLIC_URL %s, isSecureProviderUrl(%s) is %s', (PUBLIC_URL, providerUrl, expected) => {
   expect(isSecureProviderUrl({PUBLIC_URL}, providerUrl)).toBe(expected);
 });
+
+test("a change reaches another administrator's open socket", async () => {
+  const organisation = await createTestOrganisation();
+  const admin = await createTestUser(organisation, 'admin');
+  const socket = await (await createTestUser(organisation, 'admin')).connectSocket();
+
+  await admin.put('/admin/sso', oidcSettings);
+
+  await expect.poll(() => socket.getEvents('entity:change')).toContainEqual({entityType: 'user', entityId: admin.id});
+});

@@ -1,9 +1,9 @@
 import type {PublicContext, RequestContext} from '../../context.ts';
 import {runTransaction} from '../../db/transaction.ts';
-import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {assertIpAllowed} from '../auth/allowList.ts';
 import {getOrganisationByDomain} from '../organisations/queries.ts';
+import {publishUserChange} from '../users/administrators.ts';
 import {getCurrentUser} from '../users/directory.ts';
 import {findSsoConfiguration, removeSsoConfiguration, saveSsoConfiguration} from './configuration.ts';
 import {resolveConfiguration} from './resolveConfiguration.ts';
@@ -48,7 +48,7 @@ export async function updateSsoSettings(context: RequestContext, changes: SsoCha
       targetId: orgId,
       details: {ssoType: changes.ssoType, createsMembers: configuration?.createsMembers ?? false},
     });
-    publishEntityChange(transaction, [userId], {entityType: 'user', entityId: userId});
+    await publishUserChange(transaction, userId);
     return getSsoSettings(transaction);
   });
 }

@@ -21,6 +21,12 @@ const SSO_TYPE_SEGMENTS = [
   {value: 'oauth', label: 'OpenID'},
 ] as const;
 
+const SSO_OFF_TEXT = {
+  title: 'People sign in with a password',
+  message: 'Choose SAML or OpenID Connect to use their company accounts instead.',
+};
+const UNSAVED_SSO_OFF_TEXT = {title: 'Go back to passwords', message: 'Single sign-on stays on until you save.'};
+
 interface SsoSettingsFormProps {
   settings: SsoSettings;
 }
@@ -37,7 +43,7 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
       onError(error) {
         const fieldError = findFieldError(error);
         if (fieldError) {
-          setError(fieldError.name, {message: fieldError.message});
+          setError(fieldError.name, {message: fieldError.message}, {shouldFocus: true});
         }
       },
     });
@@ -46,7 +52,13 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
   const submitForm = handleSubmit(values =>
     values.ssoType === settings.ssoType
       ? saveSettings(values)
-      : openSheet(<SsoTypeChangeSheet ssoType={values.ssoType} onConfirm={() => saveSettings(values)} />),
+      : openSheet(
+          <SsoTypeChangeSheet
+            savedSsoType={settings.ssoType}
+            ssoType={values.ssoType}
+            onConfirm={() => saveSettings(values)}
+          />,
+        ),
   );
 
   return (
@@ -63,8 +75,7 @@ export default function SsoSettingsForm({settings}: SsoSettingsFormProps): React
       {ssoType === 'password' ? (
         <EmptyState
           icon="form-textbox-password"
-          title="People sign in with a password"
-          message="Choose SAML or OpenID Connect to use their company accounts instead."
+          {...(settings.ssoType === 'password' ? SSO_OFF_TEXT : UNSAVED_SSO_OFF_TEXT)}
         />
       ) : (
         <MemberCreationField control={control} />

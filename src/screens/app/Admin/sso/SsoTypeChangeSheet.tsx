@@ -3,11 +3,14 @@ import type {SsoType} from '../../../../api/generated';
 import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 
 interface SsoTypeChangeSheetProps {
+  savedSsoType: SsoType;
   ssoType: SsoType;
   onConfirm: () => void;
 }
 
-export default function SsoTypeChangeSheet({ssoType, onConfirm}: SsoTypeChangeSheetProps): ReactElement {
+export default function SsoTypeChangeSheet({savedSsoType, ssoType, onConfirm}: SsoTypeChangeSheetProps): ReactElement {
+  const consequence =
+    savedSsoType === 'password' ? 'Passwords will not work' : "Your current provider's details are deleted";
   return ssoType === 'password' ? (
     <ConfirmActionSheet
       icon="shield-off-outline"
@@ -21,7 +24,7 @@ export default function SsoTypeChangeSheet({ssoType, onConfirm}: SsoTypeChangeSh
     <ConfirmActionSheet
       icon="shield-account-outline"
       title="Sign everyone in this way?"
-      message="Passwords will not work, but nobody is signed out. Try it on another device before you sign out here."
+      message={`${consequence}, but nobody is signed out. Try it on another device before you sign out here.`}
       confirmLabel="Turn on"
       onConfirm={onConfirm}
     />

@@ -34,6 +34,19 @@ test('a saved client secret is no longer in the form', async () => {
   await waitFor(() => expect(screen.getByLabelText('Client secret')).toHaveDisplayValue(''));
 });
 
+test('changing the protocol warns that the saved provider is deleted', async () => {
+  await openAdminScreen('Single sign-on');
+  await submitOidcSettings(await getProviderSettings('oauth'));
+  await screen.findByText('On, through OpenID Connect');
+  await screen.findByRole('button', {name: 'Save changes', busy: false});
+
+  await pressTab('SAML');
+  await fillField('Provider metadata', (await getProviderSettings('saml')).metadataUrl);
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/^Your current provider's details are deleted/)).toBeOnTheScreen();
+});
+
 test('a refused issuer is explained beside its field', async () => {
   await openAdminScreen('Single sign-on');
 
