@@ -15,13 +15,24 @@ function formatImport(target: string, {targetType, details}: NamedAuditEntry): s
   return targetType === 'api_key' ? `sent ${values} with ${target}` : `imported ${values} into ${target}`;
 }
 
+function formatRoleChange(target: string, {actorId, targetId, details}: NamedAuditEntry): string {
+  const roleNoun = actorId === targetId ? 'their own role' : `the role of ${target}`;
+  return `changed ${roleNoun} from ${formatRole(details.previousRole)} to ${formatRole(details.role)}`;
+}
+
+function formatRevocation(target: string, {actorId, details, targetName, relatedName}: NamedAuditEntry): string {
+  if (actorId === details.userId) {
+    return `revoked their own device “${targetName}”`;
+  }
+  return relatedName ? `revoked ${target} of ${relatedName}` : `revoked ${target}`;
+}
+
 export const ADMINISTRATION_PHRASES = {
   invitation: target => `invited ${target} again`,
-  role_change: (target, {details}) =>
-    `changed ${target} from ${formatRole(details.previousRole)} to ${formatRole(details.role)}`,
+  role_change: formatRoleChange,
   deactivation: target => `deactivated ${target}`,
   reactivation: target => `reactivated ${target}`,
-  revocation: (target, {relatedName}) => (relatedName ? `revoked ${target} of ${relatedName}` : `revoked ${target}`),
+  revocation: formatRevocation,
   erasure_request: () => 'asked for their personal data to be deleted',
   erasure_rejection: target => `declined the deletion request of ${target}`,
   erasure: () => "erased a user's personal data at their request",

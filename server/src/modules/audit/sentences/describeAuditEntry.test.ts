@@ -28,6 +28,8 @@ test.each([
   ['member_removal', 'channel', {userId: 'actor'}, 'Ada left the channel “Q4”'],
   ['deletion', 'event', {startDate: '2027-03-15'}, 'Ada cancelled the event “Q4” on 15 Mar 2027'],
   ['update', 'organisation', {mfaRequired: false}, 'Ada turned off verification codes at sign-in'],
+  ['revocation', 'device', {userId: 'actor'}, 'Ada revoked their own device “Q4”'],
+  ['revocation', 'device', {userId: 'other'}, 'Ada revoked the device “Q4” of Li'],
   ['import', 'organisation', {userCount: 1500}, 'Ada imported 1,500 users from a file'],
   ['sso_change', 'organisation', {ssoType: 'oauth'}, 'Ada set up single sign-on with OpenID Connect'],
 ])('%s of a %s with %j reads "%s"', (action, targetType, details, expected) => {
@@ -42,6 +44,15 @@ test.each([
   expect(describeAuditEntry({...ENTRY, actorId: null, actorName: null, targetName: null, action, targetType})).toBe(
     expected,
   );
+});
+
+test.each([
+  ['target', 'Ada changed the role of Li from administrator to member'],
+  ['actor', 'Ada changed their own role from administrator to member'],
+])('a role_change of the %s reads "%s"', (targetId, expected) => {
+  const entry = {...ENTRY, action: 'role_change', targetType: 'user', targetId, targetName: 'Li'};
+
+  expect(describeAuditEntry({...entry, details: {previousRole: 'admin', role: 'member'}})).toBe(expected);
 });
 
 test('no sentence about a removed target shows a technical value', () => {

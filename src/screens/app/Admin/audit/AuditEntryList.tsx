@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import type {AuditEntry} from '../../../../api/generated';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import SplitLayout from '../../../../components/layout/SplitLayout';
@@ -7,7 +7,7 @@ import BottomSheet from '../../../../components/sheets/BottomSheet';
 import EmptyState from '../../../../components/states/EmptyState';
 import QueryList from '../../../../components/states/QueryList';
 import {useAuditEntries} from '../../../../hooks/queries/audit';
-import {useIsTablet} from '../../../../hooks/useIsTablet';
+import {useDetailSelection} from '../../../../hooks/useDetailSelection';
 import {openSheet} from '../../../../stores/useSheetStore';
 import AuditEntryDetail from './AuditEntryDetail';
 import AuditEntryRow from './AuditEntryRow';
@@ -28,9 +28,7 @@ function openEntrySheet(entry: AuditEntry): void {
 
 export default function AuditEntryList({filter, onClearFilter}: AuditEntryListProps): ReactElement {
   const entriesQuery = useAuditEntries(toAuditParams(filter));
-  const isTablet = useIsTablet();
-  const [selectedEntry, setSelectedEntry] = useState<AuditEntry>();
-  const openEntry = isTablet ? setSelectedEntry : openEntrySheet;
+  const {selectedId: selectedEntry, openDetail} = useDetailSelection(openEntrySheet);
   return (
     <SplitLayout
       detail={
@@ -55,11 +53,7 @@ export default function AuditEntryList({filter, onClearFilter}: AuditEntryListPr
           />
         }
         renderItem={entry => (
-          <AuditEntryRow
-            entry={entry}
-            isSelected={isTablet && entry.id === selectedEntry?.id}
-            onPress={() => openEntry(entry)}
-          />
+          <AuditEntryRow entry={entry} isSelected={entry.id === selectedEntry?.id} onPress={() => openDetail(entry)} />
         )}
       />
     </SplitLayout>
