@@ -17,12 +17,19 @@ const INSTRUCTIONS = {
   recovery: 'Enter one of the codes that you saved when you set up your authenticator. Each works once.',
 };
 
+const MISSING_CODE_HINTS = {
+  email: 'No e-mail? Go back and sign in again for a new code.',
+  totp: undefined,
+  recovery: 'No codes left? Ask an administrator to reset your authenticator.',
+};
+
 export default function MfaCodeScreen({navigation, route}: AuthScreenProps<'MfaCode'>): ReactElement {
   const {challengeId, mfaMethod} = route.params;
   const [isRecovery, setIsRecovery] = useState(false);
   const verifyCode = useVerifyMfaCode();
   const {control, handleSubmit, reset} = useForm({defaultValues: {mfaCode: ''}});
   const submitForm = handleSubmit(({mfaCode}) => verifyCode.mutate({challengeId, mfaCode}));
+  const codeType = isRecovery ? 'recovery' : mfaMethod;
   const isExpired = hasErrorCode(verifyCode.error, 'challenge_expired');
 
   function toggleRecovery(): void {
@@ -32,10 +39,7 @@ export default function MfaCodeScreen({navigation, route}: AuthScreenProps<'MfaC
   }
 
   return (
-    <SignInLayout
-      title="Enter your code"
-      message={INSTRUCTIONS[isRecovery ? 'recovery' : mfaMethod]}
-      onBack={navigation.goBack}>
+    <SignInLayout title="Enter your code" message={INSTRUCTIONS[codeType]} onBack={navigation.goBack}>
       {/* The key remounts the field, so that it takes the focus with the other keyboard. */}
       <FormTextField
         key={String(isRecovery)}
@@ -45,6 +49,7 @@ export default function MfaCodeScreen({navigation, route}: AuthScreenProps<'MfaC
         rule={createRequiredRule('Enter the code.')}
         variant="underlined"
         label={isRecovery ? 'Recovery code' : 'Verification code'}
+        hint={MISSING_CODE_HINTS[codeType]}
         autoFocus
         onSubmitEditing={() => submitForm()}
       />

@@ -33,7 +33,9 @@ export default function OrganisationSummaryCard({countsQuery}: OrganisationSumma
         </View>
       </View>
       {error && !counts && isOnline ? (
-        <ListRow title="The figures could not be loaded" link={{label: 'Retry', onPress: refetch}} />
+        <View className="rounded-xl bg-surface-muted">
+          <ListRow title="The figures could not be loaded" link={{label: 'Retry', onPress: refetch}} />
+        </View>
       ) : (
         <CountRow
           counts={[

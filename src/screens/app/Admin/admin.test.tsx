@@ -70,3 +70,17 @@ test('counts that failed to load can be retried', async () => {
 
   expect(await screen.findByText('Have signed in')).toBeVisible();
 });
+
+test("one Retry loads both the organisation's settings and the time zones", async () => {
+  const device = await renderApp((await createTestTeam()).admin);
+  const stopFailing = device.network.failRequests(/^GET \/admin\//);
+  await pressTab('More');
+  await pressButton('Admin');
+  await pressButton('Organisation settings');
+  await screen.findByText('This could not be loaded');
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Name')).toBeVisible();
+});

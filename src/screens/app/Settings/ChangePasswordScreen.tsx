@@ -26,7 +26,7 @@ export default function ChangePasswordScreen({navigation}: RootScreenProps<'Chan
       },
       onError(error) {
         if (hasErrorCode(error, 'invalid_credentials')) {
-          setError('currentPassword', {message: 'This is not your current password.'});
+          setError('currentPassword', {message: 'This is not your current password.'}, {shouldFocus: true});
         }
       },
     }),

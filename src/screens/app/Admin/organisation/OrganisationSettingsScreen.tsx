@@ -9,14 +9,17 @@ import OrganisationForm from './OrganisationForm';
 export default function OrganisationSettingsScreen(): ReactElement {
   const organisationQuery = useOrganisation();
   const timeZonesQuery = useTimeZones();
+  const organisation = organisationQuery.data;
+  const timeZones = timeZonesQuery.data?.items;
+  const formQuery = {
+    data: organisation && timeZones && {organisation, timeZones},
+    error: organisationQuery.error ?? timeZonesQuery.error,
+    refetch: () => Promise.all([organisationQuery.refetch(), timeZonesQuery.refetch()]),
+  };
   return (
     <ScreenLayout title="Organisation settings" offlineNote={RECONNECT_NOTE}>
-      <QueryView query={organisationQuery} skeleton={<FormSkeleton />}>
-        {organisation => (
-          <QueryView query={timeZonesQuery} skeleton={<FormSkeleton />}>
-            {({items}) => <OrganisationForm organisation={organisation} timeZones={items} />}
-          </QueryView>
-        )}
+      <QueryView query={formQuery} skeleton={<FormSkeleton />}>
+        {formProps => <OrganisationForm {...formProps} />}
       </QueryView>
     </ScreenLayout>
   );

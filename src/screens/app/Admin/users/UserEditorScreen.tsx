@@ -32,7 +32,7 @@ export default function UserEditorScreen({navigation, route}: RootScreenProps<'U
       const message = hasErrorCode(error, 'conflict')
         ? 'Someone in your organisation already has this address.'
         : 'This is not a valid e-mail address.';
-      setError('email', {message});
+      setError('email', {message}, {shouldFocus: true});
     }
   }
 
