@@ -30,6 +30,7 @@ export default function UserChoiceList({
 }: UserChoiceListProps): ReactElement {
   const [query, setQuery] = useState('');
   const usersQuery = useUsers({...filter, query});
+  const scopeName = filter?.workspaceId ? 'workspace' : 'organisation';
   return (
     <>
       <View className="px-3">
@@ -41,7 +42,7 @@ export default function UserChoiceList({
           <EmptyState
             icon="account-search-outline"
             title="Nobody to choose"
-            message={query ? 'Try another name.' : 'People appear here once they have been added.'}
+            message={query ? 'Try another name.' : `More people appear here once they join the ${scopeName}.`}
           />
         }
         renderItem={user => (
