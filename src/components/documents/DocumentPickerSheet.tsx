@@ -2,14 +2,17 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Document} from '../../api/generated';
 import {useDocumentSearch} from '../../hooks/queries/documents';
+import {useFolderTree} from '../../hooks/queries/folders';
 import {useCurrentWorkspace} from '../../hooks/queries/workspaces';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
+import {formatFolderPath} from '../../utils/folderTree';
 import SearchField from '../forms/SearchField';
 import ListRow from '../primitives/ListRow';
 import BottomSheet from '../sheets/BottomSheet';
 import EmptyState from '../states/EmptyState';
 import QueryList from '../states/QueryList';
 import {formatDocumentCaption} from './documentLabels';
+import DocumentLocation from './DocumentLocation';
 import FileTypeDisc from './FileTypeDisc';
 
 const NO_DOCUMENTS_STATE = (
@@ -25,6 +28,7 @@ function DocumentChoiceList({workspaceId, onPick}: DocumentChoiceListProps): Rea
   const closeSheet = useCloseSheet();
   const [query, setQuery] = useState('');
   const documentsQuery = useDocumentSearch(workspaceId, query);
+  const tree = useFolderTree(workspaceId).data;
   return (
     <>
       <View className="px-3">
@@ -43,8 +47,9 @@ function DocumentChoiceList({workspaceId, onPick}: DocumentChoiceListProps): Rea
             onPress={() => {
               closeSheet();
               onPick(document);
-            }}
-          />
+            }}>
+            <DocumentLocation folderPath={tree && formatFolderPath(tree.getPath(document.folderId))} />
+          </ListRow>
         )}
       />
     </>

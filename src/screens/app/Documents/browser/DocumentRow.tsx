@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Document} from '../../../../api/generated';
 import {formatDocumentCaption} from '../../../../components/documents/documentLabels';
+import DocumentLocation from '../../../../components/documents/DocumentLocation';
 import FileTypeDisc from '../../../../components/documents/FileTypeDisc';
 import NewerVersionChip from '../../../../components/previews/NewerVersionChip';
 import Icon from '../../../../components/primitives/Icon';
 import ListRow from '../../../../components/primitives/ListRow';
-import Text from '../../../../components/primitives/Text';
 import {useOfflineStatus} from '../../../../hooks/useOfflineStatus';
 import DocumentMenuButton from '../actions/DocumentMenuButton';
 
@@ -43,11 +43,7 @@ export default function DocumentRow({
       }
       isSelected={isSelected}
       onPress={onPress}>
-      {location ? (
-        <Text variant="caption" numberOfLines={1} ellipsizeMode="head">
-          {location}
-        </Text>
-      ) : null}
+      <DocumentLocation folderPath={location} />
       {offlineStatus === 'outdated' && <NewerVersionChip />}
     </ListRow>
   );
