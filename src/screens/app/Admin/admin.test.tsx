@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {openAdminScreen} from '../../../../test/admin';
 import {createTestTeam, createTestUser} from '../../../../test/backend';
 import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
@@ -63,10 +63,10 @@ test('counts that failed to load can be retried', async () => {
   const stopFailing = device.network.failRequests(/^GET \/admin\/organisation\/counts/);
   await pressTab('More');
   await pressButton('Admin');
-  await screen.findByText('The figures could not be loaded');
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
   stopFailing();
 
-  await pressButton('Retry');
+  await fireEvent.press(retryButton);
 
   expect(await screen.findByText('Have signed in')).toBeVisible();
 });
@@ -77,10 +77,11 @@ test("one Retry loads both the organisation's settings and the time zones", asyn
   await pressTab('More');
   await pressButton('Admin');
   await pressButton('Organisation settings');
-  await screen.findByText('This could not be loaded');
+  await waitFor(() => expect(device.network.requestLines).toContainEqual(expect.stringContaining('/time-zones')));
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
   stopFailing();
 
-  await pressButton('Retry');
+  await fireEvent.press(retryButton);
 
   expect(await screen.findByLabelText('Name')).toBeVisible();
 });

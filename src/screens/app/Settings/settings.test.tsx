@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createTeamDocument, openDocumentDetail, openDocumentsTab} from '../../../../test/documents';
 import {
@@ -144,10 +144,10 @@ test('an e-mail notification setting that failed to load can be retried', async 
   const stopFailing = device.network.failRequests(/^GET \/me\/account/);
   await device.launchApp();
   await pressDrawerItem('Settings');
-  await screen.findByText('This could not be loaded');
+  const retryButton = await screen.findByRole('button', {name: 'Retry'});
   stopFailing();
 
-  await pressButton('Retry');
+  await fireEvent.press(retryButton);
 
   expect(await screen.findByRole('switch', {name: /^E-mail notifications/})).toBeChecked();
 });
