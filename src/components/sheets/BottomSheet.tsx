@@ -18,6 +18,8 @@ interface BottomSheetProps {
   title?: string;
   /** Set when `children` scroll by themselves. The sheet then has a fixed height and is not dragged. */
   hasList?: boolean;
+  /** The backdrop and dragging then do not close the sheet, so a stray touch loses nothing. */
+  hasUnsavedInput?: boolean;
   /** Buttons, which stay visible above the keyboard. */
   footer?: ReactNode;
   /** The failure of the sheet's action. It shows above the footer, where scrolling cannot hide it. */
@@ -30,6 +32,7 @@ interface BottomSheetProps {
 export default function BottomSheet({
   title,
   hasList = false,
+  hasUnsavedInput = false,
   footer,
   error,
   errorMessages,
@@ -64,10 +67,11 @@ export default function BottomSheet({
         isModal={false}
         // The library's own back handler outlives a sheet that is rotated or unmounted, and would swallow later presses.
         closeOnPressBack={false}
-        gestureEnabled={!hasList}
+        closeOnTouchBackdrop={!hasUnsavedInput}
+        gestureEnabled={!hasList && !hasUnsavedInput}
         headerAlwaysVisible
         defaultOverlayOpacity={0.6}
-        backdropProps={{role: 'button', 'aria-label': 'Close sheet'}}
+        backdropProps={{role: 'button', 'aria-label': 'Close sheet', 'aria-hidden': hasUnsavedInput}}
         // The library repositions a sheet only when its size changes, so each rotation changes that by 1 dp.
         indicatorStyle={{
           width: 48,
