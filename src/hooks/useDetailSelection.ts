@@ -1,20 +1,43 @@
-import {useState} from 'react';
-import {useIsTablet} from './useIsTablet';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {AppState, useWindowDimensions} from 'react-native';
+import {TABLET_MIN_WIDTH} from '../config/theme';
 
-interface DetailSelection<Id> {
-  /** The item in the detail pane. Always undefined on a phone. */
-  selectedId: Id | undefined;
-  openDetail(id: Id): void;
+interface DetailSelection<Item> {
+  /** The item in the detail pane. Always undefined with one pane. */
+  selection: Item | undefined;
+  openDetail(item: Item): void;
   clearSelection(): void;
 }
 
-/** Opens an item in the detail pane on a tablet, and through `navigateToDetail` on a phone. */
-export function useDetailSelection<Id = string>(navigateToDetail: (id: Id) => void): DetailSelection<Id> {
-  const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<Id>();
+/**
+ * Opens an item in the detail pane from a window width of `splitMinWidth`, and through `navigateToDetail` below it.
+ * The selected item stays open when a rotation removes the pane.
+ */
+export function useDetailSelection<Item = string>(
+  navigateToDetail: (item: Item) => void,
+  splitMinWidth: number = TABLET_MIN_WIDTH,
+): DetailSelection<Item> {
+  const navigation = useNavigation();
+  const isSplit = useWindowDimensions().width >= splitMinWidth;
+  const [selection, setSelection] = useState<Item>();
+
+  const moveDetailToScreen = useEffectEvent(() => {
+    // iPadOS also resizes an app in the background, for the app switcher's snapshots.
+    if (selection !== undefined && navigation.isFocused() && AppState.currentState !== 'background') {
+      setSelection(undefined);
+      navigateToDetail(selection);
+    }
+  });
+  useEffect(() => {
+    if (!isSplit) {
+      moveDetailToScreen();
+    }
+  }, [isSplit]);
+
   return {
-    selectedId: isTablet ? selectedId : undefined,
-    openDetail: isTablet ? setSelectedId : navigateToDetail,
-    clearSelection: () => setSelectedId(undefined),
+    selection: isSplit ? selection : undefined,
+    openDetail: isSplit ? setSelection : navigateToDetail,
+    clearSelection: () => setSelection(undefined),
   };
 }

@@ -5,7 +5,7 @@ import {useIsTablet} from '../../hooks/useIsTablet';
 interface SplitLayoutProps {
   /** The list. */
   children: ReactNode;
-  /** The selected item's detail, or an `EmptyState`. Shown on a tablet only. */
+  /** The selected item's detail, or a `NoSelectionState`. Shown on a tablet only. */
   detail: ReactNode;
 }
 

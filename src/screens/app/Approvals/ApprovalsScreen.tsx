@@ -8,6 +8,7 @@ import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import SwitchRow from '../../../components/primitives/SwitchRow';
 import RecordSkeleton from '../../../components/skeleton/RecordSkeleton';
 import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import QueryList from '../../../components/states/QueryList';
 import {usePurchaseOrders} from '../../../hooks/queries/purchaseOrders';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
@@ -35,9 +36,11 @@ export default function ApprovalsScreen({navigation, route}: RootScreenProps<'Ap
   const view = route.params?.view ?? (canDecideOrders ? 'to_approve' : 'requested');
   const segment = view === 'all_pending' ? 'to_approve' : view;
   const ordersQuery = usePurchaseOrders(view);
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(orderId =>
-    navigation.navigate('PurchaseOrder', {orderId}),
-  );
+  const {
+    selection: selectedId,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection(orderId => navigation.navigate('PurchaseOrder', {orderId}));
   const createAction = {needsConnection: true, onPress: () => navigation.navigate('NewPurchaseOrder')};
 
   const scopeSwitch = (
@@ -58,7 +61,7 @@ export default function ApprovalsScreen({navigation, route}: RootScreenProps<'Ap
           selectedId ? (
             <OrderDetail key={selectedId} orderId={selectedId} onClose={clearSelection} />
           ) : (
-            <EmptyState icon="stamper" title="Choose an order" message="Its attachment and history appear here." />
+            <NoSelectionState icon="stamper" noun="order" />
           )
         }>
         <ListToolbar>

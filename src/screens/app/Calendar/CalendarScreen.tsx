@@ -5,7 +5,7 @@ import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
 import IconButton from '../../../components/primitives/IconButton';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
-import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
 import {useCurrentWorkspace} from '../../../hooks/queries/workspaces';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
@@ -26,7 +26,7 @@ export default function CalendarScreen({navigation, route}: RootScreenProps<'Cal
   const hasWorkspace = useCurrentWorkspace() !== undefined;
   const [view, setView] = useState<'month' | 'agenda'>('month');
   const {
-    selectedId: selectedTarget,
+    selection: selectedTarget,
     openDetail,
     clearSelection,
   } = useDetailSelection<CalendarTarget>(target =>
@@ -39,7 +39,7 @@ export default function CalendarScreen({navigation, route}: RootScreenProps<'Cal
 
   function renderDetail(): ReactElement {
     if (!selectedTarget) {
-      return <EmptyState icon="calendar-month-outline" title="Choose an event" message="Its details appear here." />;
+      return <NoSelectionState icon="calendar-month-outline" noun="event" />;
     }
     return 'taskId' in selectedTarget ? (
       <TaskDetail key={selectedTarget.taskId} {...selectedTarget} onClose={clearSelection} />

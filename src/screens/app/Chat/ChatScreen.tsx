@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import TabScreenLayout from '../../../components/layout/TabScreenLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
-import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
 import {CHAT_OFFLINE_NOTE} from '../../../utils/chatLabels';
 import ChannelList from './ChannelList';
@@ -12,7 +12,9 @@ import {useStartConversation} from './useStartConversation';
 
 export default function ChatScreen(): ReactElement {
   const navigation = useNavigation();
-  const {selectedId, openDetail} = useDetailSelection(channelId => navigation.navigate('Thread', {channelId}));
+  const {selection: selectedId, openDetail} = useDetailSelection(channelId =>
+    navigation.navigate('Thread', {channelId}),
+  );
   const startConversation = useStartConversation(openDetail);
   return (
     <TabScreenLayout title="Chat" offlineNote={CHAT_OFFLINE_NOTE}>
@@ -21,7 +23,7 @@ export default function ChatScreen(): ReactElement {
           selectedId ? (
             <ThreadPane key={selectedId} channelId={selectedId} />
           ) : (
-            <EmptyState icon="message-text-outline" title="Choose a conversation" message="Its messages appear here." />
+            <NoSelectionState icon="message-text-outline" noun="conversation" />
           )
         }>
         <ChannelList selectedId={selectedId} onOpenChannel={openDetail} onStartConversation={startConversation} />

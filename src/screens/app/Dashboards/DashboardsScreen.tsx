@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import DashboardRow from '../../../components/dashboards/DashboardRow';
 import NoDashboardsState from '../../../components/dashboards/NoDashboardsState';
@@ -7,6 +7,7 @@ import SplitLayout from '../../../components/layout/SplitLayout';
 import TabScreenLayout from '../../../components/layout/TabScreenLayout';
 import QueryList from '../../../components/states/QueryList';
 import {useDashboards} from '../../../hooks/queries/dashboards';
+import {useDetailSelection} from '../../../hooks/useDetailSelection';
 import DashboardDetail from './DashboardDetail';
 import {useDashboardView} from './useDashboardView';
 
@@ -17,9 +18,12 @@ export default function DashboardsScreen(): ReactElement {
   const navigation = useNavigation();
   const dashboardsQuery = useDashboards();
   const isSplit = useWindowDimensions().width >= SPLIT_MIN_WIDTH;
-  const [pressedId, setPressedId] = useState<string>();
+  const {selection, openDetail} = useDetailSelection(
+    dashboardId => navigation.navigate('Dashboard', {dashboardId}),
+    SPLIT_MIN_WIDTH,
+  );
   const dashboardIds = dashboardsQuery.data?.map(dashboard => dashboard.id) ?? [];
-  const selectedId = isSplit ? (dashboardIds.find(id => id === pressedId) ?? dashboardIds[0]) : undefined;
+  const selectedId = isSplit ? (dashboardIds.find(id => id === selection) ?? dashboardIds[0]) : undefined;
   const view = useDashboardView(selectedId);
 
   const list = (
@@ -30,9 +34,7 @@ export default function DashboardsScreen(): ReactElement {
         <DashboardRow
           dashboard={dashboard}
           isSelected={dashboard.id === selectedId}
-          onPress={() =>
-            isSplit ? setPressedId(dashboard.id) : navigation.navigate('Dashboard', {dashboardId: dashboard.id})
-          }
+          onPress={() => openDetail(dashboard.id)}
         />
       )}
     />

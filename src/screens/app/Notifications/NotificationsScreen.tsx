@@ -8,6 +8,7 @@ import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import OptionPickerSheet, {type PickerOption} from '../../../components/sheets/OptionPickerSheet';
 import EmptyState from '../../../components/states/EmptyState';
 import NoFilterMatchesState from '../../../components/states/NoFilterMatchesState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import QueryList from '../../../components/states/QueryList';
 import {
   useMarkAllNotificationsRead,
@@ -46,11 +47,9 @@ export default function NotificationsScreen(): ReactElement {
   const unreadCount = useUnreadNotificationCount();
   const markAllRead = useMarkAllNotificationsRead();
   const openTarget = useOpenTarget();
-  const {
-    selectedId: selection,
-    openDetail,
-    clearSelection,
-  } = useDetailSelection<Notification>(notification => openTarget(getNotificationTarget(notification)));
+  const {selection, openDetail, clearSelection} = useDetailSelection<Notification>(notification =>
+    openTarget(getNotificationTarget(notification)),
+  );
 
   function openKindPicker(): void {
     openSheet(<OptionPickerSheet title="Filter" options={KIND_OPTIONS} value={kindChoice} onPick={setKindChoice} />);
@@ -59,7 +58,7 @@ export default function NotificationsScreen(): ReactElement {
   const detail = selection ? (
     <TargetPane key={selection.id} target={getNotificationTarget(selection)} onClose={clearSelection} />
   ) : (
-    <EmptyState icon="bell-outline" title="Choose a notification" message="It opens here." />
+    <NoSelectionState icon="bell-outline" noun="notification" />
   );
   return (
     <ScreenLayout

@@ -2,6 +2,7 @@ import {useMemo, type ReactElement} from 'react';
 import ScreenLayout from '../../../components/layout/ScreenLayout';
 import SplitLayout from '../../../components/layout/SplitLayout';
 import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import QueryList from '../../../components/states/QueryList';
 import {useAppServices} from '../../../hooks/useAppServices';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
@@ -26,7 +27,7 @@ export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'Of
   const itemsByDocumentId = useOfflineStore(state => state.itemsByDocumentId);
   const sizeBytes = useOfflineStore(selectOfflineSizeBytes);
   const rows = useMemo(() => toSortedRows(itemsByDocumentId), [itemsByDocumentId]);
-  const {selectedId, openDetail} = useDetailSelection(documentId =>
+  const {selection: selectedId, openDetail} = useDetailSelection(documentId =>
     navigation.navigate('Preview', {documentId, versionId: itemsByDocumentId[documentId]?.version.id}),
   );
   const selectedVersion = selectedId ? itemsByDocumentId[selectedId]?.version : undefined;
@@ -45,7 +46,7 @@ export default function OfflineDocumentsScreen({navigation}: RootScreenProps<'Of
               versionId={selectedVersion.id}
             />
           ) : (
-            <EmptyState icon="file-eye-outline" title="Choose a document" message="Its offline copy opens here." />
+            <NoSelectionState icon="file-eye-outline" noun="document" />
           )
         }>
         <QueryList

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import type {SearchResult} from '../../../api/generated';
 import SplitLayout from '../../../components/layout/SplitLayout';
-import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import {useOpenDirectChannel} from '../../../hooks/queries/chat';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
 import {useOpenTarget} from '../../../hooks/useOpenTarget';
@@ -30,11 +30,7 @@ interface ResultSplitViewProps {
 export default function ResultSplitView({children}: ResultSplitViewProps): ReactElement {
   const openTarget = useOpenTarget();
   const openDirectChannel = useOpenDirectChannel();
-  const {
-    selectedId: selection,
-    openDetail,
-    clearSelection,
-  } = useDetailSelection<ResultSelection>(({target}) => openTarget(target));
+  const {selection, openDetail, clearSelection} = useDetailSelection<ResultSelection>(({target}) => openTarget(target));
 
   function openResult(result: SearchResult): void {
     const showTarget = (target: Target): void => openDetail({resultId: result.id, target});
@@ -58,7 +54,7 @@ export default function ResultSplitView({children}: ResultSplitViewProps): React
         selection ? (
           <TargetPane key={selection.resultId} target={selection.target} onClose={clearSelection} />
         ) : (
-          <EmptyState icon="text-box-search-outline" title="Choose a result" message="It opens here." />
+          <NoSelectionState icon="text-box-search-outline" noun="result" />
         )
       }>
       {children(renderResult)}

@@ -6,7 +6,7 @@ import FloatingButton from '../../../components/primitives/FloatingButton';
 import IconButton from '../../../components/primitives/IconButton';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import ListFilterSheet from '../../../components/sheets/ListFilterSheet';
-import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import QueryList from '../../../components/states/QueryList';
 import TaskRow from '../../../components/tasks/TaskRow';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
@@ -26,7 +26,11 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
   const [choices, setChoices] = useState<TaskChoices>({});
   const filter = toTaskFilter(scope, choices, useCurrentUser().id);
   const tasksQuery = useTasks(filter);
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(taskId => navigation.navigate('Task', {taskId}));
+  const {
+    selection: selectedId,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection(taskId => navigation.navigate('Task', {taskId}));
   const isFiltered = Object.values(choices).some(Boolean);
 
   function openFilterSheet(): void {
@@ -43,7 +47,7 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
   const detail = selectedId ? (
     <TaskDetail key={selectedId} taskId={selectedId} onClose={clearSelection} />
   ) : (
-    <EmptyState icon="checkbox-marked-circle-outline" title="Choose a task" message="Its details appear here." />
+    <NoSelectionState icon="checkbox-marked-circle-outline" noun="task" />
   );
 
   return (

@@ -4,7 +4,7 @@ import SplitLayout from '../../../components/layout/SplitLayout';
 import FloatingButton from '../../../components/primitives/FloatingButton';
 import IconDisc from '../../../components/primitives/IconDisc';
 import ListRow from '../../../components/primitives/ListRow';
-import EmptyState from '../../../components/states/EmptyState';
+import NoSelectionState from '../../../components/states/NoSelectionState';
 import QueryList from '../../../components/states/QueryList';
 import NoWorkspaceState from '../../../components/workspaces/NoWorkspaceState';
 import {useCurrentWorkspace, useWorkspaces} from '../../../hooks/queries/workspaces';
@@ -18,9 +18,11 @@ export default function WorkspacesScreen({navigation}: RootScreenProps<'Workspac
   const workspacesQuery = useWorkspaces();
   const currentWorkspace = useCurrentWorkspace();
   const {canCreateWorkspace} = useCurrentUser().capabilities;
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(workspaceId =>
-    navigation.navigate('Workspace', {workspaceId}),
-  );
+  const {
+    selection: selectedId,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection(workspaceId => navigation.navigate('Workspace', {workspaceId}));
   return (
     <ScreenLayout title="Workspaces">
       <SplitLayout
@@ -28,11 +30,7 @@ export default function WorkspacesScreen({navigation}: RootScreenProps<'Workspac
           selectedId ? (
             <WorkspaceDetail key={selectedId} workspaceId={selectedId} onClose={clearSelection} />
           ) : (
-            <EmptyState
-              icon="account-group-outline"
-              title="Choose a workspace"
-              message="Its members and settings appear here."
-            />
+            <NoSelectionState icon="account-group-outline" noun="workspace" />
           )
         }>
         <QueryList

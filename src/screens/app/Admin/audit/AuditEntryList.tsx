@@ -5,6 +5,7 @@ import SplitLayout from '../../../../components/layout/SplitLayout';
 import Card from '../../../../components/primitives/Card';
 import BottomSheet from '../../../../components/sheets/BottomSheet';
 import EmptyState from '../../../../components/states/EmptyState';
+import NoSelectionState from '../../../../components/states/NoSelectionState';
 import QueryList from '../../../../components/states/QueryList';
 import {useAuditEntries} from '../../../../hooks/queries/audit';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
@@ -28,7 +29,7 @@ function openEntrySheet(entry: AuditEntry): void {
 
 export default function AuditEntryList({filter, onClearFilter}: AuditEntryListProps): ReactElement {
   const entriesQuery = useAuditEntries(toAuditParams(filter));
-  const {selectedId: selectedEntry, openDetail} = useDetailSelection(openEntrySheet);
+  const {selection: selectedEntry, openDetail} = useDetailSelection(openEntrySheet);
   return (
     <SplitLayout
       detail={
@@ -39,7 +40,7 @@ export default function AuditEntryList({filter, onClearFilter}: AuditEntryListPr
             </Card>
           </ScrollContent>
         ) : (
-          <EmptyState icon="history" title="Choose an entry" message="Its time, device and address appear here." />
+          <NoSelectionState icon="history" noun="entry" />
         )
       }>
       <QueryList

@@ -6,6 +6,7 @@ import FloatingButton from '../../../../components/primitives/FloatingButton';
 import IconButton from '../../../../components/primitives/IconButton';
 import ListFilterSheet from '../../../../components/sheets/ListFilterSheet';
 import EmptyState from '../../../../components/states/EmptyState';
+import NoSelectionState from '../../../../components/states/NoSelectionState';
 import QueryList from '../../../../components/states/QueryList';
 import {useManagedUsers, type ManagedUserFilter} from '../../../../hooks/queries/managedUsers';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
@@ -22,7 +23,7 @@ export default function AdminUsersScreen({navigation}: RootScreenProps<'AdminUse
   const [filter, setFilter] = useState<ManagedUserFilter>({});
   const usersQuery = useManagedUsers({...filter, query});
   const isFiltered = USER_FILTER_GROUPS.some(group => group.isActive(filter));
-  const {selectedId, openDetail} = useDetailSelection(userId => navigation.navigate('AdminUser', {userId}));
+  const {selection: selectedId, openDetail} = useDetailSelection(userId => navigation.navigate('AdminUser', {userId}));
 
   function openFilterSheet(): void {
     openSheet(<ListFilterSheet groups={USER_FILTER_GROUPS} filter={filter} defaultFilter={{}} onApply={setFilter} />);
@@ -46,7 +47,7 @@ export default function AdminUsersScreen({navigation}: RootScreenProps<'AdminUse
           selectedId ? (
             <UserDetail key={selectedId} userId={selectedId} />
           ) : (
-            <EmptyState icon="account-outline" title="Choose a person" message="Their role and devices appear here." />
+            <NoSelectionState icon="account-outline" noun="person" />
           )
         }>
         <QueryList

@@ -4,7 +4,7 @@ import NoDashboardsState from '../../../../components/dashboards/NoDashboardsSta
 import ScreenLayout from '../../../../components/layout/ScreenLayout';
 import SplitLayout from '../../../../components/layout/SplitLayout';
 import FloatingButton from '../../../../components/primitives/FloatingButton';
-import EmptyState from '../../../../components/states/EmptyState';
+import NoSelectionState from '../../../../components/states/NoSelectionState';
 import QueryList from '../../../../components/states/QueryList';
 import {useManagedDashboards} from '../../../../hooks/queries/managedDashboards';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
@@ -13,9 +13,11 @@ import AdminDashboardDetail from './AdminDashboardDetail';
 
 export default function AdminDashboardsScreen({navigation}: RootScreenProps<'AdminDashboards'>): ReactElement {
   const dashboardsQuery = useManagedDashboards();
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(dashboardId =>
-    navigation.navigate('AdminDashboard', {dashboardId}),
-  );
+  const {
+    selection: selectedId,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection(dashboardId => navigation.navigate('AdminDashboard', {dashboardId}));
   return (
     <ScreenLayout title="Dashboards and widgets">
       <SplitLayout
@@ -23,13 +25,7 @@ export default function AdminDashboardsScreen({navigation}: RootScreenProps<'Adm
           selectedId ? (
             <AdminDashboardDetail key={selectedId} dashboardId={selectedId} onDeleted={clearSelection} />
           ) : (
-            Boolean(dashboardsQuery.data?.length) && (
-              <EmptyState
-                icon="chart-box-outline"
-                title="Choose a dashboard"
-                message="Its audience and widgets appear here."
-              />
-            )
+            <NoSelectionState icon="chart-box-outline" noun="dashboard" />
           )
         }>
         <QueryList

@@ -6,6 +6,7 @@ import SplitLayout from '../../../../components/layout/SplitLayout';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import EmptyState from '../../../../components/states/EmptyState';
+import NoSelectionState from '../../../../components/states/NoSelectionState';
 import QueryList from '../../../../components/states/QueryList';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
 import type {RootScreenProps} from '../../../../types/navigation';
@@ -19,7 +20,7 @@ import MetricDetail from './MetricDetail';
 export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminMetrics'>): ReactElement {
   const [query, setQuery] = useState('');
   const {
-    selectedId: selectedMetric,
+    selection: selectedMetric,
     openDetail,
     clearSelection,
   } = useDetailSelection<Metric>(metric => navigation.navigate('AdminMetric', {metric}));
@@ -31,9 +32,7 @@ export default function AdminMetricsScreen({navigation}: RootScreenProps<'AdminM
           selectedMetric ? (
             <MetricDetail key={selectedMetric.id} metric={selectedMetric} onDeleted={clearSelection} />
           ) : (
-            Boolean(metricsQuery.data?.length) && (
-              <EmptyState icon="chart-timeline-variant" title="Choose a metric" message="Its values appear here." />
-            )
+            <NoSelectionState icon="chart-timeline-variant" noun="metric" />
           )
         }>
         <QueryList

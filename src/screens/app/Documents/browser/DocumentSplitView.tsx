@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import type {Document} from '../../../../api/generated';
 import SplitLayout from '../../../../components/layout/SplitLayout';
-import EmptyState from '../../../../components/states/EmptyState';
+import NoSelectionState from '../../../../components/states/NoSelectionState';
 import {useDetailSelection} from '../../../../hooks/useDetailSelection';
 import DocumentDetail from '../detail/DocumentDetail';
 import DocumentRow from './DocumentRow';
@@ -17,9 +17,11 @@ interface DocumentSplitViewProps {
 /** A list whose rows open their document: beside the list on a tablet, and as a screen on a phone. */
 export default function DocumentSplitView({children}: DocumentSplitViewProps): ReactElement {
   const navigation = useNavigation();
-  const {selectedId, openDetail, clearSelection} = useDetailSelection(documentId =>
-    navigation.navigate('Document', {documentId}),
-  );
+  const {
+    selection: selectedId,
+    openDetail,
+    clearSelection,
+  } = useDetailSelection(documentId => navigation.navigate('Document', {documentId}));
 
   const renderDocument: DocumentRenderer = (document, location) => (
     <DocumentRow
@@ -37,7 +39,7 @@ export default function DocumentSplitView({children}: DocumentSplitViewProps): R
         selectedId ? (
           <DocumentDetail key={selectedId} documentId={selectedId} hasTitle onDeleted={clearSelection} />
         ) : (
-          <EmptyState icon="file-document-outline" title="Choose a document" message="Its preview appears here." />
+          <NoSelectionState icon="file-document-outline" noun="document" />
         )
       }>
       {children(renderDocument)}
