@@ -27,7 +27,8 @@ async function openChannel(demo: DemoOrganisation, {channel, members}: DemoConve
     return (await openDirectChannel(context, demo.getUserId(members[1]))).entity;
   }
   const workspaceId = demo.workspaces[channel.workspace].id;
-  return createChannel(context, {workspaceId, name: channel.name, memberIds: members.map(demo.getUserId)});
+  const memberIds = members.map(demo.getUserId);
+  return (await createChannel(context, {workspaceId, name: channel.name, memberIds})).entity;
 }
 
 async function uploadAttachment(context: RequestContext, title: string): Promise<string> {

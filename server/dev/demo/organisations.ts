@@ -107,8 +107,8 @@ export async function seedBusyOrganisation(dependencies: Dependencies): Promise<
     clock: {now: () => DateTime.fromJSDate(dependencies.clock.now()).minus(age).toJSDate()},
   });
 
-  const addWorkspace = (name: string, usernames: DemoUsername[]): Promise<Workspace> =>
-    createWorkspace(createContext('priya', {days: 50}), {name, memberIds: usernames.map(getUserId)});
+  const addWorkspace = async (name: string, usernames: DemoUsername[]): Promise<Workspace> =>
+    (await createWorkspace(createContext('priya', {days: 50}), {name, memberIds: usernames.map(getUserId)})).entity;
 
   const workspaces = {
     operations: await addWorkspace('Operations', ['amara', 'tomas', 'jonas', 'mei', 'chloe', 'kwame', 'rafael']),

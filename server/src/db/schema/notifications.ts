@@ -24,6 +24,8 @@ export const notifications = pgTable(
     /** With `sequence`, locates a message. */
     channelId: uuid(),
     sequence: integer(),
+    /** Set when the notification concerns one occurrence of a series. */
+    occurrenceStart: defineInstant(),
     read: boolean().notNull().default(false),
     /** Whether the notification goes into an e-mail if it stays unread. */
     isEmailPending: boolean().notNull().default(false),

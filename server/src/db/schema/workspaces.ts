@@ -1,4 +1,4 @@
-import {index, pgEnum, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {index, pgEnum, pgTable, primaryKey, text, unique, uuid} from 'drizzle-orm/pg-core';
 import {defineInstant} from '../columns.ts';
 import {organisations, users} from './accounts.ts';
 
@@ -16,8 +16,13 @@ export const workspaces = pgTable(
     /** The level that a new document grants to the workspace. */
     defaultLevel: levelEnum().notNull().default('view'),
     createdAt: defineInstant().notNull().defaultNow(),
+    /** Kept apart from `id`: grants are matched by `principalId`, so a caller must not choose an `id` equal to a user's. */
+    clientId: uuid(),
   },
-  table => [index('workspaces_name_index').on(table.orgId, table.name, table.id)],
+  table => [
+    index('workspaces_name_index').on(table.orgId, table.name, table.id),
+    unique('workspaces_client_id_unique').on(table.orgId, table.clientId),
+  ],
 );
 
 export const workspaceMembers = pgTable(

@@ -35,7 +35,7 @@ export const channelRoutes = [
     body: newChannelSchema,
     status: 201,
     response: channelSchema,
-    handle: (context, {body}) => createChannel(context, body),
+    handle: async (context, {body, response}) => unwrapCreateResult(response, await createChannel(context, body)),
   }),
   defineRoute({
     method: 'post',

@@ -1,10 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
 import type {RequestContext} from '../../context.ts';
-import {insertRow, insertRowIfAbsent} from '../../db/insertRow.ts';
+import {applyChangeOnce} from '../../db/applyChangeOnce.ts';
+import {insertRowIfAbsent} from '../../db/insertRow.ts';
 import {getFirstRow} from '../../db/queries.ts';
 import {channelMembers, channels} from '../../db/schema/chat.ts';
 import {runTransaction} from '../../db/transaction.ts';
-import {createFieldError} from '../../http/ApiError.ts';
+import {ApiError, createFieldError} from '../../http/ApiError.ts';
 import type {CreateResult} from '../../http/route.ts';
 import {publishEntityChange} from '../../realtime/eventPublisher.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
@@ -14,18 +16,28 @@ import {getChannel} from './channelQueries.ts';
 import {insertChannelMembers, lockManagedChannel} from './members.ts';
 import type {Channel, NewChannel} from './schemas.ts';
 
-export function createChannel(context: RequestContext, newChannel: NewChannel): Promise<Channel> {
-  return runTransaction(context, async transaction => {
+export async function createChannel(context: RequestContext, newChannel: NewChannel): Promise<CreateResult<Channel>> {
+  const {clientId, workspaceId, name} = newChannel;
+  const id = clientId ?? randomUUID();
+  const {isReplay} = await applyChangeOnce(context, clientId, async transaction => {
     const {db, user, clock} = transaction;
-    const {workspaceId, name} = newChannel;
     const memberIds = [...new Set([user.id, ...newChannel.memberIds])];
     await assertWorkspaceMember(transaction, workspaceId);
-    const channel = await insertRow(db, channels, {orgId: user.orgId, workspaceId, name, lastActivityAt: clock.now()});
+    const channel = await insertRowIfAbsent(db, channels, {
+      id,
+      orgId: user.orgId,
+      workspaceId,
+      name,
+      lastActivityAt: clock.now(),
+    });
+    if (!channel) {
+      throw new ApiError('conflict', `clientId ${id} belongs to another channel`);
+    }
     await insertChannelMembers(transaction, channel, memberIds, 'memberIds');
-    await recordAuditEntry(transaction, {action: 'creation', targetType: 'channel', targetId: channel.id});
-    publishEntityChange(transaction, memberIds, {entityType: 'channel', entityId: channel.id});
-    return getChannel(transaction, channel.id);
+    await recordAuditEntry(transaction, {action: 'creation', targetType: 'channel', targetId: id});
+    publishEntityChange(transaction, memberIds, {entityType: 'channel', entityId: id});
   });
+  return {entity: await getChannel(context, id), isReplay};
 }
 
 /** Returns the caller's direct channel with `otherUserId`, and creates it if it does not exist. */

@@ -69,7 +69,7 @@ export const channelSchema = z
   .meta({id: 'Channel'});
 
 export const newChannelSchema = z
-  .object({workspaceId: idSchema, name: nameSchema, memberIds: idListSchema.default([])})
+  .object({clientId: idSchema.optional(), workspaceId: idSchema, name: nameSchema, memberIds: idListSchema.default([])})
   .meta({id: 'NewChannel'});
 
 export const newDirectChannelSchema = z.object({userId: idSchema}).meta({id: 'NewDirectChannel'});

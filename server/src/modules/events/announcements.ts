@@ -6,9 +6,9 @@ export function notifyAttendees(
   transaction: RequestContext,
   attendeeIds: string[],
   reason: 'event_invited' | 'event_changed' | 'event_cancelled',
-  event: {id: string; title: string},
+  {id, title, occurrenceStart}: {id: string; title: string; occurrenceStart?: Date},
 ): Promise<void> {
-  return notifyUsers(transaction, attendeeIds, {reason, refId: event.id, title: event.title});
+  return notifyUsers(transaction, attendeeIds, {reason, refId: id, title, occurrenceStart});
 }
 
 export function publishEventChange(transaction: RequestContext, memberIds: string[], eventId: string): void {

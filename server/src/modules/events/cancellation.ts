@@ -8,7 +8,7 @@ import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {listWorkspaceMemberIds} from '../workspaces/membership.ts';
 import {notifyAttendees, publishEventChange} from './announcements.ts';
 import {lockEditableEvent, type EventWithNames} from './queries.ts';
-import {hasOccurrenceOn} from './recurrence.ts';
+import {getOccurrencePeriod, hasOccurrenceOn} from './recurrence.ts';
 
 function formatOccurrenceTitle(title: string, startDate: string): string {
   return `${title} on ${DateTime.fromISO(startDate, {zone: 'utc', locale: 'en-GB'}).toFormat('d MMMM')}`;
@@ -36,6 +36,7 @@ async function recordCancellation(
   await notifyAttendees(transaction, attendeeIds, 'event_cancelled', {
     id,
     title: startDate ? formatOccurrenceTitle(title, startDate) : title,
+    occurrenceStart: startDate ? getOccurrencePeriod(event, startDate).start : undefined,
   });
   publishEventChange(transaction, await listWorkspaceMemberIds(transaction, workspaceId), id);
 }

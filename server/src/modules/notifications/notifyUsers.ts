@@ -18,6 +18,7 @@ const getInsertQuery = definePreparedQuery(db => {
       title: sql`${sql.placeholder('title')}::text`.as('title'),
       channelId: sql`${sql.placeholder('channelId')}::uuid`.as('channel_id'),
       sequence: sql`${sql.placeholder('sequence')}::integer`.as('sequence'),
+      occurrenceStart: sql`${sql.placeholder('occurrenceStart')}::timestamptz`.as('occurrence_start'),
       read: sql`false`.as('read'),
       isEmailPending: sql`${sql.placeholder('isEmailPending')}::boolean`.as('is_email_pending'),
       createdAt: sql`${sql.placeholder('createdAt')}::timestamptz`.as('created_at'),
@@ -32,7 +33,10 @@ interface NewNotification {
   title: string;
   channelId?: string;
   sequence?: number;
+  occurrenceStart?: Date;
 }
+
+const DEFAULT_VALUES = {channelId: null, sequence: null, occurrenceStart: null};
 
 /** Notifies each of `userIds` once, except the caller. Pass the transaction that writes the change. */
 export async function notifyUsers(
@@ -49,7 +53,7 @@ export async function notifyUsers(
   const isEmailPending = kind === 'mention' || kind === 'approval' || notification.reason === 'task_assigned';
   const values = {...notification, kind, isEmailPending, actorId: user.id, createdAt: clock.now()};
 
-  for (const row of await getInsertQuery(db).execute({recipientIds, channelId: null, sequence: null, ...values})) {
+  for (const row of await getInsertQuery(db).execute({recipientIds, ...DEFAULT_VALUES, ...values})) {
     const payload = notificationSchema.parse(toNotification({actorName: user.name, ...row}));
     eventPublisher.publish([row.userId], 'notification:new', payload);
   }

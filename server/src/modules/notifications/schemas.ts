@@ -20,6 +20,7 @@ export const notificationSchema = z
     refId: idSchema,
     channelId: idSchema.nullable(),
     sequence: z.int().nullable(),
+    occurrenceStart: instantSchema.nullable().meta({description: 'Set when one occurrence of a series was cancelled'}),
     read: z.boolean(),
     createdAt: instantSchema,
   })

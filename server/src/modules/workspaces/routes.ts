@@ -1,5 +1,5 @@
 import {createPageSchema, pageQuerySchema} from '../../http/pagination.ts';
-import {defineRoute} from '../../http/route.ts';
+import {defineRoute, unwrapCreateResult} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
 import {addWorkspaceMember, removeWorkspaceMember} from './members.ts';
 import {getWorkspace, listWorkspaces} from './queries.ts';
@@ -25,7 +25,7 @@ export const workspaceRoutes = [
     body: newWorkspaceSchema,
     status: 201,
     response: workspaceSchema,
-    handle: (context, {body}) => createWorkspace(context, body),
+    handle: async (context, {body, response}) => unwrapCreateResult(response, await createWorkspace(context, body)),
   }),
   defineRoute({
     method: 'get',

@@ -18,7 +18,7 @@ export const workspaceSchema = z
   .meta({id: 'Workspace'});
 
 export const newWorkspaceSchema = z
-  .object({name: nameSchema, memberIds: idListSchema.default([])})
+  .object({clientId: idSchema.optional(), name: nameSchema, memberIds: idListSchema.default([])})
   .meta({id: 'NewWorkspace'});
 
 export const workspaceChangesSchema = z
