@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {createChatTeam, sendTestMessage, sendTestMessages, waitForEvents} from '../../../test/chatFactories.ts';
 import {createTestTeam, findAuditEntries} from '../../../test/factories.ts';
@@ -12,6 +13,24 @@ test('the creator joins a new channel', async () => {
   const {manager, member, channel} = await createChatTeam();
 
   expect(channel.memberIds.sort()).toEqual([manager.id, member.id].sort());
+});
+
+test('simultaneous creates with one clientId make one channel', async () => {
+  const {manager, workspace} = await createTestTeam();
+  const body = {clientId: randomUUID(), workspaceId: workspace.id, name: 'depot'};
+
+  const responses = await Promise.all([manager.post('/channels', body), manager.post('/channels', body)]);
+
+  expect(responses.map(response => response.status).sort()).toEqual([200, 201]);
+  expect(await listChannels(manager)).toMatchObject([{id: body.clientId}]);
+});
+
+test("returns 409 when clientId is another channel's id", async () => {
+  const {manager, workspace, channel} = await createChatTeam();
+
+  const response = await manager.post('/channels', {clientId: channel.id, workspaceId: workspace.id, name: 'lyon'});
+
+  expect(response.status).toBe(409);
 });
 
 test.each([

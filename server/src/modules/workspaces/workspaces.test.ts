@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {
   createTestDocument,
@@ -13,6 +14,24 @@ test('the creator joins a new workspace', async () => {
   const response = await manager.post('/workspaces', {name: 'Finance'});
 
   expect(response.body.memberIds).toEqual([manager.id]);
+});
+
+test('simultaneous creates with one clientId make one workspace', async () => {
+  const {manager} = await createTestTeam();
+  const body = {clientId: randomUUID(), name: 'Finance'};
+
+  const responses = await Promise.all([manager.post('/workspaces', body), manager.post('/workspaces', body)]);
+
+  expect(responses.map(response => response.status).sort()).toEqual([200, 201]);
+  expect(responses[0].body.id).toBe(responses[1].body.id);
+});
+
+test("clientId does not become the workspace's id", async () => {
+  const {manager, member} = await createTestTeam();
+
+  const response = await manager.post('/workspaces', {clientId: member.id, name: 'Finance'}).expect(201);
+
+  expect(response.body.id).not.toBe(member.id);
 });
 
 test('memberIds omits a deactivated member', async () => {

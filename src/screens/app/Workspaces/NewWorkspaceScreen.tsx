@@ -9,6 +9,7 @@ import ScreenLayout from '../../../components/layout/ScreenLayout';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
 import {useCreateWorkspace} from '../../../hooks/queries/workspaces';
+import {useClientId} from '../../../hooks/useClientId';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {selectWorkspace} from '../../../stores/useWorkspaceStore';
 import type {RootScreenProps} from '../../../types/navigation';
@@ -21,6 +22,7 @@ interface WorkspaceForm {
 
 export default function NewWorkspaceScreen({navigation}: RootScreenProps<'NewWorkspace'>): ReactElement {
   const user = useCurrentUser();
+  const clientId = useClientId();
   const createWorkspace = useCreateWorkspace();
   const {control, handleSubmit, markSaved} = useEditorForm<WorkspaceForm>({name: '', members: []});
 
@@ -31,7 +33,7 @@ export default function NewWorkspaceScreen({navigation}: RootScreenProps<'NewWor
   }
 
   const submitForm = handleSubmit(({name, members}) =>
-    createWorkspace.mutate({name, memberIds: members.map(member => member.id)}, {onSuccess: enterWorkspace}),
+    createWorkspace.mutate({clientId, name, memberIds: members.map(member => member.id)}, {onSuccess: enterWorkspace}),
   );
 
   return (

@@ -20,6 +20,21 @@ test('a created workspace becomes the current one', async () => {
   expect(await screen.findByRole('button', {name: /^Sales/})).toHaveTextContent(/Current/);
 });
 
+test('creating again after a lost response makes one workspace', async () => {
+  const {manager} = await createTestTeam();
+  const {network} = await openWorkspaces(manager);
+  await pressButton('New workspace');
+  await fillField('Name', 'Sales');
+  network.interceptRequests(/^POST \/workspaces/, ({dropResponse}) => dropResponse());
+  await pressButton('Create workspace');
+  await screen.findByText(/^Portico cannot be reached/);
+
+  await pressButton('Create workspace');
+
+  await screen.findAllByRole('button', {name: /^Sales/});
+  expect((await manager.get('/workspaces')).items).toMatchObject([{name: 'Operations'}, {name: 'Sales'}]);
+});
+
 test('being added to a workspace does not change the current one', async () => {
   const {manager, member} = await createTestTeam();
   await openWorkspaces(member);

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import type {Currency} from '../../../../api/generated';
 import FormTextField from '../../../../components/forms/FormTextField';
@@ -6,7 +6,7 @@ import {useEditorForm} from '../../../../components/forms/useEditorForm';
 import ScrollContent from '../../../../components/layout/ScrollContent';
 import Button from '../../../../components/primitives/Button';
 import {MAX_TEXT_LENGTH} from '../../../../config/limits';
-import {useNativeServices} from '../../../../hooks/useAppServices';
+import {useClientId} from '../../../../hooks/useClientId';
 import {openSheet} from '../../../../stores/useSheetStore';
 import {createRequiredRule} from '../../../../utils/fieldRules';
 import {parseAmount} from '../../../../utils/money';
@@ -24,9 +24,7 @@ interface OrderFormProps {
 }
 
 export default function OrderForm({currencies, initialCurrencyCode, onCreated}: OrderFormProps): ReactElement {
-  const {cryptography} = useNativeServices();
-  // One for all attempts, so that sending again after a lost response raises no second order.
-  const [clientId] = useState(() => cryptography.generateUuid());
+  const clientId = useClientId();
   const {control, handleSubmit, markSaved} = useEditorForm<OrderValues>({
     supplier: '',
     description: '',

@@ -1,0 +1,9 @@
+import {useState} from 'react';
+import {useNativeServices} from './useAppServices';
+
+/** One `clientId` for all of a form's submissions, so that a retry after a lost response creates no duplicate. */
+export function useClientId(): string {
+  const {cryptography} = useNativeServices();
+  const [clientId] = useState(() => cryptography.generateUuid());
+  return clientId;
+}
