@@ -36,6 +36,7 @@ export function createFakePushGateway(): FakePushGateway {
         actorName: 'Amara Diallo',
         channelId: null,
         sequence: null,
+        occurrenceStart: null,
         read: false,
         createdAt: new Date().toISOString(),
         ...overrides,

@@ -6,7 +6,7 @@ import type {Target} from '../utils/links';
 export function useOpenTarget(): (target: Target) => void {
   const navigation = useNavigation();
   return useCallback(
-    ({targetType, id, sequence, section}) => {
+    ({targetType, id, sequence, section, occurrenceStart}) => {
       switch (targetType) {
         case 'channel':
           return navigation.navigate('Thread', {channelId: id, aroundSequence: sequence});
@@ -15,7 +15,7 @@ export function useOpenTarget(): (target: Target) => void {
         case 'task':
           return navigation.navigate('Task', {taskId: id});
         case 'event':
-          return navigation.navigate('Event', {eventId: id});
+          return navigation.navigate('Event', {eventId: id, occurrenceStart});
         case 'purchase_order':
           return navigation.navigate('PurchaseOrder', {orderId: id});
         case 'dashboard':

@@ -18,6 +18,12 @@ test('a link carries its parameters', () => {
   });
 });
 
+test("an event's occurrenceStart survives formatting", () => {
+  const link = {target: {targetType: 'event', id: ID, occurrenceStart: '2027-03-29T07:30:00.000Z'}};
+
+  expect(parseLink(formatLink(link))).toEqual(link);
+});
+
 test.each(['0', '-1', '99999999999', 'first'])('ignores the sequence %s', sequence => {
   expect(parseLink(`portico://channels/${ID}?sequence=${sequence}`).target.sequence).toBeUndefined();
 });

@@ -13,6 +13,7 @@ const PATHS_BY_TARGET_TYPE = {
 const LINK_PATTERN = /^portico:\/\/([a-z-]+)\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})\/?(\?[^#]*)?(?:#|$)/;
 const SEQUENCE_PARAMETER = /[?&]sequence=(\d{1,9})(?:&|$)/;
 const COMMENTS_PARAMETER = /[?&]section=comments(?:&|$)/;
+const OCCURRENCE_PARAMETER = /[?&]occurrence=(\d{1,13})(?:&|$)/;
 const NOTIFICATION_PARAMETER = /[?&]notification=([\da-f-]{36})(?:&|$)/;
 
 export type TargetType = keyof typeof PATHS_BY_TARGET_TYPE;
@@ -24,6 +25,8 @@ export interface Target {
   sequence?: number;
   /** The part of a document's screen to open at. */
   section?: 'comments';
+  /** The occurrence of a series to open, in place of the next one. */
+  occurrenceStart?: string;
 }
 
 export interface Link {
@@ -47,12 +50,17 @@ export function toTarget({targetType, id, channelId, sequence}: TargetReference)
 }
 
 export function getNotificationTarget(notification: Notification): Target {
-  const target = toTarget({...notification, id: notification.refId});
-  return notification.reason === 'comment_mention' ? {...target, section: 'comments'} : target;
+  return {
+    ...toTarget({...notification, id: notification.refId}),
+    section: notification.reason === 'comment_mention' ? 'comments' : undefined,
+    occurrenceStart: notification.occurrenceStart ?? undefined,
+  };
 }
 
-export function formatLink({target: {targetType, id, sequence, section}, notificationId}: Link): string {
-  const query = Object.entries({sequence, section, notification: notificationId})
+export function formatLink({target, notificationId}: Link): string {
+  const {targetType, id, sequence, section, occurrenceStart} = target;
+  const occurrence = occurrenceStart && Date.parse(occurrenceStart);
+  const query = Object.entries({sequence, section, occurrence, notification: notificationId})
     .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
     .join('&');
   return `portico://${PATHS_BY_TARGET_TYPE[targetType]}/${id}${query && `?${query}`}`;
@@ -68,5 +76,7 @@ export function parseLink(url: string): Link | undefined {
   }
   const sequence = Number(SEQUENCE_PARAMETER.exec(query)?.[1]) || undefined;
   const section = COMMENTS_PARAMETER.test(query) ? 'comments' : undefined;
-  return {target: {targetType, id, sequence, section}, notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1]};
+  const occurrenceMs = OCCURRENCE_PARAMETER.exec(query)?.[1];
+  const occurrenceStart = occurrenceMs && new Date(Number(occurrenceMs)).toISOString();
+  return {target: {targetType, id, sequence, section, occurrenceStart}, notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1]};
 }

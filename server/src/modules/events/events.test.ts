@@ -163,6 +163,18 @@ describe('notifications', () => {
     expect(await listNotificationReasons(member)).toEqual(['event_cancelled', 'event_invited']);
   });
 
+  test.each([
+    ['/occurrences/2027-03-29', '2027-03-29T07:30:00.000Z'],
+    ['', null],
+  ])('the notification of DELETE /events/:id%s has the occurrenceStart %s', async (suffix, occurrenceStart) => {
+    const {manager, member, eventPath} = await createInvitation();
+
+    await manager.delete(eventPath + suffix);
+
+    const {items} = (await member.get('/notifications')).body;
+    expect(items).toContainEqual(expect.objectContaining({reason: 'event_cancelled', occurrenceStart}));
+  });
+
   test('a change reaches the workspace over the socket', async () => {
     const {manager, member, event, eventPath} = await createInvitation();
     const socket = await member.connectSocket();

@@ -219,6 +219,19 @@ test.each([
   expect(await screen.findByText(expectedLabel)).toBeVisible();
 });
 
+test('the notification of a cancelled occurrence opens that occurrence', async () => {
+  const team = await createTestTeam();
+  const [start, end] = ['09:00', '10:00'].map(time => new Date(`${getRelativeDate(2)}T${time}`));
+  const event = await createTestEvent(team, {start, end, recurrence: {frequency: 'weekly'}});
+  await team.manager.delete(`/events/${event.id}/occurrences/${getRelativeDate(16)}`);
+  await renderApp(team.member);
+  await pressButton('Open notifications');
+
+  await pressButton('Amara Diallo cancelled an event');
+
+  expect(await screen.findByText('Cancelled on this date')).toBeVisible();
+});
+
 test('an offline edit to an event that was cancelled meanwhile is refused with that reason', async () => {
   const {device, admin, eventPath} = await openCalendar();
   await device.setAirplaneMode(true);
