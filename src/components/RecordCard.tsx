@@ -10,6 +10,8 @@ import StatusChip, {type StatusChipProps} from './primitives/StatusChip';
 import Text from './primitives/Text';
 
 const MAX_HALF_WIDTH_VALUE_LENGTH = 40;
+/** The characters of an amount that fit the title's line on a small phone, at the default text size. */
+const AMOUNT_LINE_LENGTH = 26;
 
 export interface RecordField {
   icon: IconName;
@@ -20,6 +22,8 @@ export interface RecordField {
 
 interface RecordCardProps {
   title: string;
+  /** Lets the title grow with the text size only while it fits one line, because a split amount is misread. */
+  isTitleAmount?: boolean;
   caption: string;
   status?: StatusChipProps;
   fields: RecordField[];
@@ -32,6 +36,7 @@ interface RecordCardProps {
 
 export default function RecordCard({
   title,
+  isTitleAmount,
   caption,
   status,
   fields,
@@ -41,6 +46,7 @@ export default function RecordCard({
 }: RecordCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const maxLineCount = onPress ? 2 : undefined;
+  const maxTitleFontScale = isTitleAmount ? Math.max(1, AMOUNT_LINE_LENGTH / title.length) : undefined;
   const isFullWidth = (value: string): boolean =>
     isLargeText || (!onPress && value.length > MAX_HALF_WIDTH_VALUE_LENGTH);
   const content = (
@@ -48,7 +54,7 @@ export default function RecordCard({
       <View className="gap-0.5">
         {/* The chip wraps before the title does, so that an amount stays on one line. */}
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          <Text variant="sectionTitle" className="max-w-full">
+          <Text variant="sectionTitle" maxFontSizeMultiplier={maxTitleFontScale} className="max-w-full">
             {title}
           </Text>
           {status && <StatusChip {...status} />}

@@ -31,6 +31,7 @@ export default function OrderCard({order, isSelected, onPress}: OrderCardProps):
   return (
     <RecordCard
       title={formatAmount(order)}
+      isTitleAmount
       caption={joinCaption(
         order.number,
         formatDay(order.decidedAt ?? order.createdAt),

@@ -27,6 +27,7 @@ export default function OrderDetail({orderId, onClose}: OrderDetailProps): React
         <ScrollContent>
           <RecordCard
             title={formatAmount(order)}
+            isTitleAmount
             caption={order.number}
             status={ORDER_STATUS_CHIPS[order.status]}
             fields={[

@@ -40,6 +40,16 @@ test('a member is offered no "To approve" list', async () => {
   expect(screen.queryByRole('tab', {name: 'To approve'})).toBeNull();
 });
 
+test('the longest amount does not grow with the text size, which would split it', async () => {
+  const team = await createTestTeam();
+  await createTestOrder(team, {amount: '999999999999999.999', currency: 'KWD'});
+  await renderApp(team.member);
+
+  await openFeature('Approvals');
+
+  expect(await screen.findByText('KWD 999,999,999,999,999.999')).toHaveProp('maxFontSizeMultiplier', 1);
+});
+
 test("a card's date precedes its description, which may be truncated", async () => {
   await openApprovals('member');
 
