@@ -154,15 +154,10 @@ test('clearing the field says what can be found', async () => {
 test('a failed search can be retried', async () => {
   const {member} = await createTeamDocument();
   const {network} = await openSearch(member, '');
-  let isFailing = true;
-  network.interceptRequests(
-    SEARCH_REQUEST,
-    ({respond, forward}) => (isFailing ? respond(500, {}) : forward()),
-    Infinity,
-  );
+  const stopFailing = network.failRequests(SEARCH_REQUEST);
   await fillField('Search everything', 'plan');
   await screen.findByRole('button', {name: 'Retry'});
-  isFailing = false;
+  stopFailing();
 
   await pressButton('Retry');
 
