@@ -40,6 +40,16 @@ test('a manager creates a channel', async () => {
   expect(screen.getByText('2 members')).toBeOnTheScreen();
 });
 
+test.each(['Direct message', 'Channel'])('losing the connection disables "%s" in the open menu', async label => {
+  const device = await renderApp((await createChatTeam()).manager);
+  await pressTab('Chat');
+  await pressButton('New conversation');
+
+  await device.setAirplaneMode(true);
+
+  expect(await screen.findByRole('button', {name: label, disabled: true})).toHaveTextContent(/Needs connection/);
+});
+
 test('a member starts a direct message from the directory', async () => {
   const {admin, member} = await createChatTeam();
   await renderApp(member);

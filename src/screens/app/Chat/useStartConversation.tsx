@@ -22,11 +22,18 @@ export function useStartConversation(openChannel: (channelId: string) => void): 
   }
 
   const actions: MenuAction[] = [
-    {icon: 'account-outline', label: 'Direct message', caption: 'Write to one colleague', onPress: openDirectory},
+    {
+      icon: 'account-outline',
+      label: 'Direct message',
+      caption: 'Write to one colleague',
+      needsConnection: true,
+      onPress: openDirectory,
+    },
     {
       icon: 'pound',
       label: 'Channel',
       caption: 'Bring a team or a project together',
+      needsConnection: true,
       onPress: () => navigation.navigate('NewChannel'),
     },
   ];
