@@ -40,7 +40,10 @@ export default function NotificationRow({notification, isSelected, onOpen}: Noti
       isSelected={isSelected}
       onPress={openNotification}
       accessory={
-        !read && (
+        read ? (
+          // Reserves the button's width, so that the title does not rewrap and move the rows below.
+          <View className="w-12" />
+        ) : (
           <Pressable
             role="button"
             aria-label={`Mark as read: ${title}`}
