@@ -105,6 +105,32 @@ test('with permission denied, a banner over the feed opens the system settings',
   expect(openSettings).toHaveBeenCalled();
 });
 
+/** Opens the feed before the system's permission prompt, which resolves with `promptResult`. */
+function renderFeedBeforePrompt(promptResult) {
+  return renderFeed(({nativeServices}) =>
+    Object.assign(nativeServices.localNotifications, {
+      getPermission: async () => 'undetermined',
+      requestPermission: async () => promptResult,
+    }),
+  );
+}
+
+test('granting the permission removes the banner', async () => {
+  await renderFeedBeforePrompt('granted');
+
+  await pressButton('Turn on alerts');
+
+  await waitFor(() => expect(screen.queryByText('Alerts are off')).not.toBeOnTheScreen());
+});
+
+test('denying the permission leaves a link to the system settings', async () => {
+  await renderFeedBeforePrompt('denied');
+
+  await pressButton('Turn on alerts');
+
+  expect(await screen.findByRole('button', {name: 'Open system settings'})).toBeOnTheScreen();
+});
+
 test('a press on a local notification opens its message, from a cold start', async () => {
   const team = await createChatTeam();
   const device = await renderApp(team.member);
