@@ -15,7 +15,7 @@ import {openSheet} from '../../../stores/useSheetStore';
 import {useUploadProgressStore} from '../../../stores/useUploadProgressStore';
 import {formatDayAndTime} from '../../../utils/dates';
 import {joinCaption} from '../../../utils/text';
-import UploadFailure from '../Documents/upload/UploadFailure';
+import UploadFailureActions from './UploadFailureActions';
 import {useEntryDetails} from './useEntryDetails';
 
 interface UnsentChangeCardProps {
@@ -51,23 +51,17 @@ export default function UnsentChangeCard({entry}: UnsentChangeCardProps): ReactE
       </Card>
     );
   }
-  // A retry cannot resolve a conflict in a folder, so such an upload has actions of its own.
-  if (UPLOAD_KIND.matchesEntry(entry) && entry.payload.fields.folderId) {
-    return (
-      <Card className="p-0">
-        <ListRow {...rowProps} accessory={discardButton}>
-          <UploadFailure entry={entry} />
-        </ListRow>
-      </Card>
-    );
-  }
   return (
     <Card className="p-0">
       <ListRow {...rowProps} hasChevron={openItem !== undefined} onPress={openItem} />
       <View className="gap-3 px-3.5 pb-3.5">
         {/* Its conversation or document may be gone, so the text can be copied here. */}
         {text ? <Text selectable>{text}</Text> : null}
-        <FailureActions entry={entry} onDiscard={confirmDiscard} />
+        {UPLOAD_KIND.matchesEntry(entry) && entry.payload.fields.folderId ? (
+          <UploadFailureActions entry={entry} onDiscard={confirmDiscard} />
+        ) : (
+          <FailureActions entry={entry} onDiscard={confirmDiscard} />
+        )}
       </View>
     </Card>
   );

@@ -94,10 +94,19 @@ test('Retry sends a refused change', async () => {
   const {manager, channel, membershipPath} = await openRefusedMessage();
   await manager.put(membershipPath);
 
-  await pressButton('Retry');
+  await pressButton('Retry: Message');
   await screen.findByRole('heading', {name: 'Everything has been sent'});
 
   expect(await listServerMessages(manager, channel)).toMatchObject([{body: 'Boarding now'}]);
+});
+
+test('a refused change can be discarded', async () => {
+  await openRefusedMessage();
+
+  await pressButton('Discard: Message');
+  await pressButton('Discard change');
+
+  expect(await screen.findByRole('heading', {name: 'Everything has been sent'})).toBeVisible();
 });
 
 test('a refused executable offers no Retry', async () => {
@@ -106,7 +115,7 @@ test('a refused executable offers no Retry', async () => {
   await device.setAirplaneMode(false);
 
   await screen.findByText('Programs and scripts cannot be uploaded.');
-  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  expect(screen.queryByRole('button', {name: /^Retry/})).toBeNull();
 });
 
 test('an upload with a version conflict offers a choice in place of Retry', async () => {
@@ -121,5 +130,5 @@ test('an upload with a version conflict offers a choice in place of Retry', asyn
 
   await device.setAirplaneMode(false);
 
-  expect(await screen.findByRole('button', {name: 'Choose what to do'})).toBeVisible();
+  expect(await screen.findByRole('button', {name: 'Choose what to do: Upload Plan.txt'})).toBeVisible();
 });

@@ -1,49 +1,14 @@
 import type {ReactElement} from 'react';
-import {ERROR_MESSAGES} from '../../../../api/errorMessages';
-import type {ButtonProps} from '../../../../components/primitives/Button';
-import {useAppServices} from '../../../../hooks/useAppServices';
 import type {UploadPayload} from '../../../../services/documents/uploads';
 import type {OutboxEntry} from '../../../../stores/useOutboxStore';
-import {openSheet} from '../../../../stores/useSheetStore';
 import SendFailure from '../SendFailure';
-import {NAME_TAKEN_MESSAGE} from './uploadLabels';
-import {useUploadEditor} from './useUploadEditor';
-import VersionConflictSheet from './VersionConflictSheet';
-
-const FAILURE_MESSAGES: typeof ERROR_MESSAGES = {
-  ...ERROR_MESSAGES,
-  version_conflict: 'A document with this name was added or changed before yours arrived.',
-  not_found: 'Its folder is no longer available.',
-};
+import {useUploadFailure} from './useUploadFailure';
 
 interface UploadFailureProps {
   entry: OutboxEntry<UploadPayload>;
 }
 
-/** Why an upload failed, and the action that can resolve it. */
 export default function UploadFailure({entry}: UploadFailureProps): ReactElement {
-  const {clientId, errorCode = 'internal_error', errorField, payload} = entry;
-  const {outbox} = useAppServices();
-  const editUpload = useUploadEditor(entry);
-  const isNameTaken = errorCode === 'forbidden' && errorField === 'name';
-
-  function getResolution(): ButtonProps | undefined {
-    switch (errorCode) {
-      case 'version_conflict':
-        return {label: 'Choose what to do', onPress: () => openSheet(<VersionConflictSheet entry={entry} />)};
-      case 'forbidden':
-      case 'not_found':
-      case 'validation_failed':
-        return editUpload && {label: 'Change name or folder', onPress: () => editUpload(payload.fields.name)};
-      case 'executable_refused':
-      case 'file_too_large':
-        return undefined;
-      default:
-        return {label: 'Retry', onPress: () => outbox.retryEntry(clientId)};
-    }
-  }
-
-  return (
-    <SendFailure message={isNameTaken ? NAME_TAKEN_MESSAGE : FAILURE_MESSAGES[errorCode]} action={getResolution()} />
-  );
+  const {message, action} = useUploadFailure(entry);
+  return <SendFailure message={message} action={action} />;
 }
