@@ -4,7 +4,7 @@ import {createChatTeam, listServerMessages} from '../../../../test/chatBackend';
 import {uploadTestDocument} from '../../../../test/documents';
 import {renderAppOffline} from '../../../../test/offline';
 import {openFeature} from '../../../../test/planningScreens';
-import {pressButton, pressTab} from '../../../../test/renderApp';
+import {fillField, pressButton, pressTab} from '../../../../test/renderApp';
 
 async function renderTeamOffline() {
   const team = await createChatTeam();
@@ -87,7 +87,26 @@ test('discarding a message also discards its attachment', async () => {
 test('a refused change shows its reason', async () => {
   await openRefusedMessage();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/no longer available/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /The conversation or the attachment is no longer available/,
+  );
+});
+
+test.each([
+  ['task', 'Tasks'],
+  ['event', 'Calendar'],
+])('a new %s in a workspace that the user has left is refused with that reason', async (noun, featureName) => {
+  const {manager, member, workspace, device} = await renderTeamOffline();
+  await openFeature(featureName);
+  await pressButton(`New ${noun}`);
+  await fillField('Title', 'Count stock');
+  await pressButton(`Create ${noun}`);
+  await pressButton(/1 unsent/);
+  await manager.delete(`/workspaces/${workspace.id}/members/${member.id}`);
+
+  await device.setAirplaneMode(false);
+
+  expect(await screen.findByText('Its workspace is no longer available to you.')).toBeVisible();
 });
 
 test('Retry sends a refused change', async () => {

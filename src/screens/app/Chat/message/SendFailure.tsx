@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {ERROR_MESSAGES} from '../../../../api/errorMessages';
 import type {Message} from '../../../../api/generated';
 import Button from '../../../../components/primitives/Button';
 import Icon from '../../../../components/primitives/Icon';
 import Text from '../../../../components/primitives/Text';
 import DiscardChangeSheet from '../../../../components/records/DiscardChangeSheet';
+import {getRefusalReason} from '../../../../components/records/refusalReasons';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useAppServices} from '../../../../hooks/useAppServices';
 import {useOutboxEntry} from '../../../../hooks/useOutboxEntries';
 import {canRetryEntry} from '../../../../services/outbox/entries';
 import {openSheet} from '../../../../stores/useSheetStore';
-
-const FAILURE_MESSAGES = {...ERROR_MESSAGES, not_found: 'The conversation or the attachment is no longer available.'};
 
 interface SendFailureProps {
   message: Message;
@@ -29,7 +27,7 @@ export default function SendFailure({message}: SendFailureProps): ReactElement |
   return (
     <View className="-mb-2">
       <Text variant="caption" className="text-foreground/75">
-        {FAILURE_MESSAGES[entry.errorCode ?? 'internal_error']}
+        {getRefusalReason(entry)}
       </Text>
       <View className="-mr-3 flex-row flex-wrap items-center">
         <View className="grow flex-row items-center gap-1">
