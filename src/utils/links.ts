@@ -78,5 +78,8 @@ export function parseLink(url: string): Link | undefined {
   const section = COMMENTS_PARAMETER.test(query) ? 'comments' : undefined;
   const occurrenceMs = OCCURRENCE_PARAMETER.exec(query)?.[1];
   const occurrenceStart = occurrenceMs && new Date(Number(occurrenceMs)).toISOString();
-  return {target: {targetType, id, sequence, section, occurrenceStart}, notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1]};
+  return {
+    target: {targetType, id, sequence, section, occurrenceStart},
+    notificationId: NOTIFICATION_PARAMETER.exec(query)?.[1],
+  };
 }
