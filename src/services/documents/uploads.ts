@@ -7,6 +7,7 @@ import type {EncryptedFile} from '../../types/encryptedFile';
 import type {PickedFile} from '../../types/nativeFiles';
 import {toNameKey} from '../../utils/documentNames';
 import type {CoreServices} from '../coreServices';
+import {listOutboxEntries} from '../outbox/entries';
 import {defineOutboxKind} from '../outbox/types';
 import type {SessionService} from '../sessionService';
 
@@ -51,8 +52,12 @@ function assertFileSize({sizeBytes}: PickedFile): void {
 }
 
 function getQueuedPaths(): string[] {
-  const {entries} = useOutboxStore.getState();
-  return entries.filter(UPLOAD_KIND.matchesEntry).map(entry => entry.payload.file.relativePath);
+  return listOutboxEntries(UPLOAD_KIND).map(entry => entry.payload.file.relativePath);
+}
+
+/** Whether an upload with `fields` becomes a version of the document with this `folderId` and `name`. */
+export function matchesDocument(fields: UploadFields, {folderId, name}: Pick<Document, 'folderId' | 'name'>): boolean {
+  return fields.folderId === folderId && toNameKey(fields.name) === toNameKey(name);
 }
 
 export function createUploads({nativeServices, outbox, localFiles, transfers, queryClient}: CoreServices): Uploads {
@@ -89,6 +94,20 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
     }
   }
 
+  /** Bases the uploads that were queued after `sentEntry`, with the same `baseVersion`, on the version that it added. */
+  function rebaseLaterUploads(sentEntry: OutboxEntry<UploadPayload>): void {
+    const {baseVersion} = sentEntry.payload.fields;
+    const queue = listOutboxEntries(UPLOAD_KIND).filter(entry => entry.queueKey === sentEntry.queueKey);
+    const sentIndex = queue.findIndex(entry => entry.clientId === sentEntry.clientId);
+    for (const entry of queue.slice(sentIndex + 1)) {
+      const {payload} = entry;
+      if (baseVersion !== undefined && payload.fields.baseVersion === baseVersion) {
+        // The response's currentVersion is not used: after a retry it can include another user's later version.
+        outbox.replacePayload(entry, {...payload, fields: {...payload.fields, baseVersion: baseVersion + 1}});
+      }
+    }
+  }
+
   /** The user may have left the folder by now. An attachment's state shows on its message instead. */
   function announceOutcome({folderId}: UploadFields, message: string): void {
     if (folderId) {
@@ -100,6 +119,7 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
     async sendEntry(entry, signal) {
       try {
         await sendFile(entry, signal);
+        rebaseLaterUploads(entry);
         announceOutcome(entry.payload.fields, 'Document uploaded');
       } catch (error) {
         if (hasErrorCode(error, 'version_conflict', 'forbidden', 'not_found', 'executable_refused')) {

@@ -17,6 +17,8 @@ export interface Outbox extends SessionService {
   registerHandler<Payload>(kind: OutboxKind<Payload>, handler: OutboxHandler<Payload>): void;
   /** Returns the entry's `clientId`. */
   enqueueEntry<Payload>(kind: OutboxKind<Payload>, entry: NewOutboxEntry<Payload>): string;
+  /** The entry keeps its position and status. It must not be in the middle of a send. */
+  replacePayload<Payload>(entry: OutboxEntry<Payload>, payload: Payload): void;
   /** Also retries the entries that it depends on, and their dependents. */
   retryEntry(clientId: string): void;
   /** Cancels a send in progress, and also discards the entry's dependents. */
@@ -134,6 +136,8 @@ export function createOutbox(nativeServices: NativeServices, checkReachability: 
       ]);
       return clientId;
     },
+
+    replacePayload: ({clientId}, payload) => updateEntries(new Set([clientId]), {payload}),
 
     retryEntry(clientId) {
       const clientIds = collectDependentIds(getEntries(), findRootId(getEntries(), clientId));
