@@ -1,7 +1,11 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import type {Workspace} from '../../../../api/generated';
+import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet';
 import {useAppServices} from '../../../../hooks/useAppServices';
+import {useCloseSheet} from '../../../../hooks/useCloseSheet';
+import {useHardwareBack} from '../../../../hooks/useHardwareBack';
 import type {UploadFields} from '../../../../services/documents/uploads';
+import {openSheet} from '../../../../stores/useSheetStore';
 import type {PickedFile} from '../../../../types/nativeFiles';
 import UploadSheet from './UploadSheet';
 
@@ -16,24 +20,44 @@ interface NewUploadSheetProps {
 export default function NewUploadSheet({file, workspace, folderId, onQueued}: NewUploadSheetProps): ReactElement {
   const {uploads, nativeServices} = useAppServices();
   const {fileStore} = nativeServices;
-  const isEnqueuing = useRef(false);
+  const closeSheet = useCloseSheet();
+  const isSubmitted = useRef(false);
 
-  // Removes the plaintext copy when the sheet is dismissed, unless it is being read for the queue.
+  // Removes the plaintext copy when the sheet is dismissed, unless the queue has taken it.
   useEffect(
     () => () => {
-      if (!isEnqueuing.current) {
+      if (!isSubmitted.current) {
         void fileStore.removePath(file.path);
       }
     },
     [file, fileStore],
   );
 
+  // A photo from the camera has no other copy, and Android's back gesture is easily made by accident.
+  useHardwareBack(() => {
+    if (isSubmitted.current) {
+      return;
+    }
+    openSheet(
+      <ConfirmActionSheet
+        icon="trash-can-outline"
+        isDestructive
+        title="Discard this upload?"
+        message="It will not be sent, and Portico keeps no copy."
+        cancelLabel="Keep it"
+        confirmLabel="Discard upload"
+        onConfirm={closeSheet}
+      />,
+    );
+  });
+
   async function enqueueUpload(fields: UploadFields): Promise<void> {
-    isEnqueuing.current = true;
+    isSubmitted.current = true;
     try {
       await uploads.enqueueUpload(file, fields);
-    } finally {
-      isEnqueuing.current = false;
+    } catch (error) {
+      isSubmitted.current = false;
+      throw error;
     }
     onQueued(fields.folderId ?? folderId);
   }

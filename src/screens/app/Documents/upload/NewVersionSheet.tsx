@@ -6,6 +6,7 @@ import {useAppServices} from '../../../../hooks/useAppServices';
 import {usePickFile} from '../../../../hooks/usePickFile';
 import type {FileSource} from '../../../../types/nativeFiles';
 import {hasExtension, splitDocumentName} from '../../../../utils/documentNames';
+import {usePrecedingUploads} from './usePrecedingUploads';
 
 interface NewVersionSheetProps {
   document: Document;
@@ -16,6 +17,7 @@ export default function NewVersionSheet({document}: NewVersionSheetProps): React
   const {uploads, nativeServices} = useAppServices();
   const pickFile = usePickFile();
   const {name, folderId, workspaceId, currentVersion} = document;
+  const versionNumber = currentVersion + usePrecedingUploads(document).length + 1;
   const {extension} = splitDocumentName(name);
   const isCameraFormat = hasExtension(name, '.jpg');
   const isPhotoFormat = isCameraFormat || hasExtension(name, '.png');
@@ -38,7 +40,7 @@ export default function NewVersionSheet({document}: NewVersionSheetProps): React
 
   return (
     <ActionMenuSheet
-      title={`Upload version ${currentVersion + 1}`}
+      title={`Upload version ${versionNumber}`}
       actions={[
         {
           icon: 'file-outline',

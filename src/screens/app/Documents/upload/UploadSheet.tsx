@@ -18,6 +18,7 @@ import {joinCaption} from '../../../../utils/text';
 import FolderPickerSheet from '../folders/FolderPickerSheet';
 import PrivacySwitch from './PrivacySwitch';
 import {describeUpload, NAME_TAKEN_MESSAGE} from './uploadLabels';
+import {usePrecedingUploads} from './usePrecedingUploads';
 
 interface UploadSheetProps {
   workspace: Workspace;
@@ -40,8 +41,13 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
   const isNameTaken = existingDocument?.capabilities.canEdit === false;
   const nameError =
     createDocumentNameRule(initialFields.name)(typedName) ?? (isNameTaken ? NAME_TAKEN_MESSAGE : undefined);
-  const canBePrivate = canUploadPrivately && !existingDocument;
-  const isPrivate = canBePrivate && isPrivateChosen;
+  const baseVersion = existingDocument?.currentVersion ?? 0;
+  const precedingUploads = usePrecedingUploads({folderId, name, currentVersion: baseVersion});
+  const versionNumber = baseVersion + precedingUploads.length + 1;
+  const isNewVersion = versionNumber > 1;
+  const canBePrivate = canUploadPrivately && !isNewVersion;
+  // If a preceding private upload is cancelled, this one creates the document and must not share it.
+  const isPrivate = canBePrivate ? isPrivateChosen : precedingUploads.some(fields => fields.isPrivate);
 
   function openFolderPicker(): void {
     openSheet(
@@ -56,18 +62,18 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
   }
 
   function submitUpload(): void {
-    const baseVersion = existingDocument?.currentVersion ?? 0;
     submission.mutate({name, folderId, workspaceId: workspace.id, baseVersion, isPrivate});
   }
 
   return (
     <BottomSheet
       title="Upload a document"
+      hasUnsavedInput
       error={submission.error}
       errorMessages={{internal_error: 'The file could not be prepared. Check the free space on your device.'}}
       footer={
         <SheetButtons
-          label={existingDocument && !isNameTaken ? `Upload version ${existingDocument.currentVersion + 1}` : 'Upload'}
+          label={isNewVersion && !isNameTaken ? `Upload version ${versionNumber}` : 'Upload'}
           isDisabled={nameError !== undefined}
           isLoading={submission.isPending || submission.isSuccess}
           onPress={submitUpload}
@@ -92,9 +98,9 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
       {canBePrivate && <PrivacySwitch isPrivate={isPrivate} onChange={setIsPrivateChosen} />}
       {!isNameTaken && (
         <Notice
-          tone={existingDocument ? 'warning' : 'accent'}
-          icon={existingDocument ? 'history' : 'eye-outline'}
-          message={describeUpload(workspace, existingDocument, isPrivate)}
+          tone={isNewVersion ? 'warning' : 'accent'}
+          icon={isNewVersion ? 'history' : 'eye-outline'}
+          message={describeUpload(workspace, existingDocument?.name ?? name, versionNumber, isPrivate)}
         />
       )}
     </BottomSheet>

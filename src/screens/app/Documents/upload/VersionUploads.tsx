@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import type {Document} from '../../../../api/generated';
 import RowGroup from '../../../../components/primitives/RowGroup';
 import {useOutboxEntries} from '../../../../hooks/useOutboxEntries';
-import {UPLOAD_KIND} from '../../../../services/documents/uploads';
-import {toNameKey} from '../../../../utils/documentNames';
+import {matchesDocument, UPLOAD_KIND} from '../../../../services/documents/uploads';
 import UploadRow from './UploadRow';
 
 interface VersionUploadsProps {
@@ -12,10 +11,7 @@ interface VersionUploadsProps {
 
 /** The queued uploads that will become versions of `document`. */
 export default function VersionUploads({document}: VersionUploadsProps): ReactElement | null {
-  const entries = useOutboxEntries(
-    UPLOAD_KIND,
-    ({fields}) => fields.folderId === document.folderId && toNameKey(fields.name) === toNameKey(document.name),
-  );
+  const entries = useOutboxEntries(UPLOAD_KIND, ({fields}) => matchesDocument(fields, document));
   if (entries.length === 0) {
     return null;
   }

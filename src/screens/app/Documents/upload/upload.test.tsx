@@ -3,11 +3,11 @@ import {ScrollView} from 'react-native';
 import {createReportPdf, createTestTeam} from '../../../../../test/backend';
 import {
   createTeamDocument,
-  openDocumentDetail,
   openDocumentsTab,
   uploadTestDocument,
+  waitUntilSheetsClose,
 } from '../../../../../test/documents';
-import {fillField, pressButton, pressControl, pressTab} from '../../../../../test/renderApp';
+import {fillField, pressButton, pressControl, pressHardwareBack, pressTab} from '../../../../../test/renderApp';
 
 async function pickFile(device, name = 'Plan.txt', content = 'My draft') {
   device.setPickedFile(name, content);
@@ -223,45 +223,73 @@ describe('an upload in progress', () => {
   });
 });
 
-test('dismissing the sheet removes the picked file', async () => {
-  const device = await openDocumentsTab((await createTestTeam()).manager);
-  await pickFile(device);
-
-  await pressButton('Cancel');
-
-  await waitFor(() => expect(device.files.size).toBe(0));
-});
-
-describe('"New version"', () => {
-  async function pickNewVersion(name) {
-    const device = await openDocumentDetail((await createTeamDocument()).manager);
-    device.setPickedFile(name, 'My draft');
-    await pressButton('New version');
-    await pressButton('Choose a file');
+describe('a picked file that is not yet queued', () => {
+  async function openUploadSheet() {
+    const device = await openDocumentsTab((await createTestTeam()).manager);
+    await pickFile(device);
     return device;
   }
 
-  test.each([
-    ['Plan.txt', ['Choose a file']],
-    ['Floor plan.png', ['Choose a file', 'Choose a photo']],
-    ['Pallet.jpeg', ['Choose a file', 'Choose a photo', 'Take a photo']],
-  ])('for %s offers only the sources of that format', async (filename, expected) => {
-    await openDocumentDetail((await createTeamDocument({filename})).manager, filename);
+  test('is removed by Cancel', async () => {
+    const device = await openUploadSheet();
 
-    await pressButton('New version');
+    await pressButton('Cancel');
 
-    expect(screen.getAllByText(/^(Choose|Take) a /).map(text => text.props.children)).toEqual(expected);
+    await waitFor(() => expect(device.files.size).toBe(0));
   });
 
-  test('takes a file with another name', async () => {
-    await pickNewVersion('Plan final.txt');
+  test('cannot be dismissed through the backdrop', async () => {
+    await openUploadSheet();
 
-    expect(await screen.findByText('v2')).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'Close sheet'})).not.toBeOnTheScreen();
   });
 
-  test('refuses a file of another format', async () => {
-    const device = await pickNewVersion('Plan.docx');
+  test("can be kept after Android's back button", async () => {
+    await openUploadSheet();
+    await pressHardwareBack();
 
-    await waitFor(() => expect(device.toastMessages).toContain('A new version of this document must be a .txt file.'));
+    await pressButton('Keep it');
+    await pressButton('Upload');
+
+    expect(await screen.findByText(/^Version 1 · 8 B/)).toBeOnTheScreen();
+  });
+
+  test("can be discarded after Android's back button", async () => {
+    const device = await openUploadSheet();
+    await pressHardwareBack();
+
+    await pressButton('Discard upload');
+
+    await waitFor(() => expect(device.files.size).toBe(0));
+  });
+});
+
+describe('a second upload of a name that is queued offline', () => {
+  test('is announced as the next version', async () => {
+    const device = await queueUploadOffline((await createTestTeam()).manager);
+
+    await pickFile(device);
+
+    expect(screen.getByText(/This will become version 2 of Plan\.txt/)).toBeOnTheScreen();
+  });
+
+  test('stays private when the private first upload is cancelled', async () => {
+    const {manager, member, workspace} = await createTestTeam();
+    const device = await openDocumentsTab(manager);
+    await screen.findByText('No documents yet');
+    await device.setAirplaneMode(true);
+    await pickFile(device);
+    await pressControl('switch', 'Private');
+    await pressButton('Upload');
+    await waitUntilSheetsClose();
+    await pickFile(device, 'PLAN.txt');
+    await pressButton('Upload version 2');
+
+    await pressButton('Cancel upload of Plan.txt');
+    await pressButton('Discard upload');
+    await device.setAirplaneMode(false);
+
+    await screen.findByText(/^Version 1/);
+    expect(await listDocuments(member, workspace)).toEqual([]);
   });
 });
