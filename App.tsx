@@ -8,6 +8,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import RootErrorBoundary from './src/components/states/RootErrorBoundary';
 import {AppServicesContext} from './src/hooks/useAppServices';
 import RootNavigator from './src/navigation/RootNavigator';
+import {destroyStoredCache} from './src/services/cache/cachePersistence';
 import {createAppServices} from './src/services/createAppServices';
 import {useAppearanceStore} from './src/stores/useAppearanceStore';
 import type {AppConfig} from './src/types/appConfig';
@@ -50,7 +51,7 @@ export default function App(appProps: AppProps): ReactElement {
           <StatusBar barStyle="light-content" />
           {/* Hides the native launch screen, which would show during screen transitions. */}
           <View className="flex-1 bg-background">
-            <RootErrorBoundary>
+            <RootErrorBoundary onClearCache={() => destroyStoredCache(appProps.nativeServices)}>
               <ServicesRoot {...appProps} />
             </RootErrorBoundary>
           </View>

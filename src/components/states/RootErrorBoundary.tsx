@@ -1,32 +1,53 @@
 import {Component, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import Button from '../primitives/Button';
 import EmptyState from './EmptyState';
 
 interface RootErrorBoundaryProps {
+  /** Offered once a restart has not helped: a cached response that cannot be rendered would fail every start. */
+  onClearCache: () => Promise<void>;
   children: ReactNode;
 }
 
-export default class RootErrorBoundary extends Component<RootErrorBoundaryProps, {hasError: boolean}> {
-  state = {hasError: false};
+interface RootErrorBoundaryState {
+  hasError: boolean;
+  hasRestarted: boolean;
+}
 
-  static getDerivedStateFromError(): {hasError: boolean} {
+export default class RootErrorBoundary extends Component<RootErrorBoundaryProps, RootErrorBoundaryState> {
+  state = {hasError: false, hasRestarted: false};
+
+  static getDerivedStateFromError(): Partial<RootErrorBoundaryState> {
     return {hasError: true};
   }
+
+  restartApp = (): void => this.setState({hasError: false, hasRestarted: true});
 
   render(): ReactNode {
     if (!this.state.hasError) {
       return this.props.children;
     }
     return (
-      <View className="flex-1 bg-background">
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="danger"
-          title="Portico ran into a problem"
-          message="Your offline files and unsent changes are still on this device."
-          action={{label: 'Restart Portico', onPress: () => this.setState({hasError: false})}}
-        />
-      </View>
+      <SafeAreaView style={{flex: 1}}>
+        <ScrollView contentContainerStyle={{flexGrow: 1}}>
+          <EmptyState
+            icon="alert-circle-outline"
+            tone="danger"
+            title="Portico ran into a problem"
+            message="Your offline files and unsent changes stay on this device."
+            action={{label: 'Restart Portico', onPress: this.restartApp}}
+          />
+          {this.state.hasRestarted && (
+            <Button
+              variant="secondary"
+              className="w-full max-w-form self-center p-4"
+              label="Clear saved records and restart"
+              onPress={() => this.props.onClearCache().finally(this.restartApp)}
+            />
+          )}
+        </ScrollView>
+      </SafeAreaView>
     );
   }
 }

@@ -5,6 +5,7 @@ import type {SessionService} from '../sessionService';
 import {createEncryptedStore} from '../storage/encryptedStore';
 import {toStoredQuery, type StoredQuery} from './storedQuery';
 
+const STORE_ID = 'cache';
 export const SAVE_INTERVAL_MS = 1000;
 export const MAX_CACHE_SIZE_BYTES = 8_000_000;
 
@@ -15,8 +16,13 @@ export interface CachePersistence extends SessionService {
   clearCache(): void;
 }
 
+/** For use while the services are stopped. */
+export function destroyStoredCache(nativeServices: NativeServices): Promise<void> {
+  return createEncryptedStore(nativeServices, STORE_ID).destroy();
+}
+
 export function createCachePersistence(nativeServices: NativeServices, queryClient: QueryClient): CachePersistence {
-  const store = createEncryptedStore(nativeServices, 'cache');
+  const store = createEncryptedStore(nativeServices, STORE_ID);
   const queryCache = queryClient.getQueryCache();
   const changedHashes = new Set<string>();
   let sizeBytes = 0;
