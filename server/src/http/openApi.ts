@@ -49,7 +49,7 @@ export function createOpenApiDocument(routes: Route[], componentSchemas: Record<
   }
   return createDocument({
     openapi: '3.1.0',
-    info: {title: 'Portico API', version: '1.0.0'},
+    info: {title: 'Portico API', version: '1.1.0'},
     paths,
     components: {
       schemas: componentSchemas,
