@@ -9,6 +9,7 @@ import ScrollContent from '../../../components/layout/ScrollContent';
 import Button from '../../../components/primitives/Button';
 import WorkspaceField from '../../../components/workspaces/WorkspaceField';
 import {useCreateChannel} from '../../../hooks/queries/chat';
+import {useClientId} from '../../../hooks/useClientId';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {createRequiredRule} from '../../../utils/fieldRules';
 
@@ -25,6 +26,7 @@ interface NewChannelFormProps {
 
 export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChannelFormProps): ReactElement {
   const user = useCurrentUser();
+  const clientId = useClientId();
   const createChannel = useCreateChannel();
   const {control, handleSubmit, markSaved} = useEditorForm<ChannelForm>({
     name: '',
@@ -45,7 +47,7 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
   }
 
   const submitForm = handleSubmit(({members, ...fields}) =>
-    createChannel.mutate({...fields, memberIds: members.map(member => member.id)}, {onSuccess: enterChannel}),
+    createChannel.mutate({...fields, clientId, memberIds: members.map(member => member.id)}, {onSuccess: enterChannel}),
   );
 
   return (

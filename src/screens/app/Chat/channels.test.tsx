@@ -24,11 +24,16 @@ test('the list names the workspace of a channel whose name another workspace als
   expect(await screen.findByText('depot · Lyon')).toBeOnTheScreen();
 });
 
-test('a manager creates a channel', async () => {
-  await renderApp((await createChatTeam()).manager);
+async function openNewChannelForm(user) {
+  const device = await renderApp(user);
   await pressTab('Chat');
   await pressButton('New conversation');
   await pressButton('Channel');
+  return device;
+}
+
+test('a manager creates a channel', async () => {
+  await openNewChannelForm((await createChatTeam()).manager);
 
   await fillField('Name', 'launch');
   await pressButton('Members');
@@ -38,6 +43,20 @@ test('a manager creates a channel', async () => {
 
   expect(await screen.findByRole('heading', {name: '# launch'})).toBeOnTheScreen();
   expect(screen.getByText('2 members')).toBeOnTheScreen();
+});
+
+test('creating again after a lost response makes one channel', async () => {
+  const {manager} = await createChatTeam();
+  const {network} = await openNewChannelForm(manager);
+  await fillField('Name', 'launch');
+  network.interceptRequests(/^POST \/channels$/, ({dropResponse}) => dropResponse());
+  await pressButton('Create channel');
+  await screen.findByText(/^Portico cannot be reached/);
+
+  await pressButton('Create channel');
+
+  await screen.findByRole('heading', {name: '# launch'});
+  expect((await manager.get('/channels')).items.filter(({name}) => name === 'launch')).toHaveLength(1);
 });
 
 test.each(['Direct message', 'Channel'])('losing the connection disables "%s" in the open menu', async label => {
