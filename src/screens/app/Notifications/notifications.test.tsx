@@ -1,8 +1,10 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakePushGateway} from '../../../../dev/standIns/pushGateway';
+import {createTestTeam} from '../../../../test/backend';
 import {waitForSocket} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {setWindowSize, TABLET_LANDSCAPE} from '../../../../test/display';
+import {createTestEvent, getRelativeDate} from '../../../../test/planning';
 import {createDevice, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
 const MENTION_TITLE = 'Amara Diallo mentioned you';
@@ -40,6 +42,20 @@ test('on a tablet, a mention opens beside the feed', async () => {
 
   await screen.findByTestId('highlighted-message');
   expect(screen.getByText(SHARE_TITLE)).toBeVisible();
+});
+
+test('on a tablet, a cancellation opens the cancelled occurrence', async () => {
+  await setWindowSize(TABLET_LANDSCAPE);
+  const team = await createTestTeam();
+  const [start, end] = ['09:00', '10:00'].map(time => new Date(`${getRelativeDate(2)}T${time}`));
+  const event = await createTestEvent(team, {start, end, recurrence: {frequency: 'weekly'}});
+  await team.manager.delete(`/events/${event.id}/occurrences/${getRelativeDate(16)}`);
+  await renderApp(team.member);
+  await pressButton('Open notifications');
+
+  await pressButton('Amara Diallo cancelled an event');
+
+  expect(await screen.findByText('Cancelled on this date')).toBeVisible();
 });
 
 test('a tap on a deleted item says that it is no longer available', async () => {

@@ -24,7 +24,7 @@ export default function TargetPane({target, onClose}: TargetPaneProps): ReactEle
     case 'task':
       return <TaskDetail taskId={target.id} onClose={onClose} />;
     case 'event':
-      return <EventDetail eventId={target.id} occurrenceStart={openedAt} onClose={onClose} />;
+      return <EventDetail eventId={target.id} occurrenceStart={target.occurrenceStart ?? openedAt} onClose={onClose} />;
     case 'purchase_order':
       return <OrderDetail orderId={target.id} onClose={onClose} />;
     default:
