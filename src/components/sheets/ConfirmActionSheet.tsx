@@ -12,6 +12,7 @@ import {useSheetAction} from './useSheetAction';
 interface ConfirmActionSheetProps {
   icon: IconName;
   title: string;
+  maxTitleFontScale?: number;
   /** The consequence of confirming. */
   message: string;
   confirmLabel: string;
@@ -27,6 +28,7 @@ interface ConfirmActionSheetProps {
 export default function ConfirmActionSheet({
   icon,
   title,
+  maxTitleFontScale,
   message,
   confirmLabel,
   cancelLabel,
@@ -57,7 +59,12 @@ export default function ConfirmActionSheet({
         {!(children && isKeyboardVisible) && (
           <IconDisc icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={70} />
         )}
-        <Text role="heading" variant="sectionTitle" numberOfLines={4} className="mt-2 text-center">
+        <Text
+          role="heading"
+          variant="sectionTitle"
+          numberOfLines={4}
+          maxFontSizeMultiplier={maxTitleFontScale}
+          className="mt-2 text-center">
           {title}
         </Text>
         <Text className="w-full text-center text-foreground-muted">{message}</Text>
