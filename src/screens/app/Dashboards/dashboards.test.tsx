@@ -87,16 +87,11 @@ test('a new point refetches only the widgets on its metric', async () => {
 
 test('a widget that failed to load recovers on Retry', async () => {
   const {device, revenueWidget} = await createFixture();
-  let isFailing = true;
-  device.network.interceptRequests(
-    new RegExp(revenueWidget.id),
-    ({respond, forward}) => (isFailing ? respond(500, {code: 'internal_error', message: 'failure'}) : forward()),
-    Infinity,
-  );
+  const stopFailing = device.network.failRequests(new RegExp(revenueWidget.id));
   await openDashboard(device);
   const retryButton = await screen.findByRole('button', {name: 'Retry'});
 
-  isFailing = false;
+  stopFailing();
   await fireEvent.press(retryButton);
 
   expect(await screen.findByText('€120')).toBeVisible();
