@@ -113,12 +113,16 @@ test("a tap on a slice shows the slice's value", () => {
   expect(screen.getByText('€100')).toBeVisible();
 });
 
-test('a pie merges the labels past the seventh', () => {
+test.each([
+  ['sum', 'All others'],
+  ['last', 'All others'],
+  ['average', 'Total of other averages'],
+])('a pie with the aggregation "%s" merges the labels past the seventh as "%s"', (aggregation, expected) => {
   const points = Array.from({length: 10}, (_, index) => ({label: `Depot ${index}`, value: 10}));
 
-  renderCard({type: 'pie'}, {points});
+  renderCard({type: 'pie', aggregation}, {points});
 
-  expect(screen.getByLabelText('All others, €30, 30%')).toBeVisible();
+  expect(screen.getByLabelText(`${expected}, €30, 30%`)).toBeVisible();
 });
 
 test.each([

@@ -6,7 +6,7 @@ import PieChart, {type PieItem} from '../charts/PieChart';
 import TimeChart from '../charts/TimeChart';
 import {useSeriesColor} from '../charts/useSeriesColor';
 import type {WidgetSettings} from './arrangeWidgets';
-import {NO_LABEL, OTHER_LABELS} from './widgetLabels';
+import {getRemainderLabel, NO_LABEL} from './widgetLabels';
 
 const MAX_SLICE_COUNT = 8;
 const MAX_PIE_DIAMETER = 220;
@@ -18,13 +18,13 @@ interface WidgetChartProps {
 }
 
 /** Merges the smallest labels, so that each slice has a colour of its own. */
-function toPieItems({points, omittedValue}: WidgetSeries, otherColor: string): PieItem[] {
+function toPieItems({points, omittedValue}: WidgetSeries, remainder: Omit<PieItem, 'value'>): PieItem[] {
   const items = points.map(({label, value}) => ({label: label ?? NO_LABEL, value}));
   if (items.length <= MAX_SLICE_COUNT) {
     return items;
   }
-  const otherValue = items.slice(MAX_SLICE_COUNT - 1).reduce((total, item) => total + item.value, omittedValue ?? 0);
-  return [...items.slice(0, MAX_SLICE_COUNT - 1), {label: OTHER_LABELS, value: otherValue, color: otherColor}];
+  const value = items.slice(MAX_SLICE_COUNT - 1).reduce((total, item) => total + item.value, omittedValue ?? 0);
+  return [...items.slice(0, MAX_SLICE_COUNT - 1), {...remainder, value}];
 }
 
 /** A KPI is drawn as a line. */
@@ -32,7 +32,7 @@ export default function WidgetChart({widget, series, height}: WidgetChartProps):
   const {colors} = useTheme();
   const getColor = useSeriesColor();
   if (widget.type === 'pie') {
-    const items = toPieItems(series, colors['control-outline']);
+    const items = toPieItems(series, {label: getRemainderLabel(widget.aggregation), color: colors['control-outline']});
     return <PieChart items={items} unit={widget.unit} diameter={Math.min(height, MAX_PIE_DIAMETER)} />;
   }
   const bucketAxis = createBucketAxis(series);

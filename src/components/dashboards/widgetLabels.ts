@@ -3,7 +3,6 @@ import {formatCount, joinCaption} from '../../utils/text';
 import type {IconName} from '../primitives/Icon';
 
 export const NO_LABEL = 'No label';
-export const OTHER_LABELS = 'All others';
 
 export const WIDGET_TYPES: Record<WidgetType, {label: string; icon: IconName}> = {
   kpi: {label: 'Number', icon: 'numeric'},
@@ -19,6 +18,11 @@ export const AUDIENCE_LABELS: Record<Role, string> = {
   manager: 'Managers and administrators',
   admin: 'Administrators',
 };
+
+/** Names the sum of a pie's smallest values. Beside averages, that sum must not read as one more average. */
+export function getRemainderLabel(aggregation: Aggregation): string {
+  return aggregation === 'average' ? 'Total of other averages' : 'All others';
+}
 
 export function describeAudience({minimumRole, workspaceName}: DashboardSummary): string {
   return workspaceName ? `${AUDIENCE_LABELS[minimumRole]} in ${workspaceName}` : AUDIENCE_LABELS[minimumRole];

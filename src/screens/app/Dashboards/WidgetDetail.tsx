@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {RangeName, Widget, WidgetSeries} from '../../../api/generated';
-import {NO_LABEL, OTHER_LABELS} from '../../../components/dashboards/widgetLabels';
+import {getRemainderLabel, NO_LABEL} from '../../../components/dashboards/widgetLabels';
 import RangeControl from '../../../components/dashboards/RangeControl';
 import SectionTitle from '../../../components/primitives/SectionTitle';
 import Text from '../../../components/primitives/Text';
@@ -25,12 +25,12 @@ interface WidgetDetailProps {
 }
 
 /** A pie's largest label comes first, and a time series' newest bucket. */
-function toTableRows(series: WidgetSeries, isPie: boolean): TableRow[] {
-  if (isPie) {
+function toTableRows(series: WidgetSeries, {type, aggregation}: Widget): TableRow[] {
+  if (type === 'pie') {
     const rows = series.points.map(({label, value}, index) => ({id: String(index), label: label ?? NO_LABEL, value}));
     return series.omittedValue === null
       ? rows
-      : [...rows, {id: 'omitted', label: OTHER_LABELS, value: series.omittedValue}];
+      : [...rows, {id: 'omitted', label: getRemainderLabel(aggregation), value: series.omittedValue}];
   }
   const {formatBucket, getBucketIndex} = createBucketAxis(series);
   return series.points.map(({date, value}) => ({id: date, label: formatBucket(getBucketIndex(date)), value})).reverse();
@@ -40,7 +40,7 @@ export default function WidgetDetail({widget, range, onRangeChange}: WidgetDetai
   const seriesQuery = useWidgetSeries(widget, range);
   const series = getVisibleData(seriesQuery);
   const isPie = widget.type === 'pie';
-  const rows = useMemo(() => (series ? toTableRows(series, isPie) : []), [series, isPie]);
+  const rows = useMemo(() => (series ? toTableRows(series, widget) : []), [series, widget]);
   return (
     <QueryList
       // The card in the header shows the loading, error and empty states.

@@ -107,6 +107,25 @@ test("a widget's screen lists its data as a table", async () => {
   expect(await screen.findByRole('row', {name: /1980/})).toHaveTextContent(/€1,234\.50/);
 });
 
+test('the table of a pie of averages names the sum of the labels past the 200th as a total', async () => {
+  const {admin, dashboard, device} = await createFixture();
+  const widget = await addTestWidget(admin, dashboard, {
+    title: 'Prices',
+    metricKey: 'prices',
+    type: 'pie',
+    aggregation: 'average',
+  });
+  await postTestPoint(admin, 'prices', 10);
+  // The list renders only its first rows, so the response is given an omitted value without 200 labels before it.
+  const series = {...(await admin.get(`/widgets/${widget.id}/points?range=30d`)), omittedValue: 30};
+  device.network.interceptRequests(new RegExp(widget.id), ({respond}) => respond(200, series), Infinity);
+  await openDashboard(device);
+
+  await pressButton('Prices');
+
+  expect(await screen.findByRole('row', {name: /^Total of other averages/})).toHaveTextContent(/€30$/);
+});
+
 test('an open dashboard is withdrawn when the user leaves its audience', async () => {
   const {admin, dashboard} = await renderDashboard();
 
