@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Text from '../primitives/Text';
+import FigureText from './FigureText';
 import type {Coordinates} from './paths';
 import {useMeasuredSize} from './useMeasuredSize';
 
@@ -30,7 +31,7 @@ export default function ChartTooltip({anchor, chartWidth, valueLabel, dateLabel}
         transform: [{translateX: isOnLeft ? -inset : inset}],
         pointerEvents: 'none',
       }}>
-      <Text className="font-bold text-on-brand">{valueLabel}</Text>
+      <FigureText className="font-bold text-on-brand">{valueLabel}</FigureText>
       <Text variant="caption" className="text-on-brand-muted">
         {dateLabel}
       </Text>

@@ -7,11 +7,13 @@ import {useTheme} from '../../hooks/useTheme';
 import {mergeClasses} from '../../utils/mergeClasses';
 import {formatPercentage, formatValue} from '../../utils/metricValues';
 import Text from '../primitives/Text';
+import FigureText from './FigureText';
 import {addSliceAngles, createSlicePath, getPointAngle} from './paths';
 import {useSeriesColor} from './useSeriesColor';
 
-// A longer label would be truncated beside the pie on a phone, so its legend is made wide enough to wrap below.
+// A longer label or value does not fit beside the pie on a phone, so its legend is made wide enough to wrap below.
 const MAX_SIDE_LABEL_LENGTH = 24;
+const MAX_SIDE_VALUE_LENGTH = 14;
 
 export interface PieItem {
   label: string;
@@ -26,6 +28,11 @@ interface PieChartProps {
   diameter: number;
 }
 
+function needsWideLegend({label, value}: PieItem, unit: string): boolean {
+  const [figure = ''] = formatValue(value, unit).split(' ');
+  return label.length > MAX_SIDE_LABEL_LENGTH || figure.length > MAX_SIDE_VALUE_LENGTH;
+}
+
 /** A tap on a slice shows its value. A negative value has no slice, so the legend gives it in place of a share. */
 export default function PieChart({items, unit, diameter}: PieChartProps): ReactElement {
   const {colors} = useTheme();
@@ -33,7 +40,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
   const radius = diameter / 2;
   const getColor = useSeriesColor();
   const [selectedLabel, setSelectedLabel] = useState<string>();
-  const isLegendWide = isLargeText || items.some(item => item.label.length > MAX_SIDE_LABEL_LENGTH);
+  const isLegendWide = isLargeText || items.some(item => needsWideLegend(item, unit));
   const slices = addSliceAngles(items.map((item, index) => ({color: getColor(index), ...item})));
   const selectedSlice = slices.find(slice => slice.label === selectedLabel);
 
@@ -78,7 +85,7 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
               <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: slice.color}} />
               <View className="flex-1">
                 <Text numberOfLines={isLargeText ? 4 : 2}>{slice.label}</Text>
-                {(slice === selectedSlice || !hasShare) && <Text className="font-bold">{valueLabel}</Text>}
+                {(slice === selectedSlice || !hasShare) && <FigureText className="font-bold">{valueLabel}</FigureText>}
               </View>
               {hasShare && <Text className="font-bold">{shareLabel}</Text>}
             </View>

@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Platform} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
+import {listAncestors, setWindowSize} from '../../../test/display';
 import WidgetCard from './WidgetCard';
 
 const WIDGET = {title: 'Revenue', type: 'line', unit: '€', targetValue: null, isLowerBetter: false, sortIndex: 0};
@@ -27,8 +28,8 @@ function renderCard(widget, series) {
   render(<WidgetCard widget={{...WIDGET, ...widget}} query={query} />, {wrapper: GestureHandlerRootView});
 }
 
-function renderChart(type = 'line') {
-  renderCard({type});
+function renderChart(type = 'line', series = {}) {
+  renderCard({type}, series);
   const chart = screen.getByRole('adjustable');
   fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 330, height: 160}}});
   return chart;
@@ -52,6 +53,17 @@ test.each(['line', 'bar'])("a tap on a %s chart shows the nearest point's toolti
   fireTap('chart-tap', {x: 170});
 
   expect(chart).toHaveTextContent(/€100.*2 Mar 2026/);
+});
+
+test.each([
+  [1_234_567.89, '€1,234,567.89', 2.54],
+  [-5e17, '−€500,000,000,000,000,000', 1.32],
+])('the tooltip of %d limits its font scale to keep "%s" on one line', (value, text, expected) => {
+  renderChart('line', {points: [{date: '2026-03-02', value}]});
+
+  fireTap('chart-tap', {x: 170});
+
+  expect(screen.getByText(text).props.maxFontSizeMultiplier).toBeCloseTo(expected);
 });
 
 test('a second tap on the point hides the tooltip', () => {
@@ -103,6 +115,18 @@ test.each(['Lyon, €300, 75%', 'No label, −€50'])('a pie announces "%s"', l
   renderCard({type: 'pie'});
 
   expect(screen.getByLabelText(label)).toBeVisible();
+});
+
+test.each([
+  [12_345_678.9, 'min-w-40'],
+  [123_456_789.1, 'min-w-64'],
+])('the legend of a pie with the value %d has the width class %s', async (value, expected) => {
+  await setWindowSize({fontScale: 1});
+
+  renderCard({type: 'pie'}, {points: [{label: 'Lyon', value}]});
+
+  const classNames = listAncestors(screen.getByText('Lyon')).flatMap(({props}) => props.className?.split(' '));
+  expect(classNames).toContain(expected);
 });
 
 test("a tap on a slice shows the slice's value", () => {

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {MetricPoint} from '../../../api/generated';
+import FigureText from '../../../components/charts/FigureText';
 import ListRow from '../../../components/primitives/ListRow';
-import Text from '../../../components/primitives/Text';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {formatPointTime} from '../../../utils/metricDates';
 import {formatExactValue} from '../../../utils/metricValues';
@@ -16,7 +16,7 @@ interface PointRowProps {
 
 export default function PointRow({point, note, accessory}: PointRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const value = <Text className="shrink font-bold">{formatExactValue(point.value)}</Text>;
+  const value = <FigureText className="shrink font-bold">{formatExactValue(point.value)}</FigureText>;
   return (
     <ListRow
       title={formatPointTime(point)}

@@ -1,6 +1,7 @@
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {RangeName, Widget, WidgetSeries} from '../../../api/generated';
+import FigureText from '../../../components/charts/FigureText';
 import {getRemainderLabel, NO_LABEL} from '../../../components/dashboards/widgetLabels';
 import RangeControl from '../../../components/dashboards/RangeControl';
 import SectionTitle from '../../../components/primitives/SectionTitle';
@@ -56,7 +57,7 @@ export default function WidgetDetail({widget, range, onRangeChange}: WidgetDetai
       renderItem={({label, value}) => (
         <View accessible role="row" className="flex-row flex-wrap gap-x-3 p-3.5">
           <Text className="max-w-full">{label}</Text>
-          <Text className="ml-auto max-w-full text-right font-bold">{formatValue(value, widget.unit)}</Text>
+          <FigureText className="ml-auto max-w-full text-right font-bold">{formatValue(value, widget.unit)}</FigureText>
         </View>
       )}
     />

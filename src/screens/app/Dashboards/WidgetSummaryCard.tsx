@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import type {Widget, WidgetSeries} from '../../../api/generated';
+import FigureText from '../../../components/charts/FigureText';
 import ChangeChip from '../../../components/dashboards/ChangeChip';
 import SeriesFallback from '../../../components/dashboards/SeriesFallback';
 import TargetProgress from '../../../components/dashboards/TargetProgress';
@@ -27,7 +28,7 @@ export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProp
 
   function renderFigure(figure: string): ReactElement {
     const isLong = figure.length * fontScale > MAX_LARGE_FIGURE_LENGTH;
-    return <Text className={isLong ? 'font-bold text-base' : 'font-bold text-2xl'}>{figure}</Text>;
+    return <FigureText className={isLong ? 'font-bold text-base' : 'font-bold text-2xl'}>{figure}</FigureText>;
   }
 
   return (
@@ -41,7 +42,7 @@ export default function WidgetSummaryCard({widget, query}: WidgetSummaryCardProp
               <ChangeChip widget={widget} series={series} />
             </View>
             {series.previousValue !== null && (
-              <Text variant="caption">{`Previous period: ${formatValue(series.previousValue, widget.unit)}`}</Text>
+              <FigureText variant="caption">{`Previous period: ${formatValue(series.previousValue, widget.unit)}`}</FigureText>
             )}
           </View>
           {widget.type === 'kpi' && <TargetProgress widget={widget} value={series.currentValue} />}
