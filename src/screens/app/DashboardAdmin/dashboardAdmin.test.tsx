@@ -232,6 +232,24 @@ test('an ambiguous file is imported as the user says', async () => {
   expect(await fetchStoredPoints(admin)).toMatchObject([{date: '2026-02-03', value: 1500}]);
 });
 
+test('the values are imported from the column that the user picks', async () => {
+  const admin = await pickCsvFile('date,value,Gross\n2026-03-15,5,7\n');
+
+  await pressButton('Values');
+  await pressControl('radio', 'Gross');
+  await pressButton('Import 1 value');
+
+  expect(await fetchStoredPoints(admin)).toMatchObject([{value: 7}]);
+});
+
+test("the column picker gives each column's position", async () => {
+  await pickCsvFile('date,value,Gross\n2026-03-15,5,7\n');
+
+  await pressButton('Values');
+
+  expect(await screen.findByRole('radio', {name: /^Gross/})).toHaveTextContent(/Column 3/);
+});
+
 test('an import explains a faulty row', async () => {
   await pickCsvFile('date,value\n2026-03-15,5\n2026-03-16,five\n');
 

@@ -4,7 +4,7 @@ import type {IconName} from '../../../../components/primitives/Icon';
 import IconDisc from '../../../../components/primitives/IconDisc';
 import ListRow from '../../../../components/primitives/ListRow';
 import RowGroup from '../../../../components/primitives/RowGroup';
-import OptionPickerSheet from '../../../../components/sheets/OptionPickerSheet';
+import OptionPickerSheet, {type PickerOption} from '../../../../components/sheets/OptionPickerSheet';
 import type {ImportFields} from '../../../../hooks/queries/metrics';
 import {openSheet} from '../../../../stores/useSheetStore';
 
@@ -22,6 +22,12 @@ interface ImportColumnsProps {
   onChange: (fields: ImportFields) => void;
 }
 
+/** The position tells truncated names apart. A column without a header already has it as its name. */
+function toColumnOption(name: string, index: number): PickerOption<string> {
+  const position = `Column ${index + 1}`;
+  return {value: name, label: name, caption: name === position ? undefined : position};
+}
+
 /** The columns that are imported. Each can be exchanged for one that is not in use. */
 export default function ImportColumns({preview, onChange}: ImportColumnsProps): ReactElement {
   const selection = {
@@ -33,8 +39,8 @@ export default function ImportColumns({preview, onChange}: ImportColumnsProps): 
     <RowGroup caption="Columns">
       {COLUMN_FIELDS.slice(0, preview.columnNames.length).map(({field, title, icon}) => {
         const columnOptions = preview.columnNames
-          .filter(name => name === selection[field] || !Object.values(selection).includes(name))
-          .map(name => ({value: name, label: name}));
+          .map(toColumnOption)
+          .filter(({value}) => value === selection[field] || !Object.values(selection).includes(value));
         const options = field === 'labelColumn' ? [NO_COLUMN_OPTION, ...columnOptions] : columnOptions;
         const picker = (
           <OptionPickerSheet
