@@ -80,14 +80,17 @@ export default function PieChart({items, unit, diameter}: PieChartProps): ReactE
             <View
               key={index}
               accessible
-              aria-label={`${slice.label}, ${valueLabel}${hasShare ? `, ${shareLabel}` : ''}`}
-              className="flex-row items-center gap-2">
-              <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: slice.color}} />
-              <View className="flex-1">
-                <Text numberOfLines={isLargeText ? 4 : 2}>{slice.label}</Text>
-                {(slice === selectedSlice || !hasShare) && <FigureText className="font-bold">{valueLabel}</FigureText>}
+              aria-label={`${slice.label}, ${valueLabel}${hasShare ? `, ${shareLabel}` : ''}`}>
+              <View className="flex-row items-center gap-2">
+                <View className="h-2.5 w-2.5 rounded-full" style={{backgroundColor: slice.color}} />
+                <Text numberOfLines={isLargeText ? 4 : 2} className="flex-1">
+                  {slice.label}
+                </Text>
+                {hasShare && <Text className="font-bold">{shareLabel}</Text>}
               </View>
-              {hasShare && <Text className="font-bold">{shareLabel}</Text>}
+              {(slice === selectedSlice || !hasShare) && (
+                <FigureText className="ml-[18px] font-bold">{valueLabel}</FigureText>
+              )}
             </View>
           );
         })}
