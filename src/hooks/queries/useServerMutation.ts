@@ -1,5 +1,6 @@
 import {useMutation, useQueryClient, type MutationMeta, type UseMutationResult} from '@tanstack/react-query';
 import type {EntityChange} from '../../api/generated';
+import {refreshQueries} from '../../services/cache/refreshQueries';
 
 export type ServerMutation<Result, Variables = void> = UseMutationResult<Result, Error, Variables>;
 
@@ -12,7 +13,7 @@ export function useServerMutation<Result, Variables = void>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (variables: Variables) => sendChange(variables),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: [entityType]}),
+    onSuccess: () => refreshQueries(queryClient, [entityType]),
     meta,
   });
 }
