@@ -33,11 +33,11 @@ export const entityChangeSchema = z.object({
 
 export type EntityChange = z.output<typeof entityChangeSchema>;
 
-/** Makes the apps of `userIds` refetch their queries on `change.entityType`. */
+/** Makes the apps of `audience` refetch their queries on `change.entityType`. */
 export function publishEntityChange(
   {eventPublisher}: {eventPublisher: EventPublisher},
-  userIds: string[],
+  audience: Audience,
   change: EntityChange,
 ): void {
-  eventPublisher.publish(userIds, 'entity:change', change);
+  eventPublisher.publish(audience, 'entity:change', change);
 }

@@ -24,6 +24,15 @@ test('a change leaves the other settings as they were', async () => {
   expect((await admin.get('/admin/organisation')).body).toMatchObject({...settings, name: 'Larch'});
 });
 
+test('a change is published to a member', async () => {
+  const {admin, member} = await createTestTeam();
+  const socket = await member.connectSocket();
+
+  await admin.patch('/admin/organisation', {name: 'Larch'}).expect(200);
+
+  await expect.poll(() => socket.getEvents('entity:change')).toContainEqual({entityType: 'user', entityId: admin.id});
+});
+
 test.each(['Mars/Olympus', 'IST', '+05:30'])('the time zone %s is refused', async timeZone => {
   const {admin} = await createTestTeam();
 

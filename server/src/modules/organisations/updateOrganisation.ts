@@ -7,7 +7,7 @@ import {ApiError} from '../../http/ApiError.ts';
 import {recordAuditEntry, type AuditEvent} from '../audit/recordAuditEntry.ts';
 import {isIpAllowed} from '../auth/allowList.ts';
 import {rebuildMetricRollups} from '../metrics/rebuildMetricRollups.ts';
-import {publishUserChange} from '../users/administrators.ts';
+import {publishOrganisationChange} from './publishOrganisationChange.ts';
 import {getOrganisation} from './queries.ts';
 import type {Organisation, OrganisationChanges} from './schemas.ts';
 import {resolveTimeZone} from './timeZones.ts';
@@ -77,7 +77,7 @@ export function updateOrganisation(
     if (changes.ipAllowList) {
       transaction.eventPublisher.revalidateSockets({orgId});
     }
-    await publishUserChange(transaction, context.user.id);
+    publishOrganisationChange(transaction);
     return updated;
   });
 }

@@ -168,10 +168,10 @@ test.each([
   expect(isSecureProviderUrl({PUBLIC_URL}, providerUrl)).toBe(expected);
 });
 
-test("a change reaches another administrator's open socket", async () => {
+test.each(['admin', 'member'])('a change is published to another user with role %s', async role => {
   const organisation = await createTestOrganisation();
   const admin = await createTestUser(organisation, 'admin');
-  const socket = await (await createTestUser(organisation, 'admin')).connectSocket();
+  const socket = await (await createTestUser(organisation, role)).connectSocket();
 
   await admin.put('/admin/sso', oidcSettings);
 

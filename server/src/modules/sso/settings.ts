@@ -2,8 +2,8 @@ import type {PublicContext, RequestContext} from '../../context.ts';
 import {runTransaction} from '../../db/transaction.ts';
 import {recordAuditEntry} from '../audit/recordAuditEntry.ts';
 import {assertIpAllowed} from '../auth/allowList.ts';
+import {publishOrganisationChange} from '../organisations/publishOrganisationChange.ts';
 import {getOrganisationByDomain} from '../organisations/queries.ts';
-import {publishUserChange} from '../users/administrators.ts';
 import {getCurrentUser} from '../users/directory.ts';
 import {findSsoConfiguration, removeSsoConfiguration, saveSsoConfiguration} from './configuration.ts';
 import {resolveConfiguration} from './resolveConfiguration.ts';
@@ -33,7 +33,7 @@ export async function getSsoSettings(context: RequestContext): Promise<SsoSettin
 
 /** Ends no session, so that the administrator can correct a mistake. */
 export async function updateSsoSettings(context: RequestContext, changes: SsoChanges): Promise<SsoSettings> {
-  const {id: userId, orgId} = context.user;
+  const {orgId} = context.user;
   const configuration =
     changes.ssoType === 'password' ? undefined : await resolveConfiguration(context, orgId, changes);
   return runTransaction(context, async transaction => {
@@ -48,7 +48,7 @@ export async function updateSsoSettings(context: RequestContext, changes: SsoCha
       targetId: orgId,
       details: {ssoType: changes.ssoType, createsMembers: configuration?.createsMembers ?? false},
     });
-    await publishUserChange(transaction, userId);
+    publishOrganisationChange(transaction);
     return getSsoSettings(transaction);
   });
 }
