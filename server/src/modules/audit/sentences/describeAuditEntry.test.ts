@@ -15,6 +15,9 @@ test.each([
   ['sign_in_failure', 'user', {factor: 'mfa'}, 'Ada failed to sign in: wrong verification code'],
   ['upload', 'document', {versionNumber: 1}, 'Ada uploaded “Q4”'],
   ['upload', 'document', {versionNumber: 3}, 'Ada uploaded version 3 of “Q4”'],
+  ['view', 'document', {versionNumber: 2}, 'Ada viewed version 2 of “Q4”'],
+  ['view', 'document', {versionNumber: 2, viewedAt: '2027-03-15'}, 'Ada viewed a saved copy of version 2 of “Q4”'],
+  ['download', 'document', {versionNumber: 1}, 'Ada downloaded version 1 of “Q4”'],
   ['share', 'document', {principalType: 'user'}, 'Ada shared “Q4” with Li'],
   ['share', 'document', {isCopy: true}, 'Ada sent a copy of “Q4” outside Portico'],
   [

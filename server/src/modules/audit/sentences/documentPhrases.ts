@@ -1,6 +1,15 @@
 import type {AuditAction} from '../actions.ts';
 import {formatPrincipal, formatRelatedClause, type NamedAuditEntry, type PhraseFormatter} from './nouns.ts';
 
+function formatVersion(target: string, {details}: NamedAuditEntry): string {
+  return details.versionNumber ? `version ${details.versionNumber} of ${target}` : target;
+}
+
+function formatView(target: string, entry: NamedAuditEntry): string {
+  const version = formatVersion(target, entry);
+  return entry.details.viewedAt ? `viewed a saved copy of ${version}` : `viewed ${version}`;
+}
+
 function formatShare(target: string, entry: NamedAuditEntry): string {
   if (entry.details.attachmentId) {
     return `attached a copy of ${target} to a purchase order`;
@@ -22,10 +31,9 @@ function formatPermissionChange(target: string, entry: NamedAuditEntry): string 
 }
 
 export const DOCUMENT_PHRASES = {
-  view: (target, {details}) => (details.viewedAt ? `viewed a saved copy of ${target}` : `viewed ${target}`),
-  upload: (target, {details}) =>
-    Number(details.versionNumber) > 1 ? `uploaded version ${details.versionNumber} of ${target}` : `uploaded ${target}`,
-  download: target => `downloaded ${target}`,
+  view: formatView,
+  upload: (target, entry) => `uploaded ${entry.details.versionNumber === 1 ? target : formatVersion(target, entry)}`,
+  download: (target, entry) => `downloaded ${formatVersion(target, entry)}`,
   share: formatShare,
   comment: (target, {details}) => (details.isRemoval ? `deleted a comment on ${target}` : `commented on ${target}`),
   permission_change: formatPermissionChange,
