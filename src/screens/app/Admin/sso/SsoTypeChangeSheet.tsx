@@ -15,6 +15,7 @@ export default function SsoTypeChangeSheet({savedSsoType, ssoType, onConfirm}: S
     <ConfirmActionSheet
       icon="shield-off-outline"
       isDestructive
+      needsConnection
       title="Turn off single sign-on?"
       message="Your provider's details are deleted. People without a password set one up at their next sign-in."
       confirmLabel="Turn off"
@@ -23,6 +24,7 @@ export default function SsoTypeChangeSheet({savedSsoType, ssoType, onConfirm}: S
   ) : (
     <ConfirmActionSheet
       icon="shield-account-outline"
+      needsConnection
       title="Sign everyone in this way?"
       message={`${consequence}, but nobody is signed out. Try it on another device before you sign out here.`}
       confirmLabel="Turn on"

@@ -47,6 +47,18 @@ test('changing the protocol warns that the saved provider is deleted', async () 
   expect(await screen.findByText(/^Your current provider's details are deleted/)).toBeOnTheScreen();
 });
 
+test('the confirmation is disabled offline', async () => {
+  const {device} = await openAdminScreen('Single sign-on');
+  await pressTab('SAML');
+  await fillField('Provider metadata', (await getProviderSettings('saml')).metadataUrl);
+  await pressButton('Save changes');
+  await screen.findByRole('button', {name: 'Turn on', disabled: false});
+
+  await device.setAirplaneMode(true);
+
+  await waitFor(() => expect(screen.getByRole('button', {name: /^Turn on/})).toBeDisabled());
+});
+
 test('a refused issuer is explained beside its field', async () => {
   await openAdminScreen('Single sign-on');
 
