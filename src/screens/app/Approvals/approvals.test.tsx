@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createTestOrder} from '../../../../test/planning';
 import {openFeature, waitForResponse} from '../../../../test/planningScreens';
@@ -195,6 +195,23 @@ describe('raising', () => {
 
     await waitForResponse(admin, `/purchase-orders?approverId=${admin.id}`, {
       items: [{amount: '99.90', currency: 'EUR', attachmentName: 'Offer.txt'}],
+    });
+  });
+
+  test('a photo whose upload failed can be uploaded without taking it again', async () => {
+    const {device} = await openApprovals('member');
+    await pressButton('New purchase order');
+    device.setPickedFile('Offer.jpg', 'Ten scanners');
+    device.network.interceptRequests(/^POST \/documents/, ({dropResponse}) => dropResponse());
+    await pressButton('Attachment');
+    await pressButton('Camera');
+    await screen.findByText(/^Offer\.jpg was not attached/);
+
+    await pressButton('Retry upload');
+
+    await waitFor(() => {
+      expect(screen.getByText('Offer.jpg')).toBeVisible();
+      expect(screen.getByRole('button', {name: 'Send for approval'})).toBeEnabled();
     });
   });
 

@@ -1,8 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {hasErrorCode} from '../../../../api/ApiError';
 import {getErrorMessage} from '../../../../api/errorMessages';
 import DocumentPickerSheet from '../../../../components/documents/DocumentPickerSheet';
 import SelectField from '../../../../components/forms/SelectField';
+import Button from '../../../../components/primitives/Button';
 import ProgressBar from '../../../../components/primitives/ProgressBar';
 import FileSourceSheet from '../../../../components/sheets/FileSourceSheet';
 import {NEEDS_CONNECTION_LABEL, useIsOnline} from '../../../../hooks/useIsOnline';
@@ -18,6 +20,7 @@ interface AttachmentFieldProps {
 
 export default function AttachmentField({value, upload, onChange}: AttachmentFieldProps): ReactElement {
   const isOnline = useIsOnline();
+  const {failure} = upload;
 
   function changeAttachment(attachment: AttachmentReference | null): void {
     upload.cancelUpload();
@@ -51,11 +54,20 @@ export default function AttachmentField({value, upload, onChange}: AttachmentFie
         valueLabel={upload.progress?.fileName ?? value?.name}
         isDisabled={!isOnline}
         hint={isOnline ? undefined : NEEDS_CONNECTION_LABEL}
-        errorMessage={upload.error ? getErrorMessage(upload.error) : undefined}
+        errorMessage={failure && `${failure.file.name} was not attached. ${getErrorMessage(failure.error)}`}
         onPress={openSourceSheet}
         onClear={() => changeAttachment(null)}
       />
       {upload.progress && <ProgressBar fraction={upload.progress.fraction} label="Uploading the attachment" />}
+      {failure && !hasErrorCode(failure.error, 'file_too_large') && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label="Retry upload"
+          needsConnection
+          onPress={() => upload.startUpload(failure.file)}
+        />
+      )}
     </View>
   );
 }

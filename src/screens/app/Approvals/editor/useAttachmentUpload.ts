@@ -8,9 +8,10 @@ import type {AttachmentReference} from './orderValues';
 export interface AttachmentUpload {
   /** Set while a file is being uploaded. */
   progress: {fileName: string; fraction: number} | undefined;
-  error: unknown;
+  /** Set after a failed upload. `file` can be passed to `startUpload` again. */
+  failure: {file: PickedFile; error: unknown} | undefined;
   startUpload(file: PickedFile): void;
-  /** Also clears `error`. */
+  /** Also clears `failure`. */
   cancelUpload(): void;
 }
 
@@ -24,14 +25,19 @@ export function useAttachmentUpload(onUploaded: (attachment: AttachmentReference
   const upload = useMutation({
     meta: {isErrorHandled: true},
     mutationFn: (file: PickedFile) =>
-      uploads
-        .uploadAttachment(file, {signal: controllerRef.current?.signal, onProgress: setFraction})
-        .finally(() => nativeServices.fileStore.removePath(file.path)),
+      uploads.uploadAttachment(file, {signal: controllerRef.current?.signal, onProgress: setFraction}),
   });
 
+  // A photo from the camera has no other copy, so a failed file is kept until it is replaced or the form is left.
+  const filePath = upload.variables?.path;
+  useEffect(() => {
+    return filePath ? () => void nativeServices.fileStore.removePath(filePath) : undefined;
+  }, [filePath, nativeServices]);
+
+  const hasFailed = upload.isError && !hasErrorCode(upload.error, 'cancelled');
   return {
     progress: upload.isPending ? {fileName: upload.variables.name, fraction} : undefined,
-    error: hasErrorCode(upload.error, 'cancelled') ? null : upload.error,
+    failure: hasFailed ? {file: upload.variables, error: upload.error} : undefined,
     startUpload(file) {
       controllerRef.current?.abort();
       controllerRef.current = new AbortController();
