@@ -10,8 +10,6 @@ import StatusChip, {type StatusChipProps} from './primitives/StatusChip';
 import Text from './primitives/Text';
 
 const MAX_HALF_WIDTH_VALUE_LENGTH = 40;
-/** The characters of an amount that fit the title's line on a small phone, at the default text size. */
-const AMOUNT_LINE_LENGTH = 26;
 
 export interface RecordField {
   icon: IconName;
@@ -22,8 +20,7 @@ export interface RecordField {
 
 interface RecordCardProps {
   title: string;
-  /** Lets the title grow with the text size only while it fits one line, because a split amount is misread. */
-  isTitleAmount?: boolean;
+  maxTitleFontScale?: number;
   caption: string;
   status?: StatusChipProps;
   fields: RecordField[];
@@ -36,7 +33,7 @@ interface RecordCardProps {
 
 export default function RecordCard({
   title,
-  isTitleAmount,
+  maxTitleFontScale,
   caption,
   status,
   fields,
@@ -46,7 +43,6 @@ export default function RecordCard({
 }: RecordCardProps): ReactElement {
   const isLargeText = useIsLargeText();
   const maxLineCount = onPress ? 2 : undefined;
-  const maxTitleFontScale = isTitleAmount ? Math.max(1, AMOUNT_LINE_LENGTH / title.length) : undefined;
   const isFullWidth = (value: string): boolean =>
     isLargeText || (!onPress && value.length > MAX_HALF_WIDTH_VALUE_LENGTH);
   const content = (

@@ -5,6 +5,7 @@ import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {formatDay} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/money';
 import {joinCaption} from '../../../utils/text';
+import {getMaxAmountFontScale} from './amountFontScale';
 import DecisionButtons from './DecisionButtons';
 import {ORDER_STATUS_CHIPS} from './orderLabels';
 
@@ -31,7 +32,7 @@ export default function OrderCard({order, isSelected, onPress}: OrderCardProps):
   return (
     <RecordCard
       title={formatAmount(order)}
-      isTitleAmount
+      maxTitleFontScale={getMaxAmountFontScale(order)}
       caption={joinCaption(
         order.number,
         formatDay(order.decidedAt ?? order.createdAt),

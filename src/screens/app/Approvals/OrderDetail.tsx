@@ -7,6 +7,7 @@ import QueryView from '../../../components/states/QueryView';
 import {usePurchaseOrder} from '../../../hooks/queries/purchaseOrders';
 import {formatDayAndTime} from '../../../utils/dates';
 import {formatAmount} from '../../../utils/money';
+import {getMaxAmountFontScale} from './amountFontScale';
 import DecisionButtons from './DecisionButtons';
 import OrderAttachment from './OrderAttachment';
 import OrderHistory from './OrderHistory';
@@ -27,7 +28,7 @@ export default function OrderDetail({orderId, onClose}: OrderDetailProps): React
         <ScrollContent>
           <RecordCard
             title={formatAmount(order)}
-            isTitleAmount
+            maxTitleFontScale={getMaxAmountFontScale(order)}
             caption={order.number}
             status={ORDER_STATUS_CHIPS[order.status]}
             fields={[

@@ -4,6 +4,7 @@ import ConfirmActionSheet from '../../../../components/sheets/ConfirmActionSheet
 import {useCreateOrder} from '../../../../hooks/queries/purchaseOrders';
 import {useNativeServices} from '../../../../hooks/useAppServices';
 import {formatAmount} from '../../../../utils/money';
+import {getMaxAmountFontScale} from '../amountFontScale';
 import {INELIGIBLE_APPROVER_MESSAGE} from '../orderLabels';
 
 const COMPARED_FIELDS = ['supplier', 'description', 'amount', 'currency', 'approverId'] as const;
@@ -35,6 +36,7 @@ export default function SendOrderSheet({newOrder, approverName, onSent}: SendOrd
       icon="stamper"
       needsConnection
       title={`Request ${formatAmount(newOrder)}?`}
+      maxTitleFontScale={getMaxAmountFontScale(newOrder)}
       message={`${approverName} will be asked to approve this order from ${newOrder.supplier}. It can't be edited afterwards.`}
       confirmLabel="Send order"
       errorMessages={{
