@@ -37,6 +37,7 @@ export default function ShareWithColleaguesSheet({document}: ShareWithColleagues
     <BottomSheet
       title="Share with a colleague"
       hasList
+      hasUnsavedInput={userIds.length > 0}
       error={submission.error}
       footer={
         <SheetButtons

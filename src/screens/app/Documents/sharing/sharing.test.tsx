@@ -33,6 +33,14 @@ test('a manager shares a document at the chosen level', async () => {
   expect((await member.get(`/documents/${document.id}`)).level).toBe('edit');
 });
 
+test('the backdrop cannot dismiss a selection of colleagues', async () => {
+  await openColleagueList((await createTeamDocument()).manager);
+
+  await pressControl('checkbox', 'Jonas Weber');
+
+  expect(screen.queryByRole('button', {name: 'Close sheet'})).not.toBeOnTheScreen();
+});
+
 test('a member can share with existing readers only', async () => {
   const {organisation, member, workspace} = await createTestTeam();
   await createTestUser(organisation, 'member', 'Mei Tanaka');
