@@ -27,6 +27,13 @@ export async function openDocumentDetail(user, name = 'Plan.txt') {
   return device;
 }
 
+export async function pickUploadFile(device, name = 'Plan.txt', content = 'My draft') {
+  device.setPickedFile(name, content);
+  await pressButton('Add a document or folder');
+  await pressButton('File');
+  await screen.findByLabelText('Name');
+}
+
 export function waitUntilSheetsClose() {
   return waitFor(() => expect(useSheetStore.getState().sheets.length).toBe(0));
 }

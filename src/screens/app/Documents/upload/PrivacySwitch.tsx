@@ -5,10 +5,11 @@ import SwitchRow from '../../../../components/primitives/SwitchRow';
 
 interface PrivacySwitchProps {
   isPrivate: boolean;
+  isDisabled: boolean;
   onChange: (isPrivate: boolean) => void;
 }
 
-export default function PrivacySwitch({isPrivate, onChange}: PrivacySwitchProps): ReactElement {
+export default function PrivacySwitch({isPrivate, isDisabled, onChange}: PrivacySwitchProps): ReactElement {
   return (
     <View className="-mx-3.5 -my-1">
       <SwitchRow
@@ -16,6 +17,7 @@ export default function PrivacySwitch({isPrivate, onChange}: PrivacySwitchProps)
         caption="Do not share it with the workspace"
         leading={<IconDisc icon="lock-outline" />}
         value={isPrivate}
+        isDisabled={isDisabled}
         onChange={onChange}
       />
     </View>

@@ -12,6 +12,9 @@ import type {UploadPayload} from '../../../../services/documents/uploads';
 import type {OutboxEntry} from '../../../../stores/useOutboxStore';
 import {openSheet} from '../../../../stores/useSheetStore';
 import {useUploadProgressStore} from '../../../../stores/useUploadProgressStore';
+import {formatFileSize} from '../../../../utils/bytes';
+import {formatDayAndTime} from '../../../../utils/dates';
+import {joinCaption} from '../../../../utils/text';
 import UploadFailure from './UploadFailure';
 
 interface UploadRowProps {
@@ -46,6 +49,7 @@ export default function UploadRow({entry}: UploadRowProps): ReactElement {
   return (
     <ListRow
       title={name}
+      caption={joinCaption(formatFileSize(entry.payload.sizeBytes), formatDayAndTime(entry.createdAt))}
       leading={<FileTypeDisc name={name} />}
       accessory={
         <IconButton

@@ -33,6 +33,7 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
   const [chosenFolderId, setChosenFolderId] = useState(initialFields.folderId);
   const [isPrivateChosen, setIsPrivateChosen] = useState(initialFields.isPrivate ?? false);
   const submission = useSheetAction(onSubmit);
+  const isSubmitted = submission.isPending || submission.isSuccess;
 
   const tree = useFolderTree(workspace.id).data;
   const folderId = tree?.findFolder(chosenFolderId)?.id ?? workspace.rootFolderId;
@@ -75,7 +76,7 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
         <SheetButtons
           label={isNewVersion && !isNameTaken ? `Upload version ${versionNumber}` : 'Upload'}
           isDisabled={nameError !== undefined}
-          isLoading={submission.isPending || submission.isSuccess}
+          isLoading={isSubmitted}
           onPress={submitUpload}
         />
       }>
@@ -84,6 +85,7 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
         isRequired
         icon="file-outline"
         returnKeyType="done"
+        editable={!isSubmitted}
         value={typedName}
         onChangeText={setTypedName}
         hint={joinCaption(name !== typedName.trim() && `Saved as ${name}`, `File size ${formatFileSize(sizeBytes)}`)}
@@ -93,9 +95,10 @@ export default function UploadSheet({workspace, initialFields, sizeBytes, onSubm
         label="Folder"
         icon="folder-outline"
         valueLabel={tree && formatFolderPath(tree.getPath(folderId))}
+        isDisabled={isSubmitted}
         onPress={openFolderPicker}
       />
-      {canBePrivate && <PrivacySwitch isPrivate={isPrivate} onChange={setIsPrivateChosen} />}
+      {canBePrivate && <PrivacySwitch isPrivate={isPrivate} isDisabled={isSubmitted} onChange={setIsPrivateChosen} />}
       {!isNameTaken && (
         <Notice
           tone={isNewVersion ? 'warning' : 'accent'}

@@ -4,23 +4,17 @@ import {createReportPdf, createTestTeam} from '../../../../../test/backend';
 import {
   createTeamDocument,
   openDocumentsTab,
+  pickUploadFile,
   uploadTestDocument,
   waitUntilSheetsClose,
 } from '../../../../../test/documents';
-import {fillField, pressButton, pressControl, pressHardwareBack, pressTab} from '../../../../../test/renderApp';
-
-async function pickFile(device, name = 'Plan.txt', content = 'My draft') {
-  device.setPickedFile(name, content);
-  await pressButton('Add a document or folder');
-  await pressButton('File');
-  await screen.findByLabelText('Name');
-}
+import {fillField, pressButton, pressControl, pressTab} from '../../../../../test/renderApp';
 
 async function queueUploadOffline(user) {
   const device = await openDocumentsTab(user);
   await screen.findByText('No documents yet');
   await device.setAirplaneMode(true);
-  await pickFile(device);
+  await pickUploadFile(device);
   await pressButton('Upload');
   await screen.findByText('Waiting for a connection');
   return device;
@@ -32,7 +26,7 @@ async function listDocuments(user, workspace) {
 
 test('a 2 MB PDF in an empty workspace lists as version 1 with a preview', async () => {
   const device = await openDocumentsTab((await createTestTeam()).manager);
-  await pickFile(device, 'Report.pdf', await createReportPdf({title: 'Report', paddingSizeBytes: 2_097_152}));
+  await pickUploadFile(device, 'Report.pdf', await createReportPdf({title: 'Report', paddingSizeBytes: 2_097_152}));
 
   await pressButton('Upload');
 
@@ -43,7 +37,7 @@ test('a 2 MB PDF in an empty workspace lists as version 1 with a preview', async
 
 test('the same name becomes version 2, above version 1', async () => {
   const device = await openDocumentsTab((await createTeamDocument()).manager);
-  await pickFile(device, 'PLAN.txt');
+  await pickUploadFile(device, 'PLAN.txt');
   await screen.findByText(/This will become version 2 of Plan\.txt/);
 
   await pressButton('Upload version 2');
@@ -55,13 +49,13 @@ test('the same name becomes version 2, above version 1', async () => {
 });
 
 test('the sheet says who will be able to read the document', async () => {
-  await pickFile(await openDocumentsTab((await createTestTeam()).member));
+  await pickUploadFile(await openDocumentsTab((await createTestTeam()).member));
 
   expect(screen.getByText('Everyone in Operations will be able to read it.')).toBeOnTheScreen();
 });
 
 test('a member is not offered a private upload', async () => {
-  await pickFile(await openDocumentsTab((await createTestTeam()).member));
+  await pickUploadFile(await openDocumentsTab((await createTestTeam()).member));
 
   expect(screen.queryByRole('switch', {name: /^Private/})).toBeNull();
 });
@@ -69,7 +63,7 @@ test('a member is not offered a private upload', async () => {
 test('an upload takes the name and folder from the sheet', async () => {
   const {manager, workspace} = await createTestTeam();
   const folder = await manager.post('/folders', {parentId: workspace.rootFolderId, name: 'Reports'});
-  await pickFile(await openDocumentsTab(manager));
+  await pickUploadFile(await openDocumentsTab(manager));
 
   await fillField('Name', 'Roadmap');
   await pressButton('Folder');
@@ -83,7 +77,7 @@ test('an upload takes the name and folder from the sheet', async () => {
 
 test("a manager's private upload is hidden from the workspace", async () => {
   const {manager, member, workspace} = await createTestTeam();
-  await pickFile(await openDocumentsTab(manager));
+  await pickUploadFile(await openDocumentsTab(manager));
 
   await pressControl('switch', 'Private');
   await pressButton('Upload');
@@ -93,14 +87,14 @@ test("a manager's private upload is hidden from the workspace", async () => {
 });
 
 test("without edit, a document's name cannot be used", async () => {
-  await pickFile(await openDocumentsTab((await createTeamDocument()).member));
+  await pickUploadFile(await openDocumentsTab((await createTeamDocument()).member));
 
   expect(await screen.findByText(/Choose another name/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Upload'})).toBeDisabled();
 });
 
 test("an upload that meets a hidden document's name is delivered under another", async () => {
-  await pickFile(await openDocumentsTab((await createTeamDocument({isPrivate: true})).member));
+  await pickUploadFile(await openDocumentsTab((await createTeamDocument({isPrivate: true})).member));
   await pressButton('Upload');
   await screen.findByText(/Choose another name/);
 
@@ -143,7 +137,7 @@ test('an upload whose response is lost is applied once', async () => {
   const {admin, manager} = await createTestTeam();
   const device = await openDocumentsTab(manager);
   device.network.interceptRequests(/^POST \/documents$/, ({dropResponse}) => dropResponse());
-  await pickFile(device);
+  await pickUploadFile(device);
 
   await pressButton('Upload');
 
@@ -172,6 +166,12 @@ test('the discard confirmation closes when the upload is delivered', async () =>
   await waitFor(() => expect(screen.queryByText('Discard this upload?')).not.toBeOnTheScreen());
 });
 
+test('a queued upload shows its size and time, which distinguish two of one name', async () => {
+  await queueUploadOffline((await createTestTeam()).manager);
+
+  expect(screen.getByText(/^8 B · Today/)).toBeOnTheScreen();
+});
+
 test('the list scrolls to a queued upload', async () => {
   ScrollView.prototype.scrollTo.mockClear();
 
@@ -189,7 +189,7 @@ describe('an upload in progress', () => {
         onProgress(62, 100);
         return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
       });
-    await pickFile(device);
+    await pickUploadFile(device);
     await pressButton('Upload');
     return {device, transferSpy};
   }
@@ -223,52 +223,11 @@ describe('an upload in progress', () => {
   });
 });
 
-describe('a picked file that is not yet queued', () => {
-  async function openUploadSheet() {
-    const device = await openDocumentsTab((await createTestTeam()).manager);
-    await pickFile(device);
-    return device;
-  }
-
-  test('is removed by Cancel', async () => {
-    const device = await openUploadSheet();
-
-    await pressButton('Cancel');
-
-    await waitFor(() => expect(device.files.size).toBe(0));
-  });
-
-  test('cannot be dismissed through the backdrop', async () => {
-    await openUploadSheet();
-
-    expect(screen.queryByRole('button', {name: 'Close sheet'})).not.toBeOnTheScreen();
-  });
-
-  test("can be kept after Android's back button", async () => {
-    await openUploadSheet();
-    await pressHardwareBack();
-
-    await pressButton('Keep it');
-    await pressButton('Upload');
-
-    expect(await screen.findByText(/^Version 1 · 8 B/)).toBeOnTheScreen();
-  });
-
-  test("can be discarded after Android's back button", async () => {
-    const device = await openUploadSheet();
-    await pressHardwareBack();
-
-    await pressButton('Discard upload');
-
-    await waitFor(() => expect(device.files.size).toBe(0));
-  });
-});
-
 describe('a second upload of a name that is queued offline', () => {
   test('is announced as the next version', async () => {
     const device = await queueUploadOffline((await createTestTeam()).manager);
 
-    await pickFile(device);
+    await pickUploadFile(device);
 
     expect(screen.getByText(/This will become version 2 of Plan\.txt/)).toBeOnTheScreen();
   });
@@ -278,11 +237,11 @@ describe('a second upload of a name that is queued offline', () => {
     const device = await openDocumentsTab(manager);
     await screen.findByText('No documents yet');
     await device.setAirplaneMode(true);
-    await pickFile(device);
+    await pickUploadFile(device);
     await pressControl('switch', 'Private');
     await pressButton('Upload');
     await waitUntilSheetsClose();
-    await pickFile(device, 'PLAN.txt');
+    await pickUploadFile(device, 'PLAN.txt');
     await pressButton('Upload version 2');
 
     await pressButton('Cancel upload of Plan.txt');
