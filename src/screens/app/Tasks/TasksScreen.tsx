@@ -7,10 +7,7 @@ import IconButton from '../../../components/primitives/IconButton';
 import SegmentedControl from '../../../components/primitives/SegmentedControl';
 import ListFilterSheet from '../../../components/sheets/ListFilterSheet';
 import NoSelectionState from '../../../components/states/NoSelectionState';
-import QueryList from '../../../components/states/QueryList';
-import TaskRow from '../../../components/tasks/TaskRow';
 import CurrentWorkspaceView from '../../../components/workspaces/CurrentWorkspaceView';
-import {useTasks} from '../../../hooks/queries/tasks';
 import {useJoinedWorkspaces} from '../../../hooks/queries/workspaces';
 import {useCurrentUser} from '../../../hooks/useCurrentUser';
 import {useDetailSelection} from '../../../hooks/useDetailSelection';
@@ -18,6 +15,7 @@ import {openSheet} from '../../../stores/useSheetStore';
 import type {RootScreenProps} from '../../../types/navigation';
 import NoTasksState from './NoTasksState';
 import TaskDetail from './TaskDetail';
+import TaskList from './TaskList';
 import {createFilterGroups, SCOPE_SEGMENTS, toTaskFilter, type TaskChoices} from './taskListOptions';
 
 export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'>): ReactElement {
@@ -25,7 +23,6 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
   const workspaces = useJoinedWorkspaces();
   const [choices, setChoices] = useState<TaskChoices>({});
   const filter = toTaskFilter(scope, choices, useCurrentUser().id);
-  const tasksQuery = useTasks(filter);
   const {
     selection: selectedId,
     openDetail,
@@ -74,13 +71,11 @@ export default function TasksScreen({navigation, route}: RootScreenProps<'Tasks'
                 onChange={newScope => navigation.setParams({scope: newScope})}
               />
             </ListToolbar>
-            <QueryList
-              key={JSON.stringify(filter)}
-              query={tasksQuery}
+            <TaskList
+              filter={filter}
               emptyState={<NoTasksState scope={scope} isFiltered={isFiltered} onClearFilter={() => setChoices({})} />}
-              renderItem={task => (
-                <TaskRow task={task} isSelected={task.id === selectedId} onPress={() => openDetail(task.id)} />
-              )}
+              selectedId={selectedId}
+              onOpen={openDetail}
             />
             <FloatingButton label="New task" onPress={() => navigation.navigate('NewTask')} />
           </SplitLayout>

@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
+import {waitForSocket} from '../../../../test/chatApp';
+import {getQueryClient} from '../../../../test/offline';
 import {createTestTask, getRelativeDate} from '../../../../test/planning';
 import {openFeature, pickDateTime, waitForRemoval, waitForResponse} from '../../../../test/planningScreens';
-import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
+import {createDevice, fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
 
 /** Opens the member's list, which holds "Count stock" from the manager. */
 async function openTasks(taskFields) {
@@ -26,6 +28,22 @@ async function renameTaskInApp(title, newTitle) {
   await fillField('Title', newTitle);
   await pressButton('Save changes');
 }
+
+test('one Retry loads the list when the workspaces failed too', async () => {
+  const team = await createTestTeam();
+  await createTestTask(team);
+  const device = await createDevice(team.member);
+  const stopFailing = device.network.failRequests(/^GET \/(workspaces|tasks)/);
+  await device.launchApp();
+  await waitForSocket(device);
+  await openFeature('Tasks');
+  await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', {name: /^Count stock/})).toBeVisible();
+});
 
 test('one tap marks a task as done', async () => {
   const {manager, taskPath} = await openTasks();

@@ -1,13 +1,8 @@
 import type {ReactElement} from 'react';
-import SectionTitle from '../../../components/primitives/SectionTitle';
-import EmptyState from '../../../components/states/EmptyState';
-import QueryList from '../../../components/states/QueryList';
 import QueryView from '../../../components/states/QueryView';
 import UnavailableState from '../../../components/states/UnavailableState';
-import {useWorkspaceMembers, useWorkspaces} from '../../../hooks/queries/workspaces';
-import {formatCount} from '../../../utils/text';
-import WorkspaceMemberRow from './WorkspaceMemberRow';
-import WorkspaceSettings from './WorkspaceSettings';
+import {useWorkspaces} from '../../../hooks/queries/workspaces';
+import WorkspaceContent from './WorkspaceContent';
 
 interface WorkspaceDetailProps {
   workspaceId: string;
@@ -18,7 +13,6 @@ interface WorkspaceDetailProps {
 export default function WorkspaceDetail({workspaceId, onClose}: WorkspaceDetailProps): ReactElement {
   const workspacesQuery = useWorkspaces();
   const workspace = workspacesQuery.data?.find(({id}) => id === workspaceId);
-  const membersQuery = useWorkspaceMembers(workspaceId);
   if (!workspace) {
     return (
       <QueryView query={workspacesQuery}>
@@ -26,23 +20,5 @@ export default function WorkspaceDetail({workspaceId, onClose}: WorkspaceDetailP
       </QueryView>
     );
   }
-  return (
-    <QueryList
-      query={membersQuery}
-      header={
-        <>
-          <WorkspaceSettings workspace={workspace} />
-          <SectionTitle>{formatCount(workspace.memberIds.length, 'member')}</SectionTitle>
-        </>
-      }
-      emptyState={
-        <EmptyState
-          icon="account-plus-outline"
-          title="Nobody here yet"
-          message="Add the people who work in this workspace."
-        />
-      }
-      renderItem={member => <WorkspaceMemberRow workspace={workspace} member={member} onLeft={onClose} />}
-    />
-  );
+  return <WorkspaceContent workspace={workspace} onLeft={onClose} />;
 }

@@ -1,5 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam, createTestUser} from '../../../../test/backend';
+import {getQueryClient, waitForPrefetch} from '../../../../test/offline';
 import {openFeature} from '../../../../test/planningScreens';
 import {fillField, pressButton, pressControl, pressHardwareBack, renderApp} from '../../../../test/renderApp';
 
@@ -59,6 +60,21 @@ test('a member is not offered a new workspace', async () => {
   await openWorkspaces((await createTestTeam()).member);
 
   expect(screen.queryByRole('button', {name: 'New workspace'})).toBeNull();
+});
+
+test('one Retry loads the members when the workspaces failed too', async () => {
+  const device = await openWorkspaces((await createTestTeam()).manager);
+  await pressButton('Operations');
+  await waitForPrefetch(device);
+  const stopFailing = device.network.failRequests(/^GET \/(workspaces|users)/);
+  await act(() => getQueryClient().resetQueries());
+  await screen.findByText('This could not be loaded');
+  await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
+  stopFailing();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('button', {name: 'Remove Jonas Weber'})).toBeVisible();
 });
 
 test('a manager renames a workspace', async () => {
