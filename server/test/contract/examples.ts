@@ -103,7 +103,7 @@ function getDocumentBodies({admin, colleague, workspace, folder, document}) {
   return {
     createDocumentComment: {clientId, body: `@${colleague.name}`, mentions: [colleague.id]},
     createFolder: {parentId: folder.id, name: 'Archive'},
-    createWorkspace: {name: 'Finance', memberIds: [colleague.id]},
+    createWorkspace: {clientId, name: 'Finance', memberIds: [colleague.id]},
     recordDocumentView: {clientId, versionId: document.currentVersionId, viewedAt: new Date().toISOString()},
     replaceDocumentPermissions: {
       items: [createUserGrant(colleague, 'edit'), createUserGrant(admin, 'manage'), workspaceGrant],
@@ -141,7 +141,7 @@ function getTeamworkBodies({
   };
   const order = {clientId, supplier: 'Norrland', description: 'Racking', amount: '120.00', currency: 'EUR'};
   return {
-    createChannel: {workspaceId: workspace.id, name: 'depot', memberIds: [colleague.id]},
+    createChannel: {clientId, workspaceId: workspace.id, name: 'depot', memberIds: [colleague.id]},
     createEvent: {...event, workspaceId: workspace.id},
     createPurchaseOrder: {...order, approverId: manager.id, attachmentDocId: document.id},
     createTask: {...task, workspaceId: workspace.id},

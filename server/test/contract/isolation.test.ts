@@ -12,6 +12,7 @@ const foreignFixture = await createFixture();
 const foreignIds = [...new Set(JSON.stringify(foreignFixture).match(UUID_PATTERN))];
 // A create stores its clientId as the entity's id, so another organisation's id there must not reach that entity.
 const foreignClientIds = {
+  createChannel: foreignFixture.channel.id,
   createEvent: foreignFixture.event.id,
   createPurchaseOrder: foreignFixture.order.id,
   createTask: foreignFixture.task.id,
