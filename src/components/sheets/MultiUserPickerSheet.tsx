@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import type {UserReference} from '../../api/generated';
-import Button from '../primitives/Button';
 import BottomSheet from './BottomSheet';
+import SheetButtons from './SheetButtons';
 import UserChoiceList, {type UserChoiceScope} from './UserChoiceList';
 import {useSheetAction} from './useSheetAction';
 
@@ -36,9 +36,10 @@ export default function MultiUserPickerSheet({
     <BottomSheet
       title={title}
       hasList
+      hasUnsavedInput={users.length > initialUsers.length}
       error={confirmation.error}
       footer={
-        <Button
+        <SheetButtons
           label={users.length > 0 ? `${confirmLabel} (${users.length})` : confirmLabel}
           isDisabled={isChoiceEmpty}
           isLoading={confirmation.isPending}
