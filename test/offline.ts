@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {waitForSocket} from './chatApp';
 import {createDevice} from './renderApp';
 
 export const getQueryClient = () => screen.UNSAFE_getByType(QueryClientProvider).props.client;
@@ -9,6 +10,15 @@ export async function waitForPrefetch(device) {
   await waitFor(() => expect(device.network.requestLines).toContain('GET /users?limit=200'));
   const queryClient = getQueryClient();
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
+/** Waits for a Retry button that stays: the catch-up after the socket connects refetches, which replaces an earlier one. */
+export async function waitForSettledFailure(device) {
+  await waitForSocket(device);
+  await waitFor(() => {
+    expect(getQueryClient().isFetching()).toBe(0);
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+  });
 }
 
 /** Signs `user` in, opens nothing but Home, and restarts the app in airplane mode. */

@@ -1,6 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {openAdminScreen} from '../../../../test/admin';
 import {createTestTeam, createTestUser} from '../../../../test/backend';
+import {waitForSettledFailure} from '../../../../test/offline';
 import {fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
 
 test('a manager is not offered Admin', async () => {
@@ -63,10 +64,10 @@ test('counts that failed to load can be retried', async () => {
   const stopFailing = device.network.failRequests(/^GET \/admin\/organisation\/counts/);
   await pressTab('More');
   await pressButton('Admin');
-  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  await waitForSettledFailure(device);
   stopFailing();
 
-  await fireEvent.press(retryButton);
+  await pressButton('Retry');
 
   expect(await screen.findByText('Have signed in')).toBeVisible();
 });
@@ -77,11 +78,10 @@ test("one Retry loads both the organisation's settings and the time zones", asyn
   await pressTab('More');
   await pressButton('Admin');
   await pressButton('Organisation settings');
-  await waitFor(() => expect(device.network.requestLines).toContainEqual(expect.stringContaining('/time-zones')));
-  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  await waitForSettledFailure(device);
   stopFailing();
 
-  await fireEvent.press(retryButton);
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('Name')).toBeVisible();
 });

@@ -1,8 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {addTestWidget, createTestDashboard, postTestPoint} from '../../../../test/dashboards';
-import {waitForPrefetch} from '../../../../test/offline';
+import {waitForPrefetch, waitForSettledFailure} from '../../../../test/offline';
 import {createDevice, pressButton, pressTab, renderApp} from '../../../../test/renderApp';
 
 async function createFixture() {
@@ -89,10 +89,10 @@ test('a widget that failed to load recovers on Retry', async () => {
   const {device, revenueWidget} = await createFixture();
   const stopFailing = device.network.failRequests(new RegExp(revenueWidget.id));
   await openDashboard(device);
-  const retryButton = await screen.findByRole('button', {name: 'Retry'});
-
+  await waitForSettledFailure(device);
   stopFailing();
-  await fireEvent.press(retryButton);
+
+  await pressButton('Retry');
 
   expect(await screen.findByText('€120')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createChatTeam, postMessage, postMessages} from '../../../../test/chatBackend';
 import {createTeamDocument, uploadTestDocument} from '../../../../test/documents';
+import {waitForSettledFailure} from '../../../../test/offline';
 import {createTestEvent, createTestOrder, createTestTask} from '../../../../test/planning';
 import {keepDocumentOffline} from '../../../../test/previews';
 import {fillField, pressButton, renderApp} from '../../../../test/renderApp';
@@ -153,10 +154,10 @@ test('clearing the field says what can be found', async () => {
 
 test('a failed search can be retried', async () => {
   const {member} = await createTeamDocument();
-  const {network} = await openSearch(member, '');
-  const stopFailing = network.failRequests(SEARCH_REQUEST);
+  const device = await openSearch(member, '');
+  const stopFailing = device.network.failRequests(SEARCH_REQUEST);
   await fillField('Search everything', 'plan');
-  await screen.findByRole('button', {name: 'Retry'});
+  await waitForSettledFailure(device);
   stopFailing();
 
   await pressButton('Retry');

@@ -1,6 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
 import {createTeamDocument, openDocumentDetail, openDocumentsTab} from '../../../../test/documents';
+import {waitForSettledFailure} from '../../../../test/offline';
 import {
   createDevice,
   fillField,
@@ -144,10 +145,10 @@ test('an e-mail notification setting that failed to load can be retried', async 
   const stopFailing = device.network.failRequests(/^GET \/me\/account/);
   await device.launchApp();
   await pressDrawerItem('Settings');
-  const retryButton = await screen.findByRole('button', {name: 'Retry'});
+  await waitForSettledFailure(device);
   stopFailing();
 
-  await fireEvent.press(retryButton);
+  await pressButton('Retry');
 
   expect(await screen.findByRole('switch', {name: /^E-mail notifications/})).toBeChecked();
 });

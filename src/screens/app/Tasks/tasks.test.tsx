@@ -1,7 +1,6 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
-import {waitForSocket} from '../../../../test/chatApp';
-import {getQueryClient} from '../../../../test/offline';
+import {waitForSettledFailure} from '../../../../test/offline';
 import {createTestTask, getRelativeDate} from '../../../../test/planning';
 import {openFeature, pickDateTime, waitForRemoval, waitForResponse} from '../../../../test/planningScreens';
 import {createDevice, fillField, pressButton, pressControl, pressTab, renderApp} from '../../../../test/renderApp';
@@ -35,9 +34,8 @@ test('one Retry loads the list when the workspaces failed too', async () => {
   const device = await createDevice(team.member);
   const stopFailing = device.network.failRequests(/^GET \/(workspaces|tasks)/);
   await device.launchApp();
-  await waitForSocket(device);
   await openFeature('Tasks');
-  await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
+  await waitForSettledFailure(device);
   stopFailing();
 
   await pressButton('Retry');

@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam, createTestUser} from '../../../../test/backend';
-import {getQueryClient, waitForPrefetch} from '../../../../test/offline';
+import {getQueryClient, waitForPrefetch, waitForSettledFailure} from '../../../../test/offline';
 import {openFeature} from '../../../../test/planningScreens';
 import {fillField, pressButton, pressControl, pressHardwareBack, renderApp} from '../../../../test/renderApp';
 
@@ -69,7 +69,7 @@ test('one Retry loads the members when the workspaces failed too', async () => {
   const stopFailing = device.network.failRequests(/^GET \/(workspaces|users)/);
   await act(() => getQueryClient().resetQueries());
   await screen.findByText('This could not be loaded');
-  await waitFor(() => expect(getQueryClient().isFetching()).toBe(0));
+  await waitForSettledFailure(device);
   stopFailing();
 
   await pressButton('Retry');
