@@ -4,6 +4,7 @@ import pg from 'pg';
 import {describeError} from '../src/fatalError.ts';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url));
+const INSUFFICIENT_PRIVILEGE_CODE = '42501';
 const DATABASE_URL_HINT =
   'Set DATABASE_URL in the environment or in server/.env, for example:\n  DATABASE_URL=postgres://user:password@localhost:5432/portico';
 
@@ -61,8 +62,20 @@ export async function createDatabaseIfMissing(databaseUrl: string, templateUrl?:
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    databaseUrl,
-    `drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
-  );
+  const databaseName = getDatabaseName(databaseUrl);
+  const dropStatement = `drop database if exists ${pg.escapeIdentifier(databaseName)}`;
+  try {
+    await runMaintenanceQuery(databaseUrl, `${dropStatement} with (force)`);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_CODE)) {
+      throw error;
+    }
+    // Only a superuser can force an autovacuum worker off the database. A plain drop stops that worker by itself.
+    await runMaintenanceQuery(
+      databaseUrl,
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [databaseName],
+    );
+    await runMaintenanceQuery(databaseUrl, dropStatement);
+  }
 }
