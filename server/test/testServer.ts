@@ -9,7 +9,7 @@ import {findFreePort} from '../dev/findFreePort.ts';
 import {DEVELOPMENT_SETTINGS} from '../dev/settings.ts';
 import {parseConfig} from '../src/config.ts';
 import {createBaseDependencies} from '../src/dependencies.ts';
-import {createTaskList, createWorkerLogger} from '../src/jobs/worker.ts';
+import {createRunnerOptions} from '../src/jobs/worker.ts';
 import {jobs} from '../src/modules/index.ts';
 import {startServer} from '../src/server.ts';
 
@@ -74,12 +74,7 @@ export async function runDueJobs() {
     'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs where run_at <= $1), run_at => now())',
     [testClock.now()],
   );
-  await runOnce({
-    pgPool: dependencies.pool,
-    logger: createWorkerLogger(dependencies.logger),
-    noHandleSignals: true,
-    taskList: createTaskList(dependencies, jobs),
-  });
+  await runOnce({...createRunnerOptions(dependencies, jobs), pgPool: dependencies.pool});
 }
 
 export async function listStoredKeys() {

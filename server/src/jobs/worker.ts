@@ -1,7 +1,7 @@
 import {EventEmitter, once} from 'node:events';
 import {setTimeout as waitFor} from 'node:timers/promises';
 import {Logger as WorkerLogger, parseCronItems, run} from 'graphile-worker';
-import type {Runner, Task, TaskList, WorkerEvents} from 'graphile-worker';
+import type {Runner, RunnerOptions, Task, TaskList, WorkerEvents} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Dependencies} from '../context.ts';
@@ -43,12 +43,22 @@ async function runJob(
   }
 }
 
-export function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskList {
+function createTaskList(dependencies: Dependencies, jobs: Job[]): TaskList {
   const createTask =
     (job: Job): Task =>
     (payload, {abortSignal}) =>
       runJob(dependencies, job, payload, abortSignal);
   return Object.fromEntries(jobs.map(job => [job.name, createTask(job)]));
+}
+
+export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): RunnerOptions {
+  return {
+    logger: createWorkerLogger(dependencies.logger),
+    noHandleSignals: true,
+    taskList: createTaskList(dependencies, jobs),
+    // Without batching, nothing awaits the write of a job's outcome, and its failure is an unhandled rejection.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  };
 }
 
 function startRunner(dependencies: Dependencies, jobs: Job[], pgPool: Pool, events: WorkerEvents): Promise<Runner> {
@@ -57,15 +67,11 @@ function startRunner(dependencies: Dependencies, jobs: Job[], pgPool: Pool, even
     schedule ? [{task: name, match: schedule, options: {...cronOptions, jobKey: name}}] : [],
   );
   return run({
+    ...createRunnerOptions(dependencies, jobs),
     pgPool,
     events,
     concurrency: dependencies.config.WORKER_CONCURRENCY,
-    logger: createWorkerLogger(dependencies.logger),
-    noHandleSignals: true,
-    taskList: createTaskList(dependencies, jobs),
     parsedCronItems: parseCronItems(cronItems),
-    // Without batching, a failed write of a job's outcome is an unhandled rejection.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   });
 }
 

@@ -149,10 +149,9 @@ test('a conversion is retried after a storage failure', async () => {
   expect((await fetchDocument()).previewStatus).toBe('pending');
 
   testClock.advance(60_000);
+  await runDueJobs();
 
-  // The job is due again only once the worker has recorded its failure.
-  const runJobsAndFetch = () => runDueJobs().then(() => fetchDocument());
-  await expect.poll(runJobsAndFetch).toMatchObject({previewStatus: 'ready'});
+  expect((await fetchDocument()).previewStatus).toBe('ready');
 });
 
 test('a replaced version still gets its preview', async () => {
