@@ -37,6 +37,7 @@ export function createFeatureServices(coreServices: CoreServices): FeatureServic
     offlineFiles: createOfflineFilesService(coreServices),
     prefetch: createPrefetchService(coreServices),
     tasks: createTasksService(coreServices),
+    // Starts after `chat` has loaded the drafts, because it removes the files that nothing refers to.
     uploads: createUploads(coreServices),
   };
 }

@@ -1,8 +1,13 @@
 import {create} from 'zustand';
-import type {Document} from '../api/generated';
-import type {PickedFile} from '../types/nativeFiles';
+import type {EncryptedFile} from '../types/encryptedFile';
 
-export type DraftAttachment = PickedFile | Document;
+/** An existing document, or the encrypted copy of a picked file. */
+export type DraftAttachment = {name: string; sizeBytes: number} & ({documentId: string} | {file: EncryptedFile});
 
-/** The composer's attachment, by channel id. Unlike a draft it is not persisted: each start removes temporary files. */
+/** The composer's attachment, by channel id. */
 export const useDraftAttachmentStore = create<Record<string, DraftAttachment | undefined>>(() => ({}));
+
+export function listDraftFiles(): EncryptedFile[] {
+  const attachments = Object.values(useDraftAttachmentStore.getState());
+  return attachments.flatMap(attachment => (attachment && 'file' in attachment ? [attachment.file] : []));
+}

@@ -23,6 +23,7 @@ export interface ChatService extends SessionService {
 
 export function createChatService({nativeServices, queryClient, realtime, outbox}: CoreServices): ChatService {
   const draftPersistence = persistStore(nativeServices, 'drafts', useDraftStore);
+  const attachmentPersistence = persistStore(nativeServices, 'draft-attachments', useDraftAttachmentStore);
   let unsubscribe: Unsubscribe | undefined;
 
   function storeMessage(message: Message): void {
@@ -71,15 +72,18 @@ export function createChatService({nativeServices, queryClient, realtime, outbox
 
     async start(user) {
       await draftPersistence.start(user);
+      await attachmentPersistence.start(user);
       unsubscribe = queryClient.getQueryCache().subscribe(event => trimClosedThread(queryClient, event));
     },
 
     stop() {
       unsubscribe?.();
       draftPersistence.stop();
-      useDraftAttachmentStore.setState({}, true);
+      attachmentPersistence.stop();
     },
 
-    clearData: draftPersistence.clearData,
+    async clearData(reason) {
+      await Promise.all([draftPersistence.clearData(reason), attachmentPersistence.clearData(reason)]);
+    },
   };
 }

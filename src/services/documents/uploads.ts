@@ -1,6 +1,7 @@
 import {ApiError, hasErrorCode} from '../../api/ApiError';
 import type {Document} from '../../api/generated';
 import {MAX_FILE_SIZE_BYTES} from '../../config/limits';
+import {listDraftFiles} from '../../stores/useDraftAttachmentStore';
 import {useOutboxStore, type OutboxEntry} from '../../stores/useOutboxStore';
 import {useUploadProgressStore} from '../../stores/useUploadProgressStore';
 import type {EncryptedFile} from '../../types/encryptedFile';
@@ -37,8 +38,14 @@ interface ImmediateUploadOptions {
 }
 
 export interface Uploads extends SessionService {
-  /** Replaces `pickedFile` with an encrypted copy and queues it. Resolves with the entry's `clientId`. */
+  /** Replaces `pickedFile` with an encrypted copy. After a failure `pickedFile` stays. */
+  storeFile(pickedFile: PickedFile): Promise<EncryptedFile>;
+  /** Queues a stored file. Returns the entry's `clientId`. */
+  enqueuePayload(payload: UploadPayload): string;
+  /** Stores `pickedFile` and queues it. Resolves with the entry's `clientId`. */
   enqueueUpload(pickedFile: PickedFile, fields: UploadFields): Promise<string>;
+  /** Removes `file`, unless an entry or a draft still refers to it. */
+  releaseFile(file: EncryptedFile): Promise<void>;
   /** Queues the file of a refused entry again, with other `fields`. */
   requeueUpload(entry: OutboxEntry<UploadPayload>, fields: UploadFields): void;
   /** Uploads an attachment at once. `pickedFile` is removed on success, and kept for another attempt on failure. */
@@ -51,8 +58,9 @@ function assertFileSize({sizeBytes}: PickedFile): void {
   }
 }
 
-function getQueuedPaths(): string[] {
-  return listOutboxEntries(UPLOAD_KIND).map(entry => entry.payload.file.relativePath);
+function getReferencedPaths(): string[] {
+  const queuedFiles = listOutboxEntries(UPLOAD_KIND).map(entry => entry.payload.file);
+  return [...queuedFiles, ...listDraftFiles()].map(file => file.relativePath);
 }
 
 /** Whether an upload with `fields` becomes a version of the document with this `folderId` and `name`. */
@@ -63,6 +71,13 @@ export function matchesDocument(fields: UploadFields, {folderId, name}: Pick<Doc
 export function createUploads({nativeServices, outbox, localFiles, transfers, queryClient}: CoreServices): Uploads {
   const {fileStore, cryptography, toast} = nativeServices;
 
+  async function storeFile(pickedFile: PickedFile): Promise<EncryptedFile> {
+    assertFileSize(pickedFile);
+    const file = await localFiles.encryptFile(pickedFile.path, DIRECTORY_NAME);
+    await fileStore.removePath(pickedFile.path);
+    return file;
+  }
+
   function enqueuePayload(payload: UploadPayload): string {
     const {folderId, name} = payload.fields;
     const clientId = cryptography.generateUuid();
@@ -70,8 +85,8 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
     return outbox.enqueueEntry(UPLOAD_KIND, {clientId, queueKey, title: `Upload ${name}`, payload});
   }
 
-  async function removeUnlessQueued(relativePath: string, queuedPaths = getQueuedPaths()): Promise<void> {
-    if (!queuedPaths.includes(relativePath)) {
+  async function removeUnlessReferenced(relativePath: string, referencedPaths = getReferencedPaths()): Promise<void> {
+    if (!referencedPaths.includes(relativePath)) {
       await localFiles.removePersistentPath(relativePath);
     }
   }
@@ -128,16 +143,16 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
         throw error;
       }
     },
-    releaseEntry: ({payload}) => removeUnlessQueued(payload.file.relativePath),
+    releaseEntry: ({payload}) => removeUnlessReferenced(payload.file.relativePath),
   });
 
   return {
+    storeFile,
+    enqueuePayload,
+    releaseFile: file => removeUnlessReferenced(file.relativePath),
+
     async enqueueUpload(pickedFile, fields) {
-      assertFileSize(pickedFile);
-      const file = await localFiles.encryptFile(pickedFile.path, DIRECTORY_NAME);
-      const clientId = enqueuePayload({fields, file, sizeBytes: pickedFile.sizeBytes});
-      await fileStore.removePath(pickedFile.path);
-      return clientId;
+      return enqueuePayload({fields, file: await storeFile(pickedFile), sizeBytes: pickedFile.sizeBytes});
     },
 
     requeueUpload({clientId, payload}, fields) {
@@ -160,11 +175,11 @@ export function createUploads({nativeServices, outbox, localFiles, transfers, qu
       return document;
     },
 
-    // Removes copies that no entry refers to: those of a previous user, or of an enqueue that a crash interrupted.
+    // Removes copies that nothing refers to: those of a previous user, or of an enqueue that a crash interrupted.
     async start() {
-      const queuedPaths = getQueuedPaths();
+      const referencedPaths = getReferencedPaths();
       for (const fileName of await fileStore.listDirectory(`${fileStore.persistentDirectory}/${DIRECTORY_NAME}`)) {
-        await removeUnlessQueued(`${DIRECTORY_NAME}/${fileName}`, queuedPaths);
+        await removeUnlessReferenced(`${DIRECTORY_NAME}/${fileName}`, referencedPaths);
       }
     },
 

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createTestUser} from '../../../test/backend';
-import {navigateToThread, sendText} from '../../../test/chatApp';
+import {attachFile, navigateToThread, sendText} from '../../../test/chatApp';
 import {createChatTeam, listServerMessages} from '../../../test/chatBackend';
 import {openDocumentDetail, uploadTestDocument} from '../../../test/documents';
 import {waitForPrefetch} from '../../../test/offline';
@@ -23,6 +23,7 @@ async function createUsedDevice() {
   await navigateToThread();
   await sendText('Secret message');
   await fillField('Message', 'Secret draft');
+  await attachFile(device, 'Secret attachment.txt');
   return {...team, device};
 }
 

@@ -14,7 +14,8 @@ export function persistStore<State>(
   return {
     async start() {
       await encryptedStore.open();
-      store.setState(encryptedStore.readValue<State>('state') ?? {});
+      // The state is replaced, because work of the previous session may have changed it after `stop`.
+      store.setState({...store.getInitialState(), ...encryptedStore.readValue<State>('state')}, true);
       unsubscribe = store.subscribe(state => encryptedStore.writeValue('state', state));
     },
     stop() {

@@ -30,32 +30,40 @@ test('the list shows a picked file as a draft', async () => {
   expect(await screen.findByText('Draft: notes.txt')).toBeOnTheScreen();
 });
 
-test('a picked file is not offered after a restart, which removes its temporary copy', async () => {
+test('a picked file can be sent after a restart', async () => {
   const device = await renderPickedFile();
-
   await device.launchApp();
   await navigateToThread();
 
-  expect(screen.queryByText('notes.txt')).toBeNull();
-});
-
-test('a picked file stays in the composer when it cannot be queued', async () => {
-  const {nativeServices} = await renderPickedFile();
-  const showMessage = jest.spyOn(nativeServices.toast, 'showMessage');
-  jest.spyOn(nativeServices.fileStore, 'appendBytes').mockRejectedValueOnce(new Error('ENOSPC'));
-
   await pressButton('Send');
 
-  await waitFor(() => expect(showMessage).toHaveBeenCalled());
-  expect(await screen.findByRole('button', {name: 'Remove attachment'})).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Open notes.txt')).toBeOnTheScreen();
+});
+
+test('a picked file leaves no plaintext on the device', async () => {
+  const device = await renderPickedFile();
+
+  expect(listDeviceFiles(device, 'temporaryDirectory')).toEqual([]);
+});
+
+test('a file that cannot be stored leaves the previous attachment in the composer', async () => {
+  const device = await renderPickedFile();
+  jest.spyOn(device.nativeServices.fileStore, 'appendBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+  device.setPickedFile('photos.txt', 'Bay 4');
+  await pressButton('Attach');
+
+  await pressButton('File');
+
+  await waitFor(() => expect(device.toastMessages).toContain('Something went wrong. Try again.'));
+  expect(await screen.findByText('notes.txt')).toBeOnTheScreen();
 });
 
 test.each([
   ['removing', () => pressButton('Remove attachment')],
   ['replacing', device => attachFile(device, 'photos.txt')],
-])('%s a picked file deletes its temporary copy', async (_title, changeAttachment) => {
+])('%s a picked file deletes its encrypted copy', async (_title, changeAttachment) => {
   const device = await renderPickedFile();
-  const [path] = listDeviceFiles(device, 'temporaryDirectory');
+  const [path] = listDeviceFiles(device, 'persistentDirectory');
   expect(device.files.has(path)).toBe(true);
 
   await changeAttachment(device);

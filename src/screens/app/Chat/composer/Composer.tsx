@@ -29,11 +29,11 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
   const draft = useDraftStore(drafts => drafts[channel.id] ?? EMPTY_DRAFT);
   const inputRef = useFocusOnReference(draft);
   const {suggestions, setCaretIndex, pickUser, getMentionedUsers} = useMentionInput(channel.id, draft);
-  const {attachment, openAttachmentPicker, clearAttachment} = useAttachmentChoice(channel);
+  const {attachment, isAttaching, openAttachmentPicker, clearAttachment} = useAttachmentChoice(channel);
   const {submitDraft, isSubmitting} = useSubmitDraft(channel, onMessageQueued);
 
   const isEditing = draft.edit !== null;
-  const canChangeAttachment = !isEditing && !isSubmitting;
+  const canChangeAttachment = !isEditing && !isAttaching;
   const isConnectionMissing = useIsConnectionMissing(isEditing);
   const lengthError = validateOptionalText(draft.text);
   const isEmpty = draft.text.trim() === '' && (isEditing || !attachment);
@@ -72,7 +72,7 @@ export default function Composer({channel, onMessageQueued}: ComposerProps): Rea
         />
         <SendButton
           isEditing={isEditing}
-          isLoading={isSubmitting}
+          isLoading={isAttaching || isSubmitting}
           isDisabled={isEmpty || isConnectionMissing || lengthError !== undefined}
           onPress={() => submitDraft(getMentionedUsers())}
         />

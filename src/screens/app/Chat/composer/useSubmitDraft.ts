@@ -1,4 +1,4 @@
-import {useIsMutating, useMutation} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import type {Channel, UserReference} from '../../../../api/generated';
 import {useEditMessage} from '../../../../hooks/queries/messages';
 import {useAppServices} from '../../../../hooks/useAppServices';
@@ -14,19 +14,19 @@ interface DraftSubmission {
 export function useSubmitDraft(channel: Channel, onMessageQueued: () => void): DraftSubmission {
   const {chat, uploads} = useAppServices();
   const editMessage = useEditMessage(finishEdit);
-  // A file's encryption can outlast the composer that started it, so its state is looked up by key.
-  const mutationKey = ['enqueueMessage', channel.id];
-  const isEnqueueing = useIsMutating({mutationKey}) > 0;
 
-  async function resolveDocumentId(attachment: DraftAttachment): Promise<string> {
-    return 'path' in attachment ? uploads.enqueueUpload(attachment, {name: attachment.name}) : attachment.id;
+  function resolveDocumentId(attachment: DraftAttachment): string {
+    if ('documentId' in attachment) {
+      return attachment.documentId;
+    }
+    const {name, sizeBytes, file} = attachment;
+    return uploads.enqueuePayload({fields: {name}, file, sizeBytes});
   }
 
   const enqueueMessage = useMutation({
-    mutationKey,
     async mutationFn(mentionedUsers: UserReference[]) {
       const attachment = useDraftAttachmentStore.getState()[channel.id];
-      const attachmentDocId = attachment ? await resolveDocumentId(attachment) : null;
+      const attachmentDocId = attachment ? resolveDocumentId(attachment) : null;
       const {text, replyTo} = getDraft(channel.id);
       chat.enqueueMessage(channel, {body: text.trim(), mentionedUsers, attachmentDocId, replyTo});
       finishDraft(channel.id);
@@ -36,7 +36,7 @@ export function useSubmitDraft(channel: Channel, onMessageQueued: () => void): D
   });
 
   return {
-    isSubmitting: isEnqueueing || editMessage.isPending,
+    isSubmitting: enqueueMessage.isPending || editMessage.isPending,
     submitDraft(mentionedUsers) {
       const {text, edit} = getDraft(channel.id);
       if (edit) {
