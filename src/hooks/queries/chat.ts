@@ -1,7 +1,6 @@
 import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   addChannelMember,
-  createChannel,
   openDirectChannel,
   removeChannelMember,
   renameChannel,
@@ -11,6 +10,8 @@ import {
 } from '../../api/generated';
 import type {PagedQuery} from '../../services/cache/paging';
 import {channelsQueryOptions, getChannelMembersQueryOptions} from '../../services/chat/chatQueries';
+import {saveNewChannel} from '../../services/chat/saveNewChannel';
+import {useCurrentUser} from '../useCurrentUser';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
 
 /** The user's channels and direct messages, most recently active first. */
@@ -40,8 +41,9 @@ export function useChannelMembers(channelId: string, query = ''): PagedQuery<Use
   return useInfiniteQuery({...getChannelMembersQueryOptions(channelId, query), meta: {isTransient: query !== ''}});
 }
 
-export function useCreateChannel(): ServerMutation<Channel, NewChannel> {
-  return useServerMutation('channel', createChannel, {isErrorHandled: true});
+export function useCreateChannel(): ServerMutation<string, NewChannel> {
+  const user = useCurrentUser();
+  return useServerMutation('channel', newChannel => saveNewChannel(newChannel, user.id), {isErrorHandled: true});
 }
 
 export function useOpenDirectChannel(): ServerMutation<Channel, string> {

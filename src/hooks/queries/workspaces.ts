@@ -2,7 +2,6 @@ import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-q
 import {useEffect} from 'react';
 import {
   addWorkspaceMember,
-  createWorkspace,
   removeWorkspaceMember,
   updateWorkspace,
   type NewWorkspace,
@@ -12,6 +11,7 @@ import {
 } from '../../api/generated';
 import type {PagedQuery} from '../../services/cache/paging';
 import {getWorkspaceMembersQueryOptions, workspacesQueryOptions} from '../../services/directory/directoryQueries';
+import {saveNewWorkspace} from '../../services/directory/saveNewWorkspace';
 import {selectWorkspace, useWorkspaceStore} from '../../stores/useWorkspaceStore';
 import {useCurrentUser} from '../useCurrentUser';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
@@ -46,8 +46,12 @@ export function useWorkspaceMembers(workspaceId: string): PagedQuery<User> {
   return useInfiniteQuery(getWorkspaceMembersQueryOptions(workspaceId));
 }
 
-export function useCreateWorkspace(): ServerMutation<Workspace, NewWorkspace> {
-  return useServerMutation('workspace', createWorkspace, {successMessage: 'Workspace created', isErrorHandled: true});
+export function useCreateWorkspace(): ServerMutation<string, NewWorkspace> {
+  const user = useCurrentUser();
+  return useServerMutation('workspace', newWorkspace => saveNewWorkspace(newWorkspace, user.id), {
+    successMessage: 'Workspace created',
+    isErrorHandled: true,
+  });
 }
 
 export function useRenameWorkspace(workspaceId: string): ServerMutation<Workspace, string> {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import type {Channel, UserReference, Workspace} from '../../../api/generated';
+import type {UserReference, Workspace} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
 import {useEditorForm} from '../../../components/forms/useEditorForm';
@@ -26,7 +26,7 @@ interface NewChannelFormProps {
 
 export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChannelFormProps): ReactElement {
   const user = useCurrentUser();
-  const clientId = useClientId();
+  const {clientId, renewClientId} = useClientId();
   const createChannel = useCreateChannel();
   const {control, handleSubmit, markSaved} = useEditorForm<ChannelForm>({
     name: '',
@@ -39,11 +39,13 @@ export default function NewChannelForm({initialWorkspaceId, onCreated}: NewChann
   function changeWorkspace(workspace: Workspace): void {
     workspaceField.onChange(workspace.id);
     membersField.onChange([]);
+    // A channel that an earlier submission created cannot move to this workspace.
+    renewClientId();
   }
 
-  function enterChannel(channel: Channel): void {
+  function enterChannel(channelId: string): void {
     markSaved();
-    onCreated(channel.id);
+    onCreated(channelId);
   }
 
   const submitForm = handleSubmit(({members, ...fields}) =>

@@ -45,18 +45,68 @@ test('a manager creates a channel', async () => {
   expect(screen.getByText('2 members')).toBeOnTheScreen();
 });
 
-test('creating again after a lost response makes one channel', async () => {
-  const {manager} = await createChatTeam();
-  const {network} = await openNewChannelForm(manager);
-  await fillField('Name', 'launch');
-  network.interceptRequests(/^POST \/channels$/, ({dropResponse}) => dropResponse());
-  await pressButton('Create channel');
-  await screen.findByText(/^Portico cannot be reached/);
+describe('after the response to a new channel is lost', () => {
+  async function submitWithLostResponse(manager) {
+    const {network} = await openNewChannelForm(manager);
+    await fillField('Name', 'launch');
+    await pressButton('Members');
+    await pressControl('checkbox', 'Jonas Weber');
+    await pressButton('Done (1)');
+    network.interceptRequests(/^POST \/channels$/, ({dropResponse}) => dropResponse());
+    await pressButton('Create channel');
+    await screen.findByText(/^Portico cannot be reached/);
+  }
 
-  await pressButton('Create channel');
+  async function listNewChannels(manager) {
+    return (await manager.get('/channels')).items.filter(({name}) => name !== 'depot');
+  }
 
-  await screen.findByRole('heading', {name: '# launch'});
-  expect((await manager.get('/channels')).items.filter(({name}) => name === 'launch')).toHaveLength(1);
+  test('creating again makes no second channel', async () => {
+    const {manager} = await createChatTeam();
+    await submitWithLostResponse(manager);
+
+    await pressButton('Create channel');
+
+    await screen.findByRole('heading', {name: '# launch'});
+    expect(await listNewChannels(manager)).toHaveLength(1);
+  });
+
+  test('an edited name is applied', async () => {
+    const {manager} = await createChatTeam();
+    await submitWithLostResponse(manager);
+    await fillField('Name', 'opening');
+
+    await pressButton('Create channel');
+
+    await screen.findByRole('heading', {name: '# opening'});
+    expect(await listNewChannels(manager)).toMatchObject([{name: 'opening'}]);
+  });
+
+  test('a deselected member is removed', async () => {
+    const {manager} = await createChatTeam();
+    await submitWithLostResponse(manager);
+    await pressButton('Members');
+    await pressControl('checkbox', 'Jonas Weber');
+    await pressButton('Done');
+
+    await pressButton('Create channel');
+
+    await screen.findByRole('heading', {name: '# launch'});
+    expect(await listNewChannels(manager)).toMatchObject([{memberIds: [manager.id]}]);
+  });
+
+  test('another workspace gets a channel of its own', async () => {
+    const {manager} = await createChatTeam();
+    const workspace = await manager.post('/workspaces', {name: 'Sales'});
+    await submitWithLostResponse(manager);
+    await pressButton('Workspace');
+    await pressControl('radio', 'Sales');
+
+    await pressButton('Create channel');
+
+    await screen.findByRole('heading', {name: '# launch'});
+    expect(await listNewChannels(manager)).toContainEqual(expect.objectContaining({workspaceId: workspace.id}));
+  });
 });
 
 test.each(['Direct message', 'Channel'])('losing the connection disables "%s" in the open menu', async label => {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
-import type {UserReference, Workspace} from '../../../api/generated';
+import type {UserReference} from '../../../api/generated';
 import ErrorNotice from '../../../components/forms/ErrorNotice';
 import FormTextField from '../../../components/forms/FormTextField';
 import {useEditorForm} from '../../../components/forms/useEditorForm';
@@ -22,12 +22,12 @@ interface WorkspaceForm {
 
 export default function NewWorkspaceScreen({navigation}: RootScreenProps<'NewWorkspace'>): ReactElement {
   const user = useCurrentUser();
-  const clientId = useClientId();
+  const {clientId} = useClientId();
   const createWorkspace = useCreateWorkspace();
   const {control, handleSubmit, markSaved} = useEditorForm<WorkspaceForm>({name: '', members: []});
 
-  function enterWorkspace(workspace: Workspace): void {
-    selectWorkspace(workspace.id);
+  function enterWorkspace(workspaceId: string): void {
+    selectWorkspace(workspaceId);
     markSaved();
     navigation.goBack();
   }

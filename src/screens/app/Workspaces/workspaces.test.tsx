@@ -21,19 +21,54 @@ test('a created workspace becomes the current one', async () => {
   expect(await screen.findByRole('button', {name: /^Sales/})).toHaveTextContent(/Current/);
 });
 
-test('creating again after a lost response makes one workspace', async () => {
-  const {manager} = await createTestTeam();
-  const {network} = await openWorkspaces(manager);
-  await pressButton('New workspace');
-  await fillField('Name', 'Sales');
-  network.interceptRequests(/^POST \/workspaces/, ({dropResponse}) => dropResponse());
-  await pressButton('Create workspace');
-  await screen.findByText(/^Portico cannot be reached/);
+describe('after the response to a new workspace is lost', () => {
+  async function submitWithLostResponse(manager) {
+    const device = await openWorkspaces(manager);
+    await pressButton('New workspace');
+    await fillField('Name', 'Sales');
+    device.network.interceptRequests(/^POST \/workspaces/, ({dropResponse}) => dropResponse());
+    await pressButton('Create workspace');
+    await screen.findByText(/^Portico cannot be reached/);
+    return device;
+  }
 
-  await pressButton('Create workspace');
+  async function listNewWorkspaces(user) {
+    return (await user.get('/workspaces')).items.filter(({name}) => name !== 'Operations');
+  }
 
-  await screen.findAllByRole('button', {name: /^Sales/});
-  expect((await manager.get('/workspaces')).items).toMatchObject([{name: 'Operations'}, {name: 'Sales'}]);
+  test('creating again makes no second workspace', async () => {
+    const {manager} = await createTestTeam();
+    const device = await submitWithLostResponse(manager);
+
+    await pressButton('Create workspace');
+
+    await waitFor(() => expect(device.toastMessages).toContain('Workspace created'));
+    expect(await listNewWorkspaces(manager)).toHaveLength(1);
+  });
+
+  test('an edited name is applied', async () => {
+    const {manager} = await createTestTeam();
+    const device = await submitWithLostResponse(manager);
+    await fillField('Name', 'Export');
+
+    await pressButton('Create workspace');
+
+    await waitFor(() => expect(device.toastMessages).toContain('Workspace created'));
+    expect(await listNewWorkspaces(manager)).toMatchObject([{name: 'Export'}]);
+  });
+
+  test('a newly selected member is added', async () => {
+    const {manager, member} = await createTestTeam();
+    const device = await submitWithLostResponse(manager);
+    await pressButton('Members');
+    await pressControl('checkbox', 'Jonas Weber');
+    await pressButton('Done (1)');
+
+    await pressButton('Create workspace');
+
+    await waitFor(() => expect(device.toastMessages).toContain('Workspace created'));
+    expect(await listNewWorkspaces(member)).toMatchObject([{name: 'Sales'}]);
+  });
 });
 
 test('being added to a workspace does not change the current one', async () => {

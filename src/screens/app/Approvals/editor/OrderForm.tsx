@@ -24,7 +24,7 @@ interface OrderFormProps {
 }
 
 export default function OrderForm({currencies, initialCurrencyCode, onCreated}: OrderFormProps): ReactElement {
-  const clientId = useClientId();
+  const {clientId} = useClientId();
   const {control, handleSubmit, markSaved} = useEditorForm<OrderValues>({
     supplier: '',
     description: '',
@@ -53,7 +53,14 @@ export default function OrderForm({currencies, initialCurrencyCode, onCreated}: 
         approverId: approver.id,
         attachmentDocId: attachment?.id,
       };
-      openSheet(<SendOrderSheet newOrder={newOrder} approverName={approver.name} onSent={leaveForm} />);
+      openSheet(
+        <SendOrderSheet
+          newOrder={newOrder}
+          approverName={approver.name}
+          attachmentName={attachment?.name ?? null}
+          onSent={leaveForm}
+        />,
+      );
     }
   });
 

@@ -12,22 +12,30 @@ const COMPARED_FIELDS = ['supplier', 'description', 'amount', 'currency', 'appro
 interface SendOrderSheetProps {
   newOrder: NewPurchaseOrder;
   approverName: string;
+  attachmentName: string | null;
   onSent: () => void;
 }
 
 /** After a lost response the user may edit the form and send it again, which returns the first order. */
-function describeResult(order: PurchaseOrder, newOrder: NewPurchaseOrder): string {
-  return COMPARED_FIELDS.every(field => order[field] === newOrder[field])
+function describeResult(order: PurchaseOrder, newOrder: NewPurchaseOrder, attachmentName: string | null): string {
+  // The order holds a copy of a filed document, with another id.
+  const isSameAttachment = order.attachmentName === attachmentName;
+  return isSameAttachment && COMPARED_FIELDS.every(field => order[field] === newOrder[field])
     ? `${order.number} sent to ${order.approverName}`
     : `${order.number} had already been sent, without your later edits`;
 }
 
-export default function SendOrderSheet({newOrder, approverName, onSent}: SendOrderSheetProps): ReactElement {
+export default function SendOrderSheet({
+  newOrder,
+  approverName,
+  attachmentName,
+  onSent,
+}: SendOrderSheetProps): ReactElement {
   const {toast} = useNativeServices();
   const createOrder = useCreateOrder();
 
   async function sendOrder(): Promise<void> {
-    toast.showMessage(describeResult(await createOrder.mutateAsync(newOrder), newOrder));
+    toast.showMessage(describeResult(await createOrder.mutateAsync(newOrder), newOrder, attachmentName));
     onSent();
   }
 
