@@ -5,6 +5,7 @@ import ConfirmActionSheet from '../../../components/sheets/ConfirmActionSheet';
 import {useApproveOrder} from '../../../hooks/queries/purchaseOrders';
 import {openSheet} from '../../../stores/useSheetStore';
 import {formatAmount} from '../../../utils/money';
+import {getMaxAmountFontScale} from './amountFontScale';
 import RejectOrderSheet from './RejectOrderSheet';
 
 interface DecisionButtonsProps {
@@ -21,8 +22,9 @@ export default function DecisionButtons({order}: DecisionButtonsProps): ReactEle
       <ConfirmActionSheet
         icon="check"
         needsConnection
-        title={`Approve ${order.number}?`}
-        message={`${formatAmount(order)} to ${order.supplier}. ${order.requesterName} will be told. This can't be changed.`}
+        title={`Approve ${formatAmount(order)}?`}
+        maxTitleFontScale={getMaxAmountFontScale(order)}
+        message={`${order.number}, to ${order.supplier}. ${order.requesterName} will be told. This can't be changed.`}
         confirmLabel="Approve"
         onConfirm={() => approveOrder.mutateAsync(order.id)}
       />,
