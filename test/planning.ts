@@ -30,6 +30,13 @@ export function createTestEvent({manager, member, workspace}, fields = {}) {
   });
 }
 
+/** A weekly event that starts in two days. The manager cancels its third occurrence. */
+export async function createCancelledOccurrence(team) {
+  const [start, end] = ['09:00', '10:00'].map(time => new Date(`${getRelativeDate(2)}T${time}`));
+  const event = await createTestEvent(team, {start, end, recurrence: {frequency: 'weekly'}});
+  await team.manager.delete(`/events/${event.id}/occurrences/${getRelativeDate(16)}`);
+}
+
 /** The member asks the manager. */
 export function createTestOrder({manager, member}, fields = {}) {
   return member.post('/purchase-orders', {

@@ -1,6 +1,12 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
-import {createTestEvent, createTestTask, getRelativeDate, getTimeInMonth} from '../../../../test/planning';
+import {
+  createCancelledOccurrence,
+  createTestEvent,
+  createTestTask,
+  getRelativeDate,
+  getTimeInMonth,
+} from '../../../../test/planning';
 import {openFeature, pickDateTime, waitForRemoval, waitForResponse} from '../../../../test/planningScreens';
 import {
   createDevice,
@@ -221,9 +227,7 @@ test.each([
 
 test('the notification of a cancelled occurrence opens that occurrence', async () => {
   const team = await createTestTeam();
-  const [start, end] = ['09:00', '10:00'].map(time => new Date(`${getRelativeDate(2)}T${time}`));
-  const event = await createTestEvent(team, {start, end, recurrence: {frequency: 'weekly'}});
-  await team.manager.delete(`/events/${event.id}/occurrences/${getRelativeDate(16)}`);
+  await createCancelledOccurrence(team);
   await renderApp(team.member);
   await pressButton('Open notifications');
 

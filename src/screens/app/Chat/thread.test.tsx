@@ -95,7 +95,6 @@ test('offline, a quote of a message that is not cached says so', async () => {
   await postMessage(member, channel, 'Anyone?', {replyToId: question.id});
   const device = await createDevice(member);
   device.network.interceptRequests(/beforeSequence/, () => {}, Infinity);
-  const showMessage = jest.spyOn(device.nativeServices.toast, 'showMessage');
   await device.launchApp();
   await navigateToThread();
   await openMessageActions('Anyone?');
@@ -103,7 +102,7 @@ test('offline, a quote of a message that is not cached says so', async () => {
 
   await pressButton('Show quoted message');
 
-  expect(showMessage).toHaveBeenCalledWith('That message is not available offline.');
+  expect(device.toastMessages).toContain('That message is not available offline.');
 });
 
 test('a reply quotes its message', async () => {

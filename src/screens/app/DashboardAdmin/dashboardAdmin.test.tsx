@@ -134,12 +134,11 @@ test("a moved widget's position is announced", async () => {
 
 test('a move that the server refuses is not announced', async () => {
   const {device} = await openWithDashboard('Dashboards');
-  const showMessage = jest.spyOn(device.nativeServices.toast, 'showMessage');
   await pressButton('Finance');
   device.network.interceptRequests(/^PATCH/, ({respond}) => respond(409, {code: 'conflict', message: 'refused'}));
 
   await pressButton('Move Costs up');
-  await waitFor(() => expect(showMessage).toHaveBeenCalled());
+  await waitFor(() => expect(device.toastMessages).toHaveLength(1));
 
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });

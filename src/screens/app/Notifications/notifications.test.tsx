@@ -4,7 +4,7 @@ import {createTestTeam} from '../../../../test/backend';
 import {waitForSocket} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {setWindowSize, TABLET_LANDSCAPE} from '../../../../test/display';
-import {createTestEvent, getRelativeDate} from '../../../../test/planning';
+import {createCancelledOccurrence} from '../../../../test/planning';
 import {createDevice, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
 const MENTION_TITLE = 'Amara Diallo mentioned you';
@@ -47,9 +47,7 @@ test('on a tablet, a mention opens beside the feed', async () => {
 test('on a tablet, a cancellation opens the cancelled occurrence', async () => {
   await setWindowSize(TABLET_LANDSCAPE);
   const team = await createTestTeam();
-  const [start, end] = ['09:00', '10:00'].map(time => new Date(`${getRelativeDate(2)}T${time}`));
-  const event = await createTestEvent(team, {start, end, recurrence: {frequency: 'weekly'}});
-  await team.manager.delete(`/events/${event.id}/occurrences/${getRelativeDate(16)}`);
+  await createCancelledOccurrence(team);
   await renderApp(team.member);
   await pressButton('Open notifications');
 
