@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import type {Document} from '../../api/generated';
 import {useDocumentSearch} from '../../hooks/queries/documents';
 import {useFolderTree} from '../../hooks/queries/folders';
-import {useCurrentWorkspace} from '../../hooks/queries/workspaces';
+import {useCurrentWorkspace, useWorkspaces} from '../../hooks/queries/workspaces';
 import {useCloseSheet} from '../../hooks/useCloseSheet';
 import {formatFolderPath} from '../../utils/folderTree';
 import SearchField from '../forms/SearchField';
@@ -11,6 +11,7 @@ import ListRow from '../primitives/ListRow';
 import BottomSheet from '../sheets/BottomSheet';
 import EmptyState from '../states/EmptyState';
 import QueryList from '../states/QueryList';
+import QueryView from '../states/QueryView';
 import {formatDocumentCaption} from './documentLabels';
 import DocumentLocation from './DocumentLocation';
 import FileTypeDisc from './FileTypeDisc';
@@ -69,11 +70,16 @@ export default function DocumentPickerSheet({
   workspaceId,
   onPick,
 }: DocumentPickerSheetProps): ReactElement {
+  const workspacesQuery = useWorkspaces();
   const currentWorkspace = useCurrentWorkspace();
   const listedWorkspaceId = workspaceId ?? currentWorkspace?.id;
   return (
     <BottomSheet title={title} hasList>
-      {listedWorkspaceId ? <DocumentChoiceList workspaceId={listedWorkspaceId} onPick={onPick} /> : NO_DOCUMENTS_STATE}
+      {listedWorkspaceId ? (
+        <DocumentChoiceList workspaceId={listedWorkspaceId} onPick={onPick} />
+      ) : (
+        <QueryView query={workspacesQuery}>{() => NO_DOCUMENTS_STATE}</QueryView>
+      )}
     </BottomSheet>
   );
 }
