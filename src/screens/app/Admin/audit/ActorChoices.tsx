@@ -28,11 +28,11 @@ export default function ActorChoices({value, onChange}: ActorChoicesProps): Reac
         </>
       }
       emptyState={<Text className="text-center text-foreground-muted">Nobody found. Try another name.</Text>}
-      renderItem={({id, name, active}) => (
+      renderItem={({id, name, email, active}) => (
         <ChoiceRow
           role="radio"
           title={name}
-          caption={active ? undefined : 'Deactivated'}
+          caption={active ? email : 'Deactivated'}
           isChecked={id === value?.id}
           onPress={() => onChange({id, name})}
         />

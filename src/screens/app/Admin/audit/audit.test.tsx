@@ -37,6 +37,14 @@ test.each([
   expect(screen.queryByText('Jonas Weber signed in')).toBeNull();
 });
 
+test('the user filter shows e-mail addresses, which tell namesakes apart', async () => {
+  const {member} = await openAuditLog();
+
+  await pressButton('Filter');
+
+  expect(await screen.findByText(member.email)).toBeOnTheScreen();
+});
+
 test('an end date before the first entry leaves none', async () => {
   await openAuditLog();
   await pressButton('Filter');
