@@ -12,7 +12,7 @@ export async function saveNewChannel(newChannel: NewChannel, creatorId: string):
   const {name, memberIds = []} = newChannel;
   const channel = await createChannel(newChannel);
   const {addedIds, removedIds} = compareIds(channel.memberIds, [creatorId, ...memberIds]);
-  if (channel.name !== name) {
+  if (channel.name !== name.trim()) {
     await renameChannel(channel.id, {name});
   }
   await Promise.all(addedIds.map(userId => addChannelMember(channel.id, userId)));

@@ -12,7 +12,7 @@ export async function saveNewWorkspace(newWorkspace: NewWorkspace, creatorId: st
   const {name, memberIds = []} = newWorkspace;
   const workspace = await createWorkspace(newWorkspace);
   const {addedIds, removedIds} = compareIds(workspace.memberIds, [creatorId, ...memberIds]);
-  if (workspace.name !== name) {
+  if (workspace.name !== name.trim()) {
     await updateWorkspace(workspace.id, {name});
   }
   await Promise.all(addedIds.map(userId => addWorkspaceMember(workspace.id, userId)));
