@@ -5,10 +5,3 @@ export function pickChangedFields<Values extends object>(previousValues: Values,
   );
   return Object.fromEntries(changedEntries) as Partial<Values>;
 }
-
-export function compareIds(previousIds: string[], ids: string[]): {addedIds: string[]; removedIds: string[]} {
-  return {
-    addedIds: ids.filter(id => !previousIds.includes(id)),
-    removedIds: previousIds.filter(id => !ids.includes(id)),
-  };
-}

@@ -1,6 +1,7 @@
 import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {
   addChannelMember,
+  createChannel,
   openDirectChannel,
   removeChannelMember,
   renameChannel,
@@ -10,9 +11,16 @@ import {
 } from '../../api/generated';
 import type {PagedQuery} from '../../services/cache/paging';
 import {channelsQueryOptions, getChannelMembersQueryOptions} from '../../services/chat/chatQueries';
-import {saveNewChannel} from '../../services/chat/saveNewChannel';
+import {saveNewGroup, type GroupApi} from '../../services/directory/saveNewGroup';
 import {useCurrentUser} from '../useCurrentUser';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
+
+const CHANNEL_API: GroupApi<NewChannel> = {
+  createGroup: createChannel,
+  updateGroup: renameChannel,
+  addMember: addChannelMember,
+  removeMember: removeChannelMember,
+};
 
 /** The user's channels and direct messages, most recently active first. */
 export function useChannels(): UseQueryResult<Channel[]> {
@@ -43,7 +51,9 @@ export function useChannelMembers(channelId: string, query = ''): PagedQuery<Use
 
 export function useCreateChannel(): ServerMutation<string, NewChannel> {
   const user = useCurrentUser();
-  return useServerMutation('channel', newChannel => saveNewChannel(newChannel, user.id), {isErrorHandled: true});
+  return useServerMutation('channel', newChannel => saveNewGroup(CHANNEL_API, newChannel, user.id), {
+    isErrorHandled: true,
+  });
 }
 
 export function useOpenDirectChannel(): ServerMutation<Channel, string> {

@@ -2,6 +2,7 @@ import {useInfiniteQuery, useQuery, type UseQueryResult} from '@tanstack/react-q
 import {useEffect} from 'react';
 import {
   addWorkspaceMember,
+  createWorkspace,
   removeWorkspaceMember,
   updateWorkspace,
   type NewWorkspace,
@@ -11,10 +12,17 @@ import {
 } from '../../api/generated';
 import type {PagedQuery} from '../../services/cache/paging';
 import {getWorkspaceMembersQueryOptions, workspacesQueryOptions} from '../../services/directory/directoryQueries';
-import {saveNewWorkspace} from '../../services/directory/saveNewWorkspace';
+import {saveNewGroup, type GroupApi} from '../../services/directory/saveNewGroup';
 import {selectWorkspace, useWorkspaceStore} from '../../stores/useWorkspaceStore';
 import {useCurrentUser} from '../useCurrentUser';
 import {useServerMutation, type ServerMutation} from './useServerMutation';
+
+const WORKSPACE_API: GroupApi<NewWorkspace> = {
+  createGroup: createWorkspace,
+  updateGroup: updateWorkspace,
+  addMember: addWorkspaceMember,
+  removeMember: removeWorkspaceMember,
+};
 
 /** For an administrator this includes workspaces of which they are not a member. */
 export function useWorkspaces(): UseQueryResult<Workspace[]> {
@@ -48,7 +56,7 @@ export function useWorkspaceMembers(workspaceId: string): PagedQuery<User> {
 
 export function useCreateWorkspace(): ServerMutation<string, NewWorkspace> {
   const user = useCurrentUser();
-  return useServerMutation('workspace', newWorkspace => saveNewWorkspace(newWorkspace, user.id), {
+  return useServerMutation('workspace', newWorkspace => saveNewGroup(WORKSPACE_API, newWorkspace, user.id), {
     successMessage: 'Workspace created',
     isErrorHandled: true,
   });
