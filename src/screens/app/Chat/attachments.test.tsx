@@ -3,7 +3,7 @@ import {attachFile, navigateToThread, openMessageActions, renderThread} from '..
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
 import {setWindowSize, TABLET_LANDSCAPE, TABLET_PORTRAIT} from '../../../../test/display';
 import {listDeviceFiles} from '../../../../test/previews';
-import {pressButton} from '../../../../test/renderApp';
+import {fillField, pressButton} from '../../../../test/renderApp';
 
 async function renderPickedFile() {
   const device = await renderThread((await createChatTeam()).member);
@@ -69,6 +69,38 @@ test.each([
   await changeAttachment(device);
 
   await waitFor(() => expect(device.files.has(path)).toBe(false));
+});
+
+describe('while a picked file is being encrypted', () => {
+  /** Resolves with the function that resumes the encryption. */
+  async function renderPausedEncryption() {
+    const device = await renderThread((await createChatTeam()).member);
+    const encryptionStart = new Promise(resolve =>
+      jest.spyOn(device.nativeServices.fileStore, 'createDirectory').mockImplementationOnce(() => new Promise(resolve)),
+    );
+    device.setPickedFile('notes.txt', 'Two pallets are damaged');
+    await pressButton('Attach');
+    await pressButton('File');
+    return encryptionStart;
+  }
+
+  test('the text cannot be sent without it', async () => {
+    const resumeEncryption = await renderPausedEncryption();
+
+    await fillField('Message', 'See the notes');
+
+    await waitFor(() => expect(screen.getByRole('button', {name: 'Send', busy: true})).toBeDisabled());
+    resumeEncryption();
+  });
+
+  test('leaving the thread keeps it in the draft', async () => {
+    const resumeEncryption = await renderPausedEncryption();
+
+    await pressButton('Back');
+    resumeEncryption();
+
+    expect(await screen.findByText('Draft: notes.txt')).toBeOnTheScreen();
+  });
 });
 
 test('an existing document can be attached', async () => {
