@@ -1,9 +1,18 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 configure({asyncUtilTimeout: 20_000});
+
+// Cancelling a query does not clear its retry timer, which would keep a Jest worker alive after its last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: timer => clearInterval(timer),
+});
 
 function silenceMessage(level, text) {
   const logMessage = console[level];
