@@ -1,6 +1,7 @@
 import {act} from '@testing-library/react-native';
 import {DeviceEventEmitter, Dimensions, Platform} from 'react-native';
 
+export const PHONE_PORTRAIT = {width: 390, height: 844};
 export const TABLET_LANDSCAPE = {width: 1133, height: 744};
 /** Narrower than the two-pane breakpoint. */
 export const TABLET_PORTRAIT = {width: 744, height: 1133};

@@ -1,12 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {createTestTeam} from '../../../../test/backend';
-import {
-  createCancelledOccurrence,
-  createTestEvent,
-  createTestTask,
-  getRelativeDate,
-  getTimeInMonth,
-} from '../../../../test/planning';
+import {createTestEvent, createTestTask, getRelativeDate, getTimeInMonth} from '../../../../test/planning';
 import {openFeature, pickDateTime, waitForRemoval, waitForResponse} from '../../../../test/planningScreens';
 import {
   createDevice,
@@ -223,17 +217,6 @@ test.each([
   await openLink(`portico://events/${event.id}`);
 
   expect(await screen.findByText(expectedLabel)).toBeVisible();
-});
-
-test('the notification of a cancelled occurrence opens that occurrence', async () => {
-  const team = await createTestTeam();
-  await createCancelledOccurrence(team);
-  await renderApp(team.member);
-  await pressButton('Open notifications');
-
-  await pressButton('Amara Diallo cancelled an event');
-
-  expect(await screen.findByText('Cancelled on this date')).toBeVisible();
 });
 
 test('an offline edit to an event that was cancelled meanwhile is refused with that reason', async () => {

@@ -3,7 +3,7 @@ import {createFakePushGateway} from '../../../../dev/standIns/pushGateway';
 import {createTestTeam} from '../../../../test/backend';
 import {waitForSocket} from '../../../../test/chatApp';
 import {createChatTeam, postMessage} from '../../../../test/chatBackend';
-import {setWindowSize, TABLET_LANDSCAPE} from '../../../../test/display';
+import {PHONE_PORTRAIT, setWindowSize, TABLET_LANDSCAPE} from '../../../../test/display';
 import {createCancelledOccurrence} from '../../../../test/planning';
 import {createDevice, pressButton, pressControl, renderApp} from '../../../../test/renderApp';
 
@@ -44,8 +44,11 @@ test('on a tablet, a mention opens beside the feed', async () => {
   expect(screen.getByText(SHARE_TITLE)).toBeVisible();
 });
 
-test('on a tablet, a cancellation opens the cancelled occurrence', async () => {
-  await setWindowSize(TABLET_LANDSCAPE);
+test.each([
+  ['phone', PHONE_PORTRAIT],
+  ['tablet', TABLET_LANDSCAPE],
+])('on a %s, a cancellation opens the cancelled occurrence', async (_deviceType, windowSize) => {
+  await setWindowSize(windowSize);
   const team = await createTestTeam();
   await createCancelledOccurrence(team);
   await renderApp(team.member);
